@@ -1,0 +1,84 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../constants/theme';
+import { useRuntime } from '../../hooks/useRuntime';
+import { createStyleHook } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { toast, hideToast } = useStore(useRuntime().toastStore);
+
+  useEffect(() => {
+    if (toast === null) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(
+      hideToast,
+      toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast, hideToast]);
+
+  if (toast === null) return null;
+  const { message, isError, action } = toast;
+
+  function runAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView style={[styles.container, { bottom: bottom + TAB_BAR_HEIGHT + SPACING.lg }]}>
+      <View style={[styles.toast, isError && styles.errorToast]}>
+        <View role="alert" accessible style={styles.content}>
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone="onPrimary" />
+          <Text variant="bodyStrong" tone="onPrimary">
+            {message}
+          </Text>
+        </View>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Text variant="bodyStrong" tone="onPrimary" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  // Only the action takes touches, so that a toast never blocks the screen under it.
+  container: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.text,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
+    pointerEvents: 'box-none',
+  },
+  errorToast: { backgroundColor: colors.danger },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+    pointerEvents: 'none',
+  },
+  action: { justifyContent: 'center', maxWidth: '45%', paddingLeft: SPACING.md },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,12 @@
+export type SqlValue = string | number | null;
+
+export interface SqlResult {
+  columnNames: string[];
+  rows: SqlValue[][];
+}
+
+/** A synchronous SQLite connection. Every statement is finalized before the call returns. */
+export interface SqlConnection {
+  executeStatement(sql: string, params: SqlValue[]): SqlResult;
+  close(): void;
+}

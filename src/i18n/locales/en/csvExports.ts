@@ -1,0 +1,5 @@
+export const csvExports = {} as const;
+
+export const csvExportsErrors = {} as const;
+
+export const csvExportsConsequences = {} as const;

@@ -1,0 +1,5 @@
+export const dashboard = {} as const;
+
+export const dashboardErrors = {} as const;
+
+export const dashboardConsequences = {} as const;

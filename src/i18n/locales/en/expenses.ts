@@ -1,0 +1,5 @@
+export const expenses = {} as const;
+
+export const expensesErrors = {} as const;
+
+export const expensesConsequences = {} as const;

@@ -1,0 +1,5 @@
+export const families = {} as const;
+
+export const familiesErrors = {} as const;
+
+export const familiesConsequences = {} as const;

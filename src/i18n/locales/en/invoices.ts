@@ -1,0 +1,5 @@
+export const invoices = {} as const;
+
+export const invoicesErrors = {} as const;
+
+export const invoicesConsequences = {} as const;

@@ -1,0 +1,5 @@
+export const packages = {} as const;
+
+export const packagesErrors = {} as const;
+
+export const packagesConsequences = {} as const;

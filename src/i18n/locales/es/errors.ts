@@ -1,0 +1,43 @@
+import type { Translation } from '../../translation';
+import type * as en from '../en/errors';
+
+export const errors: Translation<typeof en.errors> = {
+  required: 'Este campo es obligatorio.',
+  invalidValue: 'Revisa este valor.',
+  nameTooLong: 'Usa 120 caracteres como máximo.',
+  textTooLong: 'Usa 10.000 caracteres como máximo.',
+  invalidPhone: 'Escribe un teléfono de 6 a 15 cifras.',
+  invalidEmail: 'Escribe una dirección como nombre@example.com.',
+  invalidAmount: 'Escribe un importe de 0 a 9.999.999.999, sin más decimales de los que tiene tu moneda.',
+  amountIsZero: 'Escribe un importe mayor que cero.',
+  invalidDuration: 'Escribe entre 15 y 480 minutos.',
+  invalidSessionCount: 'Escribe entre 1 y 200 clases.',
+  invalidQuantity: 'Escribe una cantidad de 1 a 999.',
+  invalidValidity: 'Escribe de 1 a 3650 días o déjalo vacío.',
+  invalidDate: 'Elige una fecha entre 2000 y 2100.',
+  endBeforeStart: 'El final no puede ser anterior al inicio.',
+  dueBeforeIssue: 'El vencimiento no puede ser anterior a la emisión.',
+  recordNotFound: 'Este registro se ha eliminado.',
+  storageFailed:
+    'No se ha podido usar el almacenamiento y no se ha cambiado nada. Comprueba que haya espacio libre y reinténtalo.',
+  databaseTooNew:
+    'Tu cuaderno se guardó con una versión más reciente de Chalkbook. Actualiza la app para abrirlo.',
+  linkFailed: 'Ninguna app de este teléfono puede abrirlo.',
+  shareFailed: 'No se ha podido compartir. No se ha enviado nada.',
+  printFailed: 'No se ha podido imprimir.',
+  totalTooLarge: 'Una nota de cobro no puede superar 9.999.999.999.',
+  invoiceEmpty: 'Añade antes una línea a la nota de cobro.',
+  invoiceVoid: 'Esta nota de cobro está anulada.',
+  invoiceNotDraft: 'Esta nota ya no es un borrador. Corrígela para cambiar sus líneas.',
+  invoiceNotIssued: 'Solo se puede corregir una nota emitida.',
+  invoiceNumbered: 'Una nota con número se puede anular, pero no eliminar.',
+  invoiceNotNumbered: 'Este borrador aún no tiene número. Elimínalo.',
+  refundExceedsCredit: 'Puedes devolver hasta {{amount}}, el saldo a favor.',
+  refundsExceedPayments: 'Las devoluciones superarían los pagos. Cambia antes la devolución.',
+  sessionCancelled: 'Esta clase está cancelada. Restablécela para pasar lista.',
+  studentNotOnRoster: 'Ese alumno ya no está en esta clase.',
+  makeupNotReinstatable: 'Programa de nuevo la recuperación desde la falta.',
+  makeupAlreadyMarked: 'Ya se pasó lista en su recuperación. Borra antes esa marca.',
+  makeupUnavailable: 'Esa recuperación se ha cancelado.',
+  studentAlreadyInMakeup: 'Este alumno ya está en esa recuperación.',
+};

@@ -1,0 +1,16 @@
+import { AttentionScreen } from '../../screens/Attention';
+import { PlanEditorScreen } from '../../screens/PlanEditor';
+import { PlannerScreen } from '../../screens/Planner';
+import type { ScreenMap } from '../params';
+
+export type PlanningParamList = {
+  Attention: undefined;
+  Planner: undefined;
+  PlanEditor: { planId?: string; classId?: string; studentId?: string };
+};
+
+export const PLANNING_SCREENS: ScreenMap<PlanningParamList> = {
+  Attention: AttentionScreen,
+  Planner: PlannerScreen,
+  PlanEditor: PlanEditorScreen,
+};

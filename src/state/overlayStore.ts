@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+type DialogRenderer<Result> = (close: (result: Result | null) => void) => ReactNode;
+
+export interface OverlayState {
+  /** The mounted sheets, topmost last. */
+  sheetIds: string[];
+  dialogs: { id: number; element: ReactNode }[];
+  /** Returns the function that unregisters the sheet. */
+  registerSheet: (sheetId: string) => () => void;
+  /** Shows a sheet until it calls `close`. Resolves null if it was dismissed. */
+  openDialog: <Result>(render: DialogRenderer<Result>) => Promise<Result | null>;
+}
+
+export function createOverlayStore(): StoreApi<OverlayState> {
+  let nextDialogId = 0;
+  return createStore<OverlayState>((set) => ({
+    sheetIds: [],
+    dialogs: [],
+    registerSheet(sheetId) {
+      set(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+      return () => set(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
+    },
+    openDialog: (render) =>
+      new Promise((resolve) => {
+        const id = nextDialogId++;
+        const element = render((result) => {
+          set(({ dialogs }) => ({ dialogs: dialogs.filter((dialog) => dialog.id !== id) }));
+          resolve(result);
+        });
+        set(({ dialogs }) => ({ dialogs: [...dialogs, { id, element }] }));
+      }),
+  }));
+}
