@@ -1,7 +1,66 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/statistics';
 
-export const statistics: Translation<typeof en.statistics> = {};
+export const statistics: Translation<typeof en.statistics> = {
+  title: 'Estadísticas',
+  units: {
+    month: 'Mes',
+    quarter: 'Trimestre',
+    year: 'Año',
+    custom: 'Fechas',
+  },
+  quarterTitle: 'T{{quarter}} {{year}}',
+  yearTitle: '{{year}}',
+  previousPeriod: 'Periodo anterior',
+  nextPeriod: 'Periodo siguiente',
+  range: {
+    title: 'Elige las fechas',
+    startDate: 'Desde',
+    endDate: 'Hasta',
+    submit: 'Ver estadísticas',
+    presets: {
+      thisMonth: 'Este mes',
+      lastMonth: 'Mes pasado',
+      lastSixMonths: 'Últimos 6 meses',
+      thisYear: 'Este año',
+      lastYear: 'Año pasado',
+    },
+  },
+  net: 'Neto',
+  income: 'Ingresos',
+  expenses: 'Gastos',
+  comparison: 'Cambio frente a {{period}}',
+  noChange: 'Sin cambios',
+  noMoney: 'No hay cobros ni gastos en este periodo.',
+  moneyChart: 'Gráfico de ingresos y gastos',
+  showFigures: 'Ver cifras',
+  compact: {
+    thousand: '{{value}} mil',
+    million: '{{value}} M',
+    billion: '{{value}} mil M',
+    tenThousand: '{{value}}0 mil',
+    hundredMillion: '{{value}}00 M',
+  },
+  sessions: {
+    title: 'Clases por semana',
+    average: '{{average}} de media',
+    held_one: '{{count}} clase impartida',
+    held_other: '{{count}} clases impartidas',
+    empty: 'No se impartieron clases en este periodo.',
+  },
+  attendance: {
+    title: 'Asistencia',
+    rate: '{{percent}} %',
+    attended: 'Presente o con retraso: {{number}}',
+    excused: 'Justificadas: {{number}}',
+    unexcused: 'Sin avisar: {{number}}',
+    empty: 'No se pasó lista en este periodo.',
+  },
+  categories: {
+    title: 'Gastos por categoría',
+    empty: 'No hay gastos en este periodo.',
+  },
+};
 
 export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};
 

@@ -1,8 +1,52 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/expenses';
 
-export const expenses: Translation<typeof en.expenses> = {};
+export const expenses: Translation<typeof en.expenses> = {
+  title: '지출',
+  add: '지출 추가',
+  total: '지출 합계',
+  count_other: '{{count}}건',
+  previousMonth: '이전 달',
+  nextMonth: '다음 달',
+  hasReceipt: '영수증 있음',
+  empty: {
+    title: '이 달에는 지출이 없어요',
+    hint: '임대료, 교재비, 교통비를 적으면 실제 수익을 알 수 있어요.',
+  },
+  editor: {
+    createTitle: '새 지출',
+    editTitle: '지출 수정',
+    category: '분류',
+    categoryPlaceholder: '직접 입력하거나 아래에서 선택',
+    suggestions: '추천 분류',
+    note: '메모',
+    delete: '지출 삭제',
+    deleteTitle: '이 지출을 삭제할까요?',
+    deleteMessage: '{{amount}}이(가) 지출과 통계에서 빠지고 영수증 사진도 삭제돼요.',
+    deleted: '지출을 삭제했어요',
+  },
+  receipt: {
+    title: '영수증',
+    hint: '증빙용으로 영수증 사진을 남겨 두세요.',
+    add: '사진 추가',
+    replace: '바꾸기',
+    view: '영수증 보기',
+    zoomIn: '확대',
+    zoomOut: '축소',
+  },
+  categories: {
+    materials: '교재비',
+    rent: '임대료',
+    travel: '교통비',
+    software: '소프트웨어',
+    advertising: '광고비',
+    utilities: '공과금',
+  },
+};
 
-export const expensesErrors: Translation<typeof en.expensesErrors> = {};
+export const expensesErrors: Translation<typeof en.expensesErrors> = {
+  photoAccessDenied: '사진 접근이 허용되지 않았어요. 이미지를 추가하려면 휴대폰 설정에서 허용해 주세요.',
+  imagePickFailed: '이미지를 추가하지 못했어요. 다른 이미지를 선택하거나 저장 공간을 확인해 주세요.',
+};
 
 export const expensesConsequences: Translation<typeof en.expensesConsequences> = {};

@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import type { DateRange } from '../core/dates';
+import { dateRangeSchema, getPresetRange, isSameRange, RANGE_PRESETS } from '../core/periods';
+import { useLocalization } from '../hooks/useLocalization';
+import { useToday } from '../hooks/useNow';
+import { Button, Card, DateField, FieldRow, Inline, Pill, Sheet } from './ui';
+
+interface DateRangeSheetProps {
+  title: string;
+  initialRange: DateRange;
+  submitLabel: string;
+  /** Receives a valid range. The sheet stays open until its parent unmounts it. */
+  onSubmit: (range: DateRange) => unknown;
+  onClose: () => void;
+}
+
+export function DateRangeSheet({
+  title,
+  initialRange,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: DateRangeSheetProps): ReactNode {
+  const { t } = useLocalization();
+  const today = useToday();
+  const { control, handleSubmit, reset } = useForm({
+    defaultValues: initialRange,
+    resolver: zodResolver(dateRangeSchema),
+  });
+  const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
+  const submit = handleSubmit((range) => onSubmit(range));
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<Button variant="filled" label={submitLabel} onPress={submit} />}
+    >
+      <Inline wrap role="radiogroup" aria-label={title} style={styles.presets}>
+        {RANGE_PRESETS.map((preset) => {
+          const range = getPresetRange(preset, today);
+          return (
+            <Pill
+              key={preset}
+              role="radio"
+              label={t(`statistics.range.presets.${preset}`)}
+              isSelected={isSameRange(range, { startDate, endDate })}
+              onPress={() => reset(range)}
+            />
+          );
+        })}
+      </Inline>
+      <Card>
+        <FieldRow>
+          <DateField control={control} name="startDate" label={t('statistics.range.startDate')} />
+          <DateField control={control} name="endDate" label={t('statistics.range.endDate')} />
+        </FieldRow>
+      </Card>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { rowGap: 0 },
+});
