@@ -1,8 +1,35 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/families';
 
-export const families: Translation<typeof en.families> = {};
+export const families: Translation<typeof en.families> = {
+  title: 'Familia',
+  balance: 'Saldo familiar',
+  members: 'Hermanos',
+  siblingNames_one: 'Hermano/a: {{names}}',
+  siblingNames_other: 'Hermanos: {{names}}',
+  link: 'Vincular hermano/a',
+  linkHint: 'Un solo saldo y un solo pago.',
+  linked: 'Hermanos vinculados',
+  unlink: 'Desvincular a {{name}}',
+  unlinkMessage: 'Conserva sus notas de cobro, sus bonos y su saldo.',
+  unlinkConfirm: 'Desvincular',
+  unlinked: '{{name}} ya no está en esta familia',
+  rename: 'Cambiar nombre',
+  renameHint: 'Los extractos se dirigen a este nombre.',
+  payment: {
+    title: 'Pago familiar',
+    method: 'Forma de pago',
+    split: 'Reparto, primero la deuda más antigua',
+    creditStudent: 'Dejar {{amount}} de saldo a favor de',
+    stillOwes: 'Seguirá debiendo {{amount}}',
+    willHaveCredit: 'Tendrá {{amount}} a favor',
+    willBeSettled: 'Quedará al día',
+    saved: 'Pago de {{amount}} registrado',
+  },
+};
 
-export const familiesErrors: Translation<typeof en.familiesErrors> = {};
+export const familiesErrors: Translation<typeof en.familiesErrors> = {
+  siblingRequired: 'Elige a otro alumno como hermano.',
+};
 
 export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};

@@ -1,8 +1,34 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/families';
 
-export const families: Translation<typeof en.families> = {};
+export const families: Translation<typeof en.families> = {
+  title: '家族',
+  balance: '家族の残高',
+  members: '兄弟姉妹',
+  siblingNames_other: '兄弟姉妹：{{names}}',
+  link: '兄弟姉妹を追加',
+  linkHint: '残高と入金をまとめられます。',
+  linked: '兄弟姉妹を追加しました',
+  unlink: '{{name}}を家族から外す',
+  unlinkMessage: '請求書、回数券、残高はそのまま残ります。',
+  unlinkConfirm: '外す',
+  unlinked: '{{name}}を家族から外しました',
+  rename: '家族名を変更',
+  renameHint: '明細書の宛名になります。',
+  payment: {
+    title: '家族の入金',
+    method: '支払方法',
+    split: '内訳（古い未納から充当）',
+    creditStudent: '余りの{{amount}}を繰り越す生徒',
+    stillOwes: '未納が{{amount}}残ります',
+    willHaveCredit: '{{amount}}を繰り越します',
+    willBeSettled: '未納がなくなります',
+    saved: '{{amount}}の入金を記録しました',
+  },
+};
 
-export const familiesErrors: Translation<typeof en.familiesErrors> = {};
+export const familiesErrors: Translation<typeof en.familiesErrors> = {
+  siblingRequired: '別の生徒を選んでください。',
+};
 
 export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};

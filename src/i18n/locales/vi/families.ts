@@ -1,8 +1,34 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/families';
 
-export const families: Translation<typeof en.families> = {};
+export const families: Translation<typeof en.families> = {
+  title: 'Gia đình',
+  balance: 'Số dư gia đình',
+  members: 'Anh chị em',
+  siblingNames_other: 'Anh chị em: {{names}}',
+  link: 'Liên kết anh chị em',
+  linkHint: 'Xem chung số dư và thu tiền một lần.',
+  linked: 'Đã liên kết anh chị em',
+  unlink: 'Bỏ liên kết {{name}}',
+  unlinkMessage: 'Phiếu học phí, gói và số dư của học sinh vẫn giữ nguyên.',
+  unlinkConfirm: 'Bỏ liên kết',
+  unlinked: '{{name}} không còn trong gia đình này',
+  rename: 'Đổi tên gia đình',
+  renameHint: 'Bảng kê sẽ ghi tên này.',
+  payment: {
+    title: 'Thu tiền cả gia đình',
+    method: 'Hình thức',
+    split: 'Phân bổ, nợ cũ nhất trước',
+    creditStudent: 'Giữ {{amount}} tiền dư cho',
+    stillOwes: 'Còn nợ {{amount}}',
+    willHaveCredit: 'Sẽ dư {{amount}}',
+    willBeSettled: 'Sẽ hết nợ',
+    saved: 'Đã ghi nhận {{amount}}',
+  },
+};
 
-export const familiesErrors: Translation<typeof en.familiesErrors> = {};
+export const familiesErrors: Translation<typeof en.familiesErrors> = {
+  siblingRequired: 'Hãy chọn một học sinh khác làm anh chị em.',
+};
 
 export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};
