@@ -1,7 +1,80 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/sessions';
 
-export const sessions: Translation<typeof en.sessions> = {};
+export const sessions: Translation<typeof en.sessions> = {
+  attendance: 'Asistencia',
+  allPresent: 'Todos presentes',
+  lesson: 'Clase',
+  topic: 'Tema',
+  topicPlaceholder: '¿Qué habéis visto?',
+  homework: 'Deberes',
+  homeworkPlaceholder: 'Para la próxima clase',
+  note: 'Nota',
+  notePlaceholder: '¿Qué tal ha ido?',
+  previousLesson: 'Clase anterior · {{date}}',
+  emptyRoster: 'No hay nadie inscrito en esta fecha.',
+  makesUpFor: 'Recupera el {{date}}',
+  effects: {
+    packageAvailable: 'Bono: le quedan {{remaining}}',
+    priceApplies: 'Sin bono: {{amount}} por clase',
+    deduction: 'Bono: de {{before}} a {{after}}',
+    charge: 'Sin bono: {{amount}} en la próxima nota de cobro',
+    deducted: 'Descontada del bono: le quedan {{remaining}}',
+    charged: '{{amount}} en la próxima nota de cobro',
+    invoiced: '{{amount}} en {{number}}',
+    deductionReversal: 'La clase vuelve al bono',
+    chargeReversal: 'Se quitan {{amount}} de la nota de cobro',
+    monthlyFee: 'Incluida en la mensualidad',
+    noCharge: 'Sin cargo',
+  },
+  outcome: {
+    deducted_one: '{{count}} clase de bono usada',
+    deducted_other: '{{count}} clases de bono usadas',
+    returned_one: '{{count}} clase devuelta al bono',
+    returned_other: '{{count}} clases devueltas al bono',
+    charged: '{{amount}} por cobrar',
+    uncharged: '{{amount}} ya no se cobran',
+    openReplacement_one: 'Abrir la nueva nota',
+    openReplacement_other: 'Abrir las nuevas notas',
+  },
+  excuse: {
+    title: '¿Justificar esta falta?',
+    message:
+      'Una falta sin avisar se cobra y no se recupera. Si justificas la de {{name}}, esta clase no se cobra y la recuperación ocupa su lugar.',
+    confirm: 'Justificar',
+  },
+  menu: {
+    edit: 'Editar o mover',
+    editDetail: 'Fecha, hora, duración o profesor',
+    openClass: 'Abrir grupo',
+    cancel: 'Cancelar clase',
+    keep: 'Mantener',
+    reinstate: 'Restablecer clase',
+    delete: 'Eliminar clase',
+  },
+  cancelTitle: '¿Cancelar esta clase?',
+  cancelMakeupMessage: 'Sus faltas vuelven a quedar pendientes y podrás programar otra recuperación.',
+  deleteTitle: '¿Eliminar esta clase?',
+  deleteMessage: 'Desaparece del calendario junto con su tema, nota y deberes.',
+  cancelled: 'Clase cancelada',
+  reinstated: 'Clase restablecida',
+  deleted: 'Clase eliminada',
+  cancelledMessage: 'En esta clase no se pasa lista ni se cobra.',
+  cancelledMakeupMessage: 'Para recuperarla otro día, prográmala de nuevo desde la falta.',
+  summary: {
+    share: 'Enviar resumen',
+    title: 'Resumen de la clase',
+    recipient: '¿Para quién es?',
+    wholeClass: 'Todo el grupo',
+    studentHint: 'Para una familia. No incluye los nombres de los compañeros.',
+    wholeClassHint: 'Para todas las familias. No incluye la asistencia.',
+    asText: 'Enviar texto',
+    asPdf: 'Enviar PDF',
+    sessionsLeft: 'Clases restantes',
+    classmate: '[compañero]',
+    line: '{{label}}: {{value}}',
+  },
+};
 
 export const sessionsErrors: Translation<typeof en.sessionsErrors> = {};
 
