@@ -13,12 +13,13 @@ import { OverlayHost } from './src/components/ui/OverlayHost';
 import type { DeviceServices } from './src/device';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { useRuntime } from './src/hooks/useRuntime';
+import { LockGate } from './src/navigation/LockGate';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createRuntime, RuntimeContext } from './src/state/runtime';
 
-/** Renders nothing, under the splash screen, until fonts, settings and the notebook have loaded. */
+/** Renders nothing, under the splash screen, until fonts, settings, the lock and the notebook have loaded. */
 function AppContent(): ReactNode {
-  const { device, settingsStore, notebookStore } = useRuntime();
+  const { device, lockStore, settingsStore, notebookStore } = useRuntime();
   useAppLifecycle();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const areSettingsLoaded = useStore(settingsStore, (state) => state.isLoaded);
@@ -26,7 +27,9 @@ function AppContent(): ReactNode {
     notebookStore,
     ({ notebook, openError }) => notebook !== null || openError !== null,
   );
-  const isReady = (areFontsLoaded || fontError !== null) && areSettingsLoaded && isNotebookSettled;
+  const isLockLoaded = useStore(lockStore, (state) => state.isLoaded);
+  const isReady =
+    (areFontsLoaded || fontError !== null) && areSettingsLoaded && isLockLoaded && isNotebookSettled;
 
   useEffect(() => {
     if (isReady) device.systemUi.hideSplashScreen();
@@ -37,9 +40,11 @@ function AppContent(): ReactNode {
     <LocalizationProvider>
       <ThemeProvider>
         <ErrorBoundary>
-          <OverlayHost>
-            <RootNavigator />
-          </OverlayHost>
+          <LockGate>
+            <OverlayHost>
+              <RootNavigator />
+            </OverlayHost>
+          </LockGate>
         </ErrorBoundary>
       </ThemeProvider>
     </LocalizationProvider>

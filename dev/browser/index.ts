@@ -1,3 +1,5 @@
+import { createPasscodeRecord } from '../../src/core/lock';
+import { enableLock } from '../../src/workflows/lockStorage';
 import { parseLocalDateTime } from '../../src/core/dates';
 import type { DeviceServices } from '../../src/device';
 import { SETTINGS_KEYS } from '../../src/state/settingsStore';
@@ -10,6 +12,8 @@ import { BrowserPicker } from './BrowserPicker';
 import { pickFile, showDocument, showDownload, showText } from './dialogs';
 import { loadSnapshot, withPersistence } from './persistence';
 import { resizeImageBytes } from './resizeImage';
+
+const DEMO_PASSCODE = '1234';
 
 /** Applies the URL parameters that the README lists. */
 function applyParameters(phone: PhoneState, parameters: URLSearchParams): void {
@@ -84,5 +88,7 @@ export async function createPreviewDevice(): Promise<DeviceServices> {
     dataset,
   );
   await seedIfEmpty(device, dataset);
+  if (parameters.has('lock'))
+    await enableLock(device, createPasscodeRecord(DEMO_PASSCODE, device.ids.createId()));
   return device;
 }

@@ -1,24 +1,48 @@
-import { createProfile, findProfile } from '../../src/db/profile/profile';
+import { type DatabaseContext, getToday, runCommand, withConfirmation } from '../../src/db/context';
 import type { DeviceServices } from '../../src/device';
-import { type Notebook, openActiveNotebook } from '../../src/workflows/notebook';
+import { addDays } from '../../src/core/dates';
+import { createProfile } from '../../src/db/profile/profile';
+import { openActiveNotebook } from '../../src/workflows/notebook';
+import { sql } from 'drizzle-orm';
+import { seedBranding } from './branding';
 import { seedBusiness } from './business';
+import { seedExpenses } from './expenses';
+import { atDate, HISTORY_DAY_COUNT, seedHistory } from './history';
+import { seedMonthlyFees } from './monthlyFees';
+import { seedOpeningPosition } from './openingPosition';
+import { seedPlans } from './plans';
+import { seedSchedule } from './schedule';
+import { seedTeacherPay } from './teacherPay';
 
-type Seeder = (device: DeviceServices, notebook: Notebook) => Promise<void> | void;
+function seedDemo(context: DatabaseContext): void {
+  runCommand(withConfirmation(context), (transaction) => {
+    const records = seedBusiness(atDate(transaction, addDays(getToday(transaction), -HISTORY_DAY_COUNT)));
+    seedHistory(transaction, records);
+    seedBranding(transaction);
+    seedExpenses(transaction);
+    for (const seed of [seedMonthlyFees, seedOpeningPosition, seedPlans, seedSchedule, seedTeacherPay])
+      seed(transaction, records);
+  });
+}
 
 export const DATASETS = {
-  demo: (_device, { context }) => void seedBusiness(context),
+  demo: seedDemo,
   /** The first run is complete and there are no records. */
-  blank: (_device, { context }) =>
-    createProfile(context, { businessName: "Marta's Study Room", currency: 'EUR' }),
+  blank: (context) => createProfile(context, { businessName: "Marta's Study Room", currency: 'EUR' }),
   /** A fresh install. */
   empty: () => undefined,
-} satisfies Record<string, Seeder>;
+  /** A database from a later version of the app. */
+  newer: ({ db }) => void db.run(sql`pragma user_version = 999`),
+} satisfies Record<string, (context: DatabaseContext) => void>;
 
 export type DatasetName = keyof typeof DATASETS;
 
+const SEEDED_KEY = 'isSeeded';
+
 export async function seedIfEmpty(device: DeviceServices, dataset: DatasetName): Promise<void> {
-  const seed: Seeder = DATASETS[dataset];
+  if ((await device.settingsStorage.getItem(SEEDED_KEY)) !== null) return;
   const notebook = await openActiveNotebook(device);
-  if (findProfile(notebook.context) === undefined) await seed(device, notebook);
+  DATASETS[dataset](notebook.context);
   notebook.close();
+  await device.settingsStorage.setItem(SEEDED_KEY, 'true');
 }

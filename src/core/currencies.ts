@@ -12,3 +12,10 @@ export function isCurrencyCode(code: string): boolean {
 export function getDecimalCount(currency: string): number {
   return Math.min(decimalCounts.get(currency) ?? 2, MILLIUNIT_DECIMAL_COUNT);
 }
+
+/** Returns the currencies in circulation with their English names; metals and testing codes are left out. */
+export function listCurrencies(): { code: string; name: string }[] {
+  return isoCurrencies
+    .filter(({ code }) => !/^X(?!AF|CD|CG|OF|PF)/.test(code))
+    .map(({ code, currency }) => ({ code, name: currency }));
+}

@@ -8,14 +8,15 @@ const CLOCK_TICK_MS = 5000;
 
 /** Loads settings and the notebook, and keeps the time and schedule current across midnight and the background. */
 export function useAppLifecycle(): void {
-  const { device, clockStore, notebookStore, settingsStore } = useRuntime();
+  const { device, clockStore, lockStore, notebookStore, settingsStore } = useRuntime();
 
   useEffect(() => {
     deleteTemporaryFiles(device);
     void settingsStore.getState().load();
+    void lockStore.getState().load();
     void notebookStore.getState().open();
     return () => notebookStore.getState().notebook?.close();
-  }, [device, notebookStore, settingsStore]);
+  }, [device, lockStore, notebookStore, settingsStore]);
 
   useEffect(() => {
     const { tick } = clockStore.getState();

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 
 import type { DeviceServices } from '../device';
 import { type ClockState, createClockStore } from './clockStore';
+import { createLockStore, type LockState } from './lockStore';
 import { createNotebookStore, type NotebookState } from './notebookStore';
 import { createOverlayStore, type OverlayState } from './overlayStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -12,6 +13,7 @@ import { createToastStore, type ToastState } from './toastStore';
 export interface Runtime {
   device: DeviceServices;
   clockStore: StoreApi<ClockState>;
+  lockStore: StoreApi<LockState>;
   notebookStore: StoreApi<NotebookState>;
   overlayStore: StoreApi<OverlayState>;
   settingsStore: StoreApi<SettingsState>;
@@ -24,6 +26,7 @@ export function createRuntime(device: DeviceServices): Runtime {
   return {
     device,
     clockStore: createClockStore(device.clock),
+    lockStore: createLockStore(device),
     notebookStore: createNotebookStore(device),
     overlayStore: createOverlayStore(),
     settingsStore: createSettingsStore(device),

@@ -29,9 +29,12 @@ const SLIDE_DISTANCE = 80;
 
 /** Registers the sheet as topmost and closes it on Android's back button. Returns false while another covers it. */
 function useTopmostSheet(onClose: () => void): boolean {
-  const { overlayStore, device } = useRuntime();
+  const { overlayStore, lockStore, device } = useRuntime();
   const sheetId = useId();
-  const handleBack = useEffectEvent(onClose);
+  const handleBack = useEffectEvent(() => {
+    // A sheet can open under the lock screen, after the lock has taken the back button.
+    if (!lockStore.getState().isLocked) onClose();
+  });
   useEffect(() => overlayStore.getState().registerSheet(sheetId), [overlayStore, sheetId]);
   useEffect(() => device.backButton.intercept(() => handleBack()), [device]);
   return useStore(overlayStore, ({ sheetIds }) => sheetIds[sheetIds.length - 1] === sheetId);

@@ -17,17 +17,19 @@ const LONG_DURATION_MS = 7000;
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { toast, hideToast } = useStore(useRuntime().toastStore);
+  const { toastStore, lockStore } = useRuntime();
+  const { toast, hideToast } = useStore(toastStore);
+  const isLocked = useStore(lockStore, (state) => state.isLocked);
 
   useEffect(() => {
-    if (toast === null) return;
+    if (toast === null || isLocked) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(
       hideToast,
       toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
     );
     return () => clearTimeout(timeout);
-  }, [toast, hideToast]);
+  }, [toast, hideToast, isLocked]);
 
   if (toast === null) return null;
   const { message, isError, action } = toast;

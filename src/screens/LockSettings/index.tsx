@@ -1,7 +1,81 @@
-import type { ReactNode } from 'react';
+import { Banner, Button, IconTile, Row, RowGroup, Screen, Stack, SwitchRow } from '../../components/ui';
+import { PasscodeEntry } from '../../components/passcode/PasscodeEntry';
+import { PasscodeSetup } from '../../components/passcode/PasscodeSetup';
+import { type ReactNode, useState } from 'react';
+import { runDeviceOperation } from '../../workflows/context';
+import { useCommand } from '../../hooks/useCommand';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useStore } from 'zustand';
+import { useToast } from '../../hooks/useToast';
 
-import { Screen } from '../../components/ui';
+type Step = 'overview' | 'verifyToDisable' | 'verifyToChange' | 'enable' | 'change';
 
 export function LockSettingsScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const { t } = useLocalization();
+  const { lockStore } = useRuntime();
+  const isEnabled = useStore(lockStore, (state) => state.isEnabled);
+  const hasPasscode = useStore(lockStore, ({ passcodeRecord }) => passcodeRecord !== null);
+  const showToast = useToast();
+  const runCommand = useCommand();
+  const [step, setStep] = useState<Step>('overview');
+
+  function finish(message: string): void {
+    setStep('overview');
+    showToast({ message });
+  }
+
+  function turnOff(): void {
+    void runCommand(() => runDeviceOperation('storageFailed', lockStore.getState().disable), {
+      onSuccess: () => finish(t('lock.disabled')),
+    });
+  }
+
+  function handleToggle(isTurningOn: boolean): void {
+    if (isTurningOn) setStep('enable');
+    else if (hasPasscode) setStep('verifyToDisable');
+    else turnOff();
+  }
+
+  if (step !== 'overview') {
+    return (
+      <Screen title={t('lock.title')}>
+        <Stack justify="center" style={{ flexGrow: 1 }}>
+          {step === 'enable' || step === 'change' ? (
+            <PasscodeSetup
+              onSaved={() => finish(step === 'enable' ? t('lock.enabled') : t('lock.changed'))}
+            />
+          ) : (
+            <PasscodeEntry
+              prompt={t('lock.enterCurrent')}
+              onVerified={step === 'verifyToDisable' ? turnOff : () => setStep('change')}
+            />
+          )}
+          <Button variant="text" label={t('common.cancel')} onPress={() => setStep('overview')} />
+        </Stack>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={t('lock.title')}>
+      <RowGroup>
+        <SwitchRow
+          title={t('lock.enable')}
+          subtitle={t('lock.enableHint')}
+          leading={<IconTile icon="lock-closed-outline" />}
+          value={isEnabled}
+          onChange={handleToggle}
+        />
+        {isEnabled && (
+          <Row
+            title={t('lock.change')}
+            leading={<IconTile icon="keypad-outline" />}
+            onPress={() => setStep(hasPasscode ? 'verifyToChange' : 'change')}
+          />
+        )}
+      </RowGroup>
+      <Banner message={t('lock.explanation')} />
+    </Screen>
+  );
 }

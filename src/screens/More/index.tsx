@@ -1,7 +1,69 @@
+import { IconTile, Row, RowGroup, Screen, Section } from '../../components/ui';
 import type { ReactNode } from 'react';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useNavigation } from '@react-navigation/native';
+import { useProfile } from '../../hooks/useNotebook';
 
-import { Screen } from '../../components/ui';
+const TEACHING_LINKS = [
+  { route: 'Classes', icon: 'school-outline', tone: 'primary' },
+  { route: 'Absences', icon: 'repeat', tone: 'secondary' },
+  { route: 'Planner', icon: 'reader-outline', tone: 'success' },
+  { route: 'Teachers', icon: 'person-outline', tone: 'primary' },
+  { route: 'DaysOff', icon: 'sunny-outline', tone: 'warning' },
+] as const;
+
+const MONEY_LINKS = [
+  { route: 'PackageTemplates', icon: 'ticket-outline', tone: 'warning' },
+  { route: 'Expenses', icon: 'wallet-outline', tone: 'accent' },
+  { route: 'Statistics', icon: 'stats-chart-outline', tone: 'primary' },
+  { route: 'CsvExports', icon: 'download-outline', tone: 'success' },
+] as const;
 
 export function MoreScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const navigation = useNavigation();
+  const { t } = useLocalization();
+  const { businessName } = useProfile();
+
+  function renderLink({
+    route,
+    icon,
+    tone,
+  }: (typeof TEACHING_LINKS | typeof MONEY_LINKS)[number]): ReactNode {
+    return (
+      <Row
+        key={route}
+        title={t(`firstRun.more.${route}.title`)}
+        subtitle={t(`firstRun.more.${route}.detail`)}
+        leading={<IconTile icon={icon} tone={tone} />}
+        onPress={() => navigation.navigate(route)}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('common.tabs.More')} subtitle={businessName}>
+      <Section title={t('firstRun.more.teaching')}>
+        <RowGroup>{TEACHING_LINKS.map(renderLink)}</RowGroup>
+      </Section>
+      <Section title={t('firstRun.more.money')}>
+        <RowGroup>{MONEY_LINKS.map(renderLink)}</RowGroup>
+      </Section>
+      <Section title={t('firstRun.more.notebook')}>
+        <RowGroup>
+          <Row
+            title={t('settings.title')}
+            subtitle={t('firstRun.more.Settings.detail')}
+            leading={<IconTile icon="settings-outline" />}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <Row
+            title={t('backups.title')}
+            subtitle={t('firstRun.more.Backups.detail')}
+            leading={<IconTile icon="shield-checkmark-outline" tone="success" />}
+            onPress={() => navigation.navigate('Backups')}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
 }

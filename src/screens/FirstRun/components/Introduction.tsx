@@ -1,0 +1,23 @@
+import { type IconName, IconTile, Stack, Text } from '../../../components/ui';
+import type { ReactNode } from 'react';
+import { SPACING } from '../../../constants/theme';
+
+export function Introduction({
+  icon,
+  title,
+  hint,
+}: {
+  icon: IconName;
+  title: string;
+  hint: string;
+}): ReactNode {
+  return (
+    <Stack gap="sm" align="flex-start" style={{ paddingTop: SPACING.xl, paddingBottom: SPACING.sm }}>
+      <IconTile icon={icon} />
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text tone="textSecondary">{hint}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import { Button, Icon, Row, RowGroup, Screen, Section } from '../../../components/ui';
+import { LANGUAGES, LANGUAGE_NAMES } from '../../../core/locale';
+import type { ReactNode } from 'react';
+import { runDeviceOperation } from '../../../workflows/context';
+import { useCommand } from '../../../hooks/useCommand';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useRuntime } from '../../../hooks/useRuntime';
+import { Introduction } from './Introduction';
+
+export function LanguageStep({ onContinue }: { onContinue: () => void }): ReactNode {
+  const { t, formatter } = useLocalization();
+  const { setLanguage } = useRuntime().settingsStore.getState();
+  const runCommand = useCommand();
+  const footer = (
+    <>
+      <Button variant="filled" label={t('common.continue')} onPress={onContinue} />
+    </>
+  );
+
+  return (
+    <Screen isHeaderHidden footer={footer}>
+      <Introduction icon="book-outline" title={t('firstRun.welcome')} hint={t('firstRun.tagline')} />
+      <Section title={t('firstRun.language')}>
+        <RowGroup>
+          {LANGUAGES.map((language) => (
+            <Row
+              key={language}
+              role="radio"
+              aria-checked={language === formatter.language}
+              title={LANGUAGE_NAMES[language]}
+              trailing={language === formatter.language ? <Icon name="checkmark-circle" size={24} /> : null}
+              onPress={() =>
+                runCommand(() => runDeviceOperation('storageFailed', () => setLanguage(language)))
+              }
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
