@@ -8,6 +8,7 @@ import { useTheme } from '../hooks/useTheme';
 import { FirstRunScreen } from '../screens/FirstRun';
 import { RecoveryScreen } from '../screens/Recovery';
 import type { AppParamList } from './params';
+import { ReminderSync } from './ReminderSync';
 import { STACK_SCREENS } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -26,22 +27,25 @@ export function RootNavigator(): ReactNode {
   const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
   // Screens are never presented as native modals, which iOS would draw above the lock screen.
   return (
-    <NavigationContainer
-      key={notebookId}
-      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-    >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
-        {hasProfile ? (
-          <>
-            <RootStack.Screen name="Tabs" component={TabNavigator} />
-            {STACK_SCREEN_ENTRIES.map(([name, component]) => (
-              <RootStack.Screen key={name} name={name} component={component} />
-            ))}
-          </>
-        ) : (
-          <RootStack.Screen name="FirstRun" component={FirstRunScreen} />
-        )}
-      </RootStack.Navigator>
-    </NavigationContainer>
+    <>
+      {hasProfile && <ReminderSync />}
+      <NavigationContainer
+        key={notebookId}
+        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+      >
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          {hasProfile ? (
+            <>
+              <RootStack.Screen name="Tabs" component={TabNavigator} />
+              {STACK_SCREEN_ENTRIES.map(([name, component]) => (
+                <RootStack.Screen key={name} name={name} component={component} />
+              ))}
+            </>
+          ) : (
+            <RootStack.Screen name="FirstRun" component={FirstRunScreen} />
+          )}
+        </RootStack.Navigator>
+      </NavigationContainer>
+    </>
   );
 }

@@ -8,10 +8,12 @@ import { MoreScreen } from '../screens/More';
 import { StudentsScreen } from '../screens/Students';
 import type { TabParamList } from './params';
 import { TabBar } from './TabBar';
+import { useReminderTaps } from './useReminderTaps';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useReminderTaps();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />

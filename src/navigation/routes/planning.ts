@@ -1,10 +1,11 @@
+import type { AttentionKind } from '../../core/attention';
 import { AttentionScreen } from '../../screens/Attention';
 import { PlanEditorScreen } from '../../screens/PlanEditor';
 import { PlannerScreen } from '../../screens/Planner';
 import type { ScreenMap } from '../params';
 
 export type PlanningParamList = {
-  Attention: undefined;
+  Attention: { kind?: AttentionKind };
   Planner: undefined;
   PlanEditor: { planId?: string; classId?: string; studentId?: string };
 };

@@ -1,4 +1,99 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  greeting: 'Hello, {{name}}',
+  empty: {
+    title: 'A fresh notebook',
+    hint: 'Your classes for the day will appear here.',
+    createClass: 'Create your first class',
+    addStudent: 'Add a student',
+  },
+  add: {
+    session: 'One-off session',
+    student: 'New student',
+    class: 'New class',
+    payment: 'Record payment',
+    package: 'Sell package',
+    expense: 'New expense',
+  },
+  hero: {
+    current: 'Now · until {{time}}',
+    ended: 'Ended at {{time}}',
+    next: 'Next',
+    tomorrow: 'Tomorrow',
+    allPresent: 'All present',
+    restPresent: 'Others present',
+    marked_one: '{{count}} marked present',
+    marked_other: '{{count}} marked present',
+    deducted_one: '{{count}} from a package',
+    deducted_other: '{{count}} from packages',
+    charged: '{{amount}} to invoice',
+    undone: 'Marks removed',
+  },
+  today: {
+    empty: 'No sessions today.',
+  },
+  plans: {
+    title: 'Today’s plans',
+  },
+  seeAll: 'See all',
+  attention: {
+    title: 'Needs attention',
+    seeAll: 'See all {{total}}',
+    itemCount_one: '{{count}} item',
+    itemCount_other: '{{count}} items',
+    empty: {
+      title: 'All caught up',
+      hint: 'Nothing needs your attention right now.',
+    },
+    kinds: {
+      overdue: 'Overdue',
+      unmarked: 'Not marked',
+      exhaustedPackage: 'No sessions left',
+      dueSoon: 'Due soon',
+      endingPackage: 'Packages running out',
+      absence: 'Make-ups',
+      owing: 'Unpaid',
+      backup: 'Backup',
+    },
+    groups: {
+      overdue: '{{total}} students are late paying',
+      unmarked: '{{total}} sessions are not marked',
+      exhaustedPackage: '{{total}} students have no sessions left',
+      dueSoon: '{{total}} payments are due soon',
+      endingPackage: '{{total}} packages are running out',
+      absence: '{{total}} absences need a make-up',
+      owing: '{{total}} students have not paid yet',
+    },
+    debt: {
+      title: '{{name}} owes {{amount}}',
+      invoiceCount: '{{total}} invoices',
+      opening: 'Opening balance',
+      overdue_one: '{{count}} day overdue',
+      overdue_other: '{{count}} days overdue',
+      dueToday: 'due today',
+      due: 'due {{date}}',
+    },
+    unmarked: '{{name}} is not marked',
+    package: {
+      exhausted: '{{name}} has no sessions left',
+      low_one: '{{name}} has {{count}} session left',
+      low_other: '{{name}} has {{count}} sessions left',
+      expiring: '{{name}}’s package expires soon',
+      validUntil: 'valid until {{date}}',
+      renew: 'Sell another package',
+      dismiss: 'Dismiss the notice for {{name}}',
+      dismissed: 'Hidden until the next package',
+    },
+    absence: {
+      title: '{{name}} needs a make-up',
+      past: 'Missed {{name}} on {{date}}',
+      future: 'Will miss {{name}} on {{date}}',
+    },
+    backup: {
+      title: 'Time to back up',
+      hint: 'Recent changes are only on this phone',
+    },
+  },
+} as const;
 
 export const dashboardErrors = {} as const;
 

@@ -1,8 +1,37 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/reminders';
 
-export const reminders: Translation<typeof en.reminders> = {};
+export const reminders: Translation<typeof en.reminders> = {
+  title: 'リマインダー',
+  leadTime: 'レッスンとプランの前に通知',
+  lead: {
+    atStart: '開始時刻',
+    minutes_other: '{{count}}分前',
+    hours_other: '{{count}}時間前',
+  },
+  undetermined: {
+    title: 'レッスンを忘れずに',
+    message: 'レッスンやプランの前にChalkbookがお知らせします。',
+    action: '通知をオンにする',
+  },
+  denied: {
+    title: '通知がオフです',
+    message: '通知を許可するまでお知らせできません。ほかの機能は通常どおり使えます。',
+    action: '端末の設定を開く',
+  },
+  inexact: {
+    title: '通知が遅れることがあります',
+    message: '時間どおりに届くよう、アラームとリマインダーを許可してください。',
+    action: '許可する',
+  },
+  renewal: {
+    title: 'Chalkbookを開いて通知を続けましょう',
+    body: 'アプリを開くと次の通知が設定されます。',
+  },
+};
 
-export const remindersErrors: Translation<typeof en.remindersErrors> = {};
+export const remindersErrors: Translation<typeof en.remindersErrors> = {
+  notificationsFailed: '通知の設定を開けませんでした。',
+};
 
 export const remindersConsequences: Translation<typeof en.remindersConsequences> = {};

@@ -1,7 +1,97 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/dashboard';
 
-export const dashboard: Translation<typeof en.dashboard> = {};
+export const dashboard: Translation<typeof en.dashboard> = {
+  greeting: 'Chào {{name}}',
+  empty: {
+    title: 'Một cuốn sổ mới',
+    hint: 'Các buổi học trong ngày sẽ hiện ở đây.',
+    createClass: 'Tạo lớp đầu tiên',
+    addStudent: 'Thêm học sinh',
+  },
+  add: {
+    session: 'Buổi lẻ',
+    student: 'Học sinh mới',
+    class: 'Lớp mới',
+    payment: 'Ghi nhận thanh toán',
+    package: 'Bán gói',
+    expense: 'Khoản chi mới',
+  },
+  hero: {
+    current: 'Đang học · đến {{time}}',
+    ended: 'Đã kết thúc lúc {{time}}',
+    next: 'Tiếp theo',
+    tomorrow: 'Ngày mai',
+    allPresent: 'Có mặt đủ',
+    restPresent: 'Còn lại có mặt',
+    marked_other: '{{count}} học sinh có mặt',
+    deducted_other: 'trừ {{count}} buổi trong gói',
+    charged: 'tính thêm {{amount}}',
+    undone: 'Đã bỏ điểm danh',
+  },
+  today: {
+    empty: 'Hôm nay không có buổi học.',
+  },
+  plans: {
+    title: 'Kế hoạch hôm nay',
+  },
+  seeAll: 'Xem tất cả',
+  attention: {
+    title: 'Cần xử lý',
+    seeAll: 'Xem tất cả ({{total}})',
+    itemCount_other: '{{count}} việc',
+    empty: {
+      title: 'Đã xong hết',
+      hint: 'Hiện không có việc gì cần xử lý.',
+    },
+    kinds: {
+      overdue: 'Quá hạn',
+      unmarked: 'Chưa điểm danh',
+      exhaustedPackage: 'Hết buổi',
+      dueSoon: 'Sắp đến hạn',
+      endingPackage: 'Gói sắp hết',
+      absence: 'Học bù',
+      owing: 'Chưa đóng',
+      backup: 'Sao lưu',
+    },
+    groups: {
+      overdue: '{{total}} học sinh quá hạn đóng',
+      unmarked: '{{total}} buổi chưa điểm danh',
+      exhaustedPackage: '{{total}} học sinh đã hết buổi',
+      dueSoon: '{{total}} khoản sắp đến hạn',
+      endingPackage: '{{total}} gói sắp hết',
+      absence: '{{total}} buổi nghỉ cần học bù',
+      owing: '{{total}} học sinh chưa đóng',
+    },
+    debt: {
+      title: '{{name}} còn nợ {{amount}}',
+      invoiceCount: '{{total}} phiếu học phí',
+      opening: 'Số dư ban đầu',
+      overdue_other: 'quá hạn {{count}} ngày',
+      dueToday: 'đến hạn hôm nay',
+      due: 'hạn {{date}}',
+    },
+    unmarked: '{{name}} chưa điểm danh',
+    package: {
+      exhausted: '{{name}} đã hết buổi',
+      low_other: '{{name}} còn {{count}} buổi',
+      expiring: 'Gói của {{name}} sắp hết hạn',
+      validUntil: 'dùng đến {{date}}',
+      renew: 'Bán gói mới',
+      dismiss: 'Ẩn nhắc nhở về {{name}}',
+      dismissed: 'Đã ẩn đến khi bán gói mới',
+    },
+    absence: {
+      title: '{{name}} cần học bù',
+      past: 'Nghỉ {{name}} ngày {{date}}',
+      future: 'Sẽ nghỉ {{name}} ngày {{date}}',
+    },
+    backup: {
+      title: 'Đã đến lúc sao lưu',
+      hint: 'Thay đổi gần đây chỉ có trên máy này',
+    },
+  },
+};
 
 export const dashboardErrors: Translation<typeof en.dashboardErrors> = {};
 

@@ -1,0 +1,78 @@
+import { and, desc, eq, exists, gte, isNull, ne, or, sql } from 'drizzle-orm';
+
+import { groupBy } from '../../core/collections';
+import { getPackageAlertReason, type PackageAlertReason } from '../../core/packageAlerts';
+import { type DatabaseContext, getToday, runCommand } from '../context';
+import { packageTemplates, studentPackages, students } from '../schema';
+import { getStudent, isVisibleStudent } from '../students/getStudent';
+import { hasUnusedSessions } from './packageUsage';
+
+export interface PackageAlert {
+  studentId: string;
+  studentName: string;
+  /** The template of the latest sale that can be sold again. */
+  templateId: string | null;
+  reason: PackageAlertReason;
+}
+
+const isAlertPackage = ne(studentPackages.kind, 'prepaid_session');
+
+/** Returns at most one alert for each unarchived student who has bought a package. */
+export function listPackageAlerts(context: DatabaseContext): PackageAlert[] {
+  const { db } = context;
+  const today = getToday(context);
+  const isOwnPackage = and(eq(studentPackages.studentId, students.id), isAlertPackage);
+  const lastTemplateId = db
+    .select({ id: packageTemplates.id })
+    .from(studentPackages)
+    .innerJoin(packageTemplates, eq(packageTemplates.id, studentPackages.templateId))
+    .where(and(isOwnPackage, eq(packageTemplates.isDeleted, false)))
+    .orderBy(desc(studentPackages.sequence))
+    .limit(1);
+  const buyers = db
+    .select({
+      studentId: students.id,
+      studentName: students.name,
+      isDismissed: students.isPackageAlertDismissed,
+      templateId: sql<string | null>`${lastTemplateId}`,
+    })
+    .from(students)
+    .where(
+      and(
+        isVisibleStudent,
+        eq(students.isArchived, false),
+        exists(db.select({ id: studentPackages.id }).from(studentPackages).where(isOwnPackage)),
+      ),
+    )
+    .orderBy(students.searchText)
+    .all();
+
+  const { id, studentId, sessionCount, usedSessionCount, purchaseDate, expiryDate } = studentPackages;
+  const usablePackages = db
+    .select({ id, studentId, sessionCount, usedSessionCount, purchaseDate, expiryDate })
+    .from(studentPackages)
+    .where(and(hasUnusedSessions, isAlertPackage, or(isNull(expiryDate), gte(expiryDate, today))))
+    .all();
+  const packagesByStudentId = groupBy(usablePackages, (item) => item.studentId);
+
+  return buyers.flatMap(({ isDismissed, ...buyer }) => {
+    const reason = getPackageAlertReason(packagesByStudentId.get(buyer.studentId) ?? [], today);
+    return reason === null || (isDismissed && reason.type === 'exhausted') ? [] : { ...buyer, reason };
+  });
+}
+
+/** Hides or shows the student's `exhausted` alert. The next package sale shows it again. */
+export function setPackageAlertDismissed(
+  context: DatabaseContext,
+  studentId: string,
+  isDismissed: boolean,
+): void {
+  runCommand(context, (transaction) => {
+    getStudent(transaction, studentId);
+    transaction.db
+      .update(students)
+      .set({ isPackageAlertDismissed: isDismissed })
+      .where(eq(students.id, studentId))
+      .run();
+  });
+}

@@ -1,0 +1,22 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useWorkflowContext } from '../hooks/useNotebook';
+import { useRuntime } from '../hooks/useRuntime';
+import { createReminderSync } from '../workflows/syncReminders';
+
+/**
+ * Reschedules reminders when `revision` changes (a write, midnight or the foreground) and when `context`
+ * does (a restore or another language).
+ */
+export function ReminderSync(): ReactNode {
+  const context = useWorkflowContext();
+  const revision = useStore(useRuntime().notebookStore, (state) => state.revision);
+  const [syncReminders] = useState(createReminderSync);
+
+  useEffect(() => {
+    void syncReminders(context);
+  }, [syncReminders, context, revision]);
+
+  return null;
+}
