@@ -153,5 +153,5 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['tests/support/setupNative.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

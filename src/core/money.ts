@@ -52,7 +52,7 @@ export function getDisplayDecimalCount(amount: Money, currency: string): number 
 }
 
 // Only currency marks are removed. Any other suffix ("50k", "1万") changes the value and is rejected.
-const CURRENCY_MARK = '[a-z]{0,3}\\p{Sc}|s/|đồng|dong|euros?|pesos?|yen|won|đ|d|円|원';
+const CURRENCY_MARK = '[a-z]{0,3}\\$|\\p{Sc}|s/|đồng|dong|euros?|pesos?|yen|won|đ|d|円|원';
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
 
 /** Returns milliunits, or null if `text` is not an amount of `currency` within MAX_AMOUNT. */
