@@ -30,3 +30,10 @@ export function createProfile(context: DatabaseContext, input: z.input<typeof ne
       .run();
   });
 }
+
+/** Writes `values` as given: the calling command validates them. */
+export function updateProfile(context: DatabaseContext, values: Partial<Omit<Profile, 'id'>>): void {
+  runCommand(context, ({ db }) => {
+    db.update(profiles).set(values).run();
+  });
+}

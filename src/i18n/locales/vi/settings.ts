@@ -1,8 +1,137 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/settings';
 
-export const settings: Translation<typeof en.settings> = {};
+export const settings: Translation<typeof en.settings> = {
+  title: 'Cài đặt',
+  notSet: 'Chưa đặt',
+  sections: {
+    business: 'Cơ sở của bạn',
+    invoices: 'Phiếu học phí',
+    app: 'Điện thoại này',
+    data: 'Riêng tư và dữ liệu',
+  },
+  privacyNote:
+    'Mọi dữ liệu nằm trên điện thoại này. Không có tài khoản, và không gì được gửi đi trừ khi bạn chia sẻ.',
+  text: {
+    businessName: {
+      title: 'Tên cơ sở',
+      label: 'Tên',
+      hint: 'Hiện trên các phiếu bạn chia sẻ.',
+    },
+    displayName: {
+      title: 'Tên hiển thị',
+      label: 'Tên mà phụ huynh thường gọi bạn',
+      hint: 'Dùng ở đầu phiếu và cuối tin nhắn. Để trống để dùng tên cơ sở.',
+    },
+    contactDetails: {
+      title: 'Thông tin liên hệ',
+      label: 'Điện thoại, email hoặc địa chỉ',
+      hint: 'In dưới tên của bạn.',
+    },
+    paymentDetails: {
+      title: 'Thông tin thanh toán',
+      label: 'Cách phụ huynh đóng học phí',
+      hint: 'In cạnh mã QR và thêm vào phiếu, lời nhắc gửi dạng tin nhắn.',
+    },
+    billingPolicy: {
+      title: 'Quy định học phí',
+      label: 'Thời hạn và cách đóng học phí',
+      hint: 'In ở cuối mỗi phiếu, phía trên quy định nghỉ và học bù.',
+    },
+    diaryPolicy: {
+      title: 'Quy định nghỉ và học bù',
+      label: 'Huỷ buổi, nghỉ học và học bù',
+      hint: 'In ở cuối mỗi phiếu, phía dưới quy định học phí.',
+    },
+  },
+  paymentTerm: {
+    title: 'Thời hạn đóng',
+    label: 'Số ngày đến hạn đóng',
+    hint: 'Các phiếu đã gửi giữ nguyên hạn đóng.',
+    sameDay: 'Đóng ngay ngày lập phiếu',
+    dayCount_other: '{{count}} ngày',
+  },
+  invoiceNumber: {
+    title: 'Số phiếu tiếp theo',
+    label: 'Số',
+    hint: 'Chỉ có thể tăng, để không số nào bị trùng.',
+  },
+  currency: {
+    title: 'Tiền tệ',
+    confirmTitle: 'Đổi tiền tệ sang {{currency}}?',
+    confirmMessage:
+      'Số tiền không được quy đổi. Chỉ ký hiệu thay đổi, kể cả trên phiếu cũ: {{before}} sẽ thành {{after}}.',
+    confirm: 'Đổi tiền tệ',
+  },
+  language: 'Ngôn ngữ',
+  theme: {
+    title: 'Giao diện',
+    system: 'Theo điện thoại',
+    light: 'Sáng',
+    dark: 'Tối',
+  },
+  lock: {
+    title: 'Khoá ứng dụng',
+    hint: 'Mật mã và sinh trắc học',
+  },
+  backups: {
+    title: 'Sao lưu',
+    hint: 'Sao lưu, khôi phục, chuyển máy',
+  },
+  branding: {
+    title: 'Thương hiệu',
+    hint: 'Tên hiển thị, logo và mã QR thanh toán',
+    letterhead: 'Ở đầu mỗi phiếu',
+    payment: 'Nhận học phí',
+    preview: 'Xem phiếu mẫu',
+  },
+  logo: {
+    add: 'Thêm logo',
+    addHint: 'Chọn ảnh từ thư viện',
+    changeHint: 'Đổi hoặc xoá',
+    change: 'Đổi logo',
+    remove: 'Xoá logo',
+  },
+  account: {
+    removeTitle: 'Xoá tài khoản ngân hàng?',
+    removeMessage: 'Các phiếu sẽ không còn hiện tài khoản này và mã QR của nó.',
+    title: 'Tài khoản ngân hàng',
+    edit: 'Sửa tài khoản',
+    remove: 'Xoá tài khoản',
+    holderName: 'Chủ tài khoản',
+    holderHint: 'Đúng như tên đăng ký tại ngân hàng.',
+    iban: 'IBAN',
+    bic: 'BIC (không bắt buộc)',
+    bank: 'Ngân hàng',
+    number: 'Số tài khoản',
+  },
+  qr: {
+    sources: {
+      image: 'Ảnh của tôi',
+      generated: 'Kèm số tiền',
+    },
+    imageHint: 'Dùng ảnh mã QR từ ngân hàng hoặc ví điện tử của bạn.',
+    addImage: 'Thêm ảnh QR',
+    changeImage: 'Đổi ảnh QR',
+    removeImage: 'Xoá ảnh QR',
+    schemeHints: {
+      sepa: 'Mỗi phiếu có mã SEPA kèm số tiền cần đóng và số phiếu. Số IBAN cũng được in ra.',
+      vietQr: 'Mỗi phiếu có mã VietQR kèm số tiền cần đóng và số phiếu. Số tài khoản cũng được in ra.',
+    },
+  },
+};
 
-export const settingsErrors: Translation<typeof en.settingsErrors> = {};
+export const settingsErrors: Translation<typeof en.settingsErrors> = {
+  invalidPaymentTerm: 'Nhập từ 0 đến 365 ngày.',
+  invalidInvoiceNumber: 'Nhập số từ 1 đến 99.999.999, chỉ gồm chữ số.',
+  invoiceNumberTooLow: 'Số phiếu chỉ có thể tăng. Nhập từ {{number}} trở lên.',
+  invalidIban: 'Số IBAN không hợp lệ. Hãy kiểm tra lại.',
+  ibanOutsideSepa: 'IBAN này thuộc nước ngoài khu vực SEPA. Hãy dùng ảnh QR của bạn.',
+  invalidBic: 'Nhập mã BIC gồm 8 hoặc 11 ký tự, hoặc để trống.',
+  invalidBankAccountNumber: 'Nhập số tài khoản gồm 4 đến 19 chữ số hoặc chữ cái.',
+  accountHolderTooLong: 'Dùng tối đa 70 ký tự.',
+};
 
-export const settingsConsequences: Translation<typeof en.settingsConsequences> = {};
+export const settingsConsequences: Translation<typeof en.settingsConsequences> = {
+  invoiceNumberRaised: 'Phiếu tiếp theo sẽ là {{number}}. Bạn không thể quay lại số nhỏ hơn.',
+};

@@ -1,0 +1,63 @@
+import { groupBy } from '../core/collections';
+import { getMonthPart, type LocalDate } from '../core/dates';
+import type { LineGroup } from '../core/lineGroups';
+import type { Localization } from '../i18n';
+import { joinDetails } from '../i18n/phrases';
+import type { DocumentContent } from './layout';
+
+export interface BilledNames {
+  billedStudentName: string;
+  billedGuardianName: string;
+}
+
+/** Returns the guardian's name, or the student's if there is none, with the language's honorific. */
+export function formatAddresseeName({ t }: Localization, names: BilledNames): string {
+  return t('documents.addressee', { name: names.billedGuardianName || names.billedStudentName });
+}
+
+export function buildAddressee(
+  localization: Localization,
+  label: string,
+  names: BilledNames,
+): DocumentContent['addressee'] {
+  return {
+    label,
+    name: formatAddresseeName(localization, names),
+    detail:
+      names.billedGuardianName && localization.t('documents.forStudent', { name: names.billedStudentName }),
+  };
+}
+
+/** Names each month once: "Dec 14, 16 · Jan 4". */
+function formatLessonDates({ t, formatter }: Localization, dates: LocalDate[]): string {
+  const months = [...groupBy(dates, getMonthPart)].map(([month, monthDates]) =>
+    t('documents.line.daysOfMonth', {
+      month: formatter.formatDate(month, 'shortMonth'),
+      days: monthDates.map((date) => Number(date.slice(-2))).join(t('common.listSeparator')),
+    }),
+  );
+  return joinDetails(...months);
+}
+
+/** Returns what is shown below a line's description: its lesson dates, months or session count. */
+export function formatLineDetail(
+  localization: Localization,
+  { kind, dates, sessionCount }: LineGroup,
+): string {
+  const { t, formatter } = localization;
+  switch (kind) {
+    case 'session':
+      return formatLessonDates(localization, dates);
+    case 'monthly_fee':
+      return joinDetails(
+        t('documents.line.monthlyFee'),
+        ...dates.map((date) => formatter.formatDate(date, 'monthYear')),
+      );
+    case 'package':
+      return t('documents.line.package', { count: sessionCount ?? 0 });
+    case 'prepaid_session':
+      return t('documents.line.prepaidSession');
+    case 'custom':
+      return '';
+  }
+}

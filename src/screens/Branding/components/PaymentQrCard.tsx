@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from 'react';
+
+import { Card, Inline, Pill, Text } from '../../../components/ui';
+import {
+  getBankAccount,
+  getPaymentQr,
+  getQrScheme,
+  PAYMENT_QR_SOURCES,
+  type PaymentQrSource,
+} from '../../../core/paymentQr';
+import { selectPaymentQrSource } from '../../../db/profile/branding';
+import { useCommand } from '../../../hooks/useCommand';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useProfile } from '../../../hooks/useNotebook';
+import { useToast } from '../../../hooks/useToast';
+import { GeneratedQr } from './GeneratedQr';
+import { SepaAccountSheet } from './SepaAccountSheet';
+import { UploadedQr } from './UploadedQr';
+import { VietQrAccountSheet } from './VietQrAccountSheet';
+
+const ACCOUNT_SHEETS = { sepa: SepaAccountSheet, vietQr: VietQrAccountSheet };
+
+export function PaymentQrCard(): ReactNode {
+  const { t } = useLocalization();
+  const profile = useProfile();
+  const runCommand = useCommand();
+  const showToast = useToast();
+  const [isEditingAccount, setIsEditingAccount] = useState(false);
+  const scheme = getQrScheme(profile.currency);
+  const paymentQr = getPaymentQr(profile);
+  const AccountSheet = scheme && ACCOUNT_SHEETS[scheme];
+  const title = t('documents.payment.qrCode');
+
+  function selectSource(source: PaymentQrSource): void {
+    if (source === 'generated' && getBankAccount(profile) === null) setIsEditingAccount(true);
+    else void runCommand((context) => selectPaymentQrSource(context, source));
+  }
+
+  function handleAccountSaved(): void {
+    showToast({ message: t('common.saved') });
+    setIsEditingAccount(false);
+  }
+
+  return (
+    <Card>
+      <Text variant="rowTitle">{title}</Text>
+      {scheme && (
+        <Inline wrap role="radiogroup" aria-label={title}>
+          {PAYMENT_QR_SOURCES.map((source) => (
+            <Pill
+              key={source}
+              role="radio"
+              label={t(`settings.qr.sources.${source}`)}
+              isSelected={source === (paymentQr?.source ?? 'image')}
+              onPress={() => selectSource(source)}
+            />
+          ))}
+        </Inline>
+      )}
+      {paymentQr?.source === 'generated' ? (
+        <GeneratedQr account={paymentQr.account} onEdit={() => setIsEditingAccount(true)} />
+      ) : (
+        <UploadedQr fileName={profile.paymentQrFileName} />
+      )}
+      {isEditingAccount && AccountSheet && (
+        <AccountSheet onSaved={handleAccountSaved} onClose={() => setIsEditingAccount(false)} />
+      )}
+    </Card>
+  );
+}
