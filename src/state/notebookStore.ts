@@ -4,6 +4,7 @@ import { generateSessions } from '../db/classes/generateSessions';
 import { findProfile } from '../db/profile/profile';
 import type { Profile } from '../db/schema';
 import type { DeviceServices } from '../device';
+import { deleteUnusedFiles } from '../workflows/backup/cleanup';
 import { type Notebook, openActiveNotebook } from '../workflows/notebook';
 
 export interface NotebookState {
@@ -15,9 +16,24 @@ export interface NotebookState {
   /** Increases whenever loaded data may be out of date. */
   revision: number;
   open: () => Promise<void>;
+  /** Replaces the open notebook with the one that a restore or an undo made active. */
+  reopen: () => Promise<void>;
   notifyDataChanged: () => void;
   /** Extends the rolling schedule from today. */
   refreshSchedule: () => void;
+}
+
+async function loadActiveNotebook(
+  device: DeviceServices,
+): Promise<Pick<NotebookState, 'notebook' | 'profile' | 'openError'>> {
+  let notebook: Notebook | undefined;
+  try {
+    notebook = await openActiveNotebook(device);
+    return { notebook, profile: findProfile(notebook.context), openError: null };
+  } catch (error) {
+    notebook?.close();
+    return { notebook: null, profile: undefined, openError: error as Error };
+  }
 }
 
 export function createNotebookStore(device: DeviceServices): StoreApi<NotebookState> {
@@ -27,13 +43,16 @@ export function createNotebookStore(device: DeviceServices): StoreApi<NotebookSt
     profile: undefined,
     revision: 0,
     async open() {
-      try {
-        const notebook = await openActiveNotebook(device);
-        set({ notebook, profile: findProfile(notebook.context), openError: null });
-      } catch (error) {
-        set({ notebook: null, openError: error as Error });
-      }
+      set(await loadActiveNotebook(device));
       get().refreshSchedule();
+      await deleteUnusedFiles(device);
+    },
+    async reopen() {
+      const replacedNotebook = get().notebook;
+      set(await loadActiveNotebook(device));
+      get().refreshSchedule();
+      replacedNotebook?.close();
+      await deleteUnusedFiles(device);
     },
     notifyDataChanged() {
       const { notebook, profile, revision } = get();

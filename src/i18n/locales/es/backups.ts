@@ -1,8 +1,114 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/backups';
 
-export const backups: Translation<typeof en.backups> = {};
+export const backups: Translation<typeof en.backups> = {
+  title: 'Copias de seguridad',
+  restoreBackup: 'Restaurar una copia',
+  backUpAndExport: 'Crear copia y exportar',
+  backUpOnly: 'Crear copia solo en este teléfono',
+  created: 'Copia creada',
+  dateTime: '{{date}}, {{time}}',
+  invoiceCount_one: '{{count}} nota de cobro',
+  invoiceCount_other: '{{count}} notas de cobro',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  status: {
+    exported: 'Todo está exportado',
+    exportedHint: 'No hay cambios desde la última exportación.',
+    unexported: 'Hay cambios sin exportar',
+    due: 'Es hora de exportar una copia',
+    unexportedHint: 'Los cambios desde el {{date}} solo están en este teléfono.',
+    advice:
+      'Si pierdes el teléfono, pierdes sus copias. Exporta una a un ordenador o a una carpeta privada: quien tenga el archivo puede leerlo.',
+  },
+  list: {
+    title: 'En este teléfono',
+    empty: 'Aún no hay copias. Aquí se guardan las cinco últimas.',
+    rotation: 'Se guardan las cinco últimas. La sexta sustituye a la más antigua.',
+    exported: 'Exportada',
+  },
+  export: {
+    action: 'Exportar',
+    title: '¿Has guardado el archivo?',
+    message: 'Cuenta como exportada cuando está guardada fuera de este teléfono.',
+    confirm: 'Sí, está guardado',
+    cancel: 'Todavía no',
+    done: 'Copia exportada',
+  },
+  delete: {
+    title: '¿Eliminar esta copia?',
+    message: 'Se elimina de este teléfono. Tu cuaderno y los archivos exportados no cambian.',
+    done: 'Copia eliminada',
+  },
+  restore: {
+    action: 'Restaurar',
+    fromFile: 'Restaurar desde un archivo',
+    fromFileHint: 'Una copia exportada de este u otro teléfono',
+    title: '¿Restaurar esta copia?',
+    warning: 'Sustituye todo lo que hay en tu cuaderno. Podrás deshacerlo en Copias de seguridad.',
+    recoveryNote: 'El cuaderno que no se pudo abrir se queda intacto en este teléfono.',
+    done: 'Copia restaurada',
+  },
+  counts: {
+    studentCount: 'Alumnos',
+    classCount: 'Grupos',
+    sessionCount: 'Clases',
+    invoiceCount: 'Notas de cobro',
+    paymentCount: 'Pagos',
+    imageCount: 'Imágenes',
+  },
+  safetyCopy: {
+    undo: 'Deshacer la restauración',
+    redo: 'Rehacer la restauración',
+    hint: 'Vuelve a tu cuaderno del {{dateTime}}',
+    message:
+      'Tu cuaderno vuelve a como estaba el {{dateTime}}. Lo que contiene ahora pasa a ser la copia de reserva.',
+    done: 'Tu cuaderno ha vuelto',
+    delete: 'Eliminar la copia de reserva',
+    deleteMessage: 'Ya no podrás volver a tu cuaderno del {{dateTime}}.',
+    deleted: 'Copia de reserva eliminada',
+  },
+  progress: {
+    backingUp: 'Creando la copia…',
+    checking: 'Comprobando la copia…',
+    hint: 'No cierres Chalkbook.',
+    percent: '{{percent}} %',
+  },
+  failure: {
+    backup: 'No se creó la copia',
+    restore: 'No se restauró nada',
+    other: 'No se pudo completar',
+  },
+  recovery: {
+    title: 'No se pudo abrir tu cuaderno',
+    hint: 'Sigue intacto. Comprueba que el teléfono tiene espacio libre y reinténtalo, o restaura una copia.',
+    tooNewTitle: 'Actualiza Chalkbook',
+    tooNewHint:
+      'Tu cuaderno se guardó con una versión más reciente y sigue intacto. Actualiza la app para abrirlo, o restaura una copia.',
+    retryFailed: 'Sigue sin poder abrirse.',
+  },
+};
 
-export const backupsErrors: Translation<typeof en.backupsErrors> = {};
+export const backupsErrors: Translation<typeof en.backupsErrors> = {
+  backupEmpty: 'Ese archivo está vacío. Exporta la copia de nuevo y elige el archivo nuevo.',
+  backupForeign:
+    'Ese archivo no es una copia de Chalkbook. Elige el que se creó con «Crear copia y exportar».',
+  backupTooNew:
+    'Esa copia se creó con una versión más reciente de Chalkbook. Actualiza la app para restaurarla.',
+  backupIncomplete: 'Falta una parte de esa copia. Puede que no terminara de copiarse o descargarse.',
+  backupCorrupt: 'Esa copia está dañada y no se puede leer. Prueba con otra.',
+  backupDuplicateRecord: 'Esa copia está dañada: contiene un registro repetido. Prueba con otra.',
+  backupMissingRecord:
+    'Esa copia está dañada: menciona un alumno u otro registro que no contiene. Prueba con otra.',
+  backupInconsistent:
+    'Esa copia está dañada: la asistencia, las notas de cobro y los pagos no cuadran. Prueba con otra.',
+  backupInvalidImage: 'Esa copia está dañada: una de sus imágenes no es válida. Prueba con otra.',
+  backupTooLarge: 'Ese archivo supera los 2 GB, más que cualquier copia de Chalkbook.',
+  backupSizeExceeded: 'La copia superaría los 2 GB. Quita algunas fotos de recibos antiguos y reinténtalo.',
+  backupNotVerified: 'La copia nueva no superó la comprobación y no se guardó. Las anteriores siguen igual.',
+  backupInterrupted: 'Tu cuaderno cambió mientras se creaba la copia. Reinténtalo.',
+  backupUnreadable: 'No se pudo abrir ese archivo. Guárdalo primero en este teléfono y vuelve a elegirlo.',
+  backupFileMissing: 'El archivo de esa copia ya no está en este teléfono.',
+};
 
 export const backupsConsequences: Translation<typeof en.backupsConsequences> = {};

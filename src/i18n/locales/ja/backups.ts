@@ -1,8 +1,115 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/backups';
 
-export const backups: Translation<typeof en.backups> = {};
+export const backups: Translation<typeof en.backups> = {
+  title: 'バックアップ',
+  restoreBackup: 'バックアップから復元',
+  backUpAndExport: 'バックアップして書き出す',
+  backUpOnly: 'この端末にだけバックアップ',
+  created: 'バックアップしました',
+  dateTime: '{{date}} {{time}}',
+  invoiceCount_other: '請求書{{count}}件',
+  kilobytes: '{{size}} KB',
+  megabytes: '{{size}} MB',
+  status: {
+    exported: 'すべて書き出し済みです',
+    exportedHint: '前回の書き出しから変更はありません。',
+    unexported: '書き出していない変更があります',
+    due: 'バックアップを書き出しましょう',
+    unexportedHint: '{{date}}以降の変更はこの端末にしかありません。',
+    advice:
+      '端末をなくすとバックアップも失われます。ファイルは誰でも読めるため、パソコンや自分専用のドライブに書き出してください。',
+  },
+  list: {
+    title: 'この端末のバックアップ',
+    empty: 'まだありません。最新の5件がここに保存されます。',
+    rotation: '最新の5件を保存します。6件目を作ると最も古いものが消えます。',
+    exported: '書き出し済み',
+  },
+  export: {
+    action: '書き出す',
+    title: 'ファイルを保存しましたか？',
+    message: 'この端末以外の場所に保存すると、書き出し済みになります。',
+    confirm: '保存しました',
+    cancel: 'まだです',
+    done: 'バックアップを書き出しました',
+  },
+  delete: {
+    title: 'このバックアップを削除しますか？',
+    message: 'この端末から削除されます。現在のデータと書き出したファイルは残ります。',
+    done: 'バックアップを削除しました',
+  },
+  restore: {
+    action: '復元',
+    fromFile: 'ファイルから復元',
+    fromFileHint: 'この端末や別の端末から書き出したもの',
+    title: 'このバックアップを復元しますか？',
+    warning: '現在のデータはすべて置き換えられます。あとで「バックアップ」から元に戻せます。',
+    recoveryNote: '開けなかったデータは、そのままこの端末に残ります。',
+    done: '復元しました',
+  },
+  counts: {
+    studentCount: '生徒',
+    classCount: 'クラス',
+    sessionCount: 'レッスン',
+    invoiceCount: '請求書',
+    paymentCount: '入金',
+    imageCount: '画像',
+  },
+  safetyCopy: {
+    undo: '復元を取り消す',
+    redo: '復元をやり直す',
+    hint: '{{dateTime}}時点のデータに戻します',
+    message: '{{dateTime}}時点のデータに戻ります。現在のデータは控えとして残ります。',
+    done: 'データを戻しました',
+    delete: '控えを削除',
+    deleteMessage: '{{dateTime}}時点のデータには戻せなくなります。',
+    deleted: '控えを削除しました',
+  },
+  progress: {
+    backingUp: 'バックアップ中…',
+    checking: 'バックアップを確認中…',
+    hint: 'Chalkbookを開いたままにしてください。',
+    percent: '{{percent}}%',
+  },
+  failure: {
+    backup: 'バックアップできませんでした',
+    restore: '復元できませんでした',
+    other: '完了できませんでした',
+  },
+  recovery: {
+    title: 'データを開けませんでした',
+    hint: 'データには手を加えていません。空き容量を確認して再試行するか、バックアップから復元してください。',
+    tooNewTitle: 'Chalkbookを更新してください',
+    tooNewHint:
+      'データは新しいバージョンで保存されたもので、そのまま残っています。アプリを更新するか、バックアップから復元してください。',
+    retryFailed: 'まだ開けません。',
+  },
+};
 
-export const backupsErrors: Translation<typeof en.backupsErrors> = {};
+export const backupsErrors: Translation<typeof en.backupsErrors> = {
+  backupEmpty: 'ファイルが空です。バックアップを書き出し直して、新しいファイルを選んでください。',
+  backupForeign:
+    'Chalkbookのバックアップではありません。「バックアップして書き出す」で作ったファイルを選んでください。',
+  backupTooNew:
+    '新しいバージョンのChalkbookで作られたバックアップです。アプリを更新してから復元してください。',
+  backupIncomplete:
+    'バックアップの一部が欠けています。コピーやダウンロードが途中で終わった可能性があります。',
+  backupCorrupt: 'バックアップが壊れていて読み取れません。別のものをお試しください。',
+  backupDuplicateRecord: 'バックアップが壊れています。同じ記録が重複しています。別のものをお試しください。',
+  backupMissingRecord:
+    'バックアップが壊れています。必要な生徒などの記録がありません。別のものをお試しください。',
+  backupInconsistent:
+    'バックアップが壊れています。出欠・請求書・入金の内容が一致しません。別のものをお試しください。',
+  backupInvalidImage:
+    'バックアップが壊れています。正しくない画像が含まれています。別のものをお試しください。',
+  backupTooLarge: '2 GBを超えるファイルはChalkbookのバックアップではありません。',
+  backupSizeExceeded: 'バックアップが2 GBを超えます。古い領収書の写真を減らしてから再試行してください。',
+  backupNotVerified:
+    '新しいバックアップは検証に通らなかったため保存しませんでした。以前のものはそのままです。',
+  backupInterrupted: 'バックアップ中にデータが変更されました。もう一度お試しください。',
+  backupUnreadable: 'ファイルを開けませんでした。端末に保存してから選び直してください。',
+  backupFileMissing: 'このバックアップのファイルは端末にありません。',
+};
 
 export const backupsConsequences: Translation<typeof en.backupsConsequences> = {};

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { Backup } from '../../db/catalog/schema';
+import { useLocalization } from '../../hooks/useLocalization';
+import { formatFileSize, formatTimestamp } from '../../i18n/backupPhrases';
+import { joinDetails } from '../../i18n/phrases';
+import { IconTile, Row } from '../ui';
+
+export function BackupRow({ backup, onPress }: { backup: Backup; onPress: () => unknown }): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { isExported } = backup;
+  return (
+    <Row
+      title={formatTimestamp(localization, backup.createdAt)}
+      subtitle={joinDetails(
+        t('common.studentCount', { count: backup.studentCount }),
+        t('backups.invoiceCount', { count: backup.invoiceCount }),
+        formatFileSize(localization, backup.byteCount),
+        isExported && t('backups.list.exported'),
+      )}
+      leading={
+        <IconTile
+          icon={isExported ? 'checkmark-done' : 'phone-portrait-outline'}
+          tone={isExported ? 'success' : 'primary'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
