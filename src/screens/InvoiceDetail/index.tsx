@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/ui';
+import { ErrorScreen } from '../../components/ui';
+import { getInvoiceDetail } from '../../db/invoices/invoiceDetail';
+import { usePageLimit } from '../../hooks/usePageLimit';
+import { useQuery } from '../../hooks/useQuery';
+import type { RouteProps } from '../../navigation/params';
+import { InvoiceView } from './components/InvoiceView';
 
-export function InvoiceDetailScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+export function InvoiceDetailScreen({ route }: RouteProps<'InvoiceDetail'>): ReactNode {
+  const { limit, loadMore } = usePageLimit();
+  const query = useQuery(getInvoiceDetail, route.params.invoiceId, limit);
+  if (query.status === 'error') return <ErrorScreen query={query} />;
+  return <InvoiceView detail={query.data} onLoadMorePayments={loadMore} />;
 }

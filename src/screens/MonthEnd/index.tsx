@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/ui';
+import { ErrorScreen } from '../../components/ui';
+import { getDefaultBillingMonth } from '../../db/monthEnd/monthEndReview';
+import { useQuery } from '../../hooks/useQuery';
+import { MonthReview } from './components/MonthReview';
 
 export function MonthEndScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const query = useQuery(getDefaultBillingMonth);
+  if (query.status === 'error') return <ErrorScreen query={query} />;
+  return <MonthReview initialMonth={query.data} />;
 }

@@ -1,7 +1,99 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/invoices';
 
-export const invoices: Translation<typeof en.invoices> = {};
+export const invoices: Translation<typeof en.invoices> = {
+  draftTitle: 'Borrador',
+  row: {
+    noLines: 'Aún sin conceptos',
+    paid: '{{amount}} pagados',
+    due: 'vence el {{date}}',
+    monthlyFee: 'Mensualidad de {{name}}',
+  },
+  issueDate: 'Fecha de emisión',
+  dueDate: 'Vencimiento',
+  lines: 'Conceptos',
+  lineKinds: {
+    package: 'Bono',
+    prepaid_session: 'Clase suelta',
+    session: 'Clase impartida',
+    monthly_fee: 'Mensualidad',
+    custom: 'Otro concepto',
+  },
+  list: {
+    add: 'Nueva nota de cobro',
+    search: 'Alumno o número',
+    closeSearch: 'Cerrar la búsqueda',
+    outstanding: 'Pendiente de cobro',
+    drafts: 'Borradores',
+    emptyTitle: 'Aún no hay notas de cobro',
+    emptyHint: 'Las clases que marques y los bonos que vendas se reúnen aquí como borradores.',
+    emptyStatuses: {
+      draft: 'No hay borradores por enviar.',
+      issued: 'Ninguna nota espera su primer pago.',
+      partially_paid: 'No hay notas con pago parcial.',
+      paid: 'Aún no hay notas pagadas.',
+      void: 'No hay notas anuladas.',
+    },
+  },
+  sent: {
+    title: '¿La has enviado?',
+    message: 'Una vez enviada, cuenta en el saldo y sus conceptos quedan fijados.',
+    yes: 'Sí, enviada',
+    no: 'Todavía no',
+  },
+  actions: {
+    sharePdf: 'Compartir PDF',
+    shareText: 'Compartir como texto',
+    print: 'Imprimir',
+    markSent: 'Marcar como enviada',
+    remind: 'Enviar un recordatorio',
+    showQr: 'Mostrar el QR de pago',
+    editTerms: 'Vencimiento y notas',
+    correct: 'Corregir la nota',
+    void: 'Anular la nota',
+    deleteDraft: 'Eliminar el borrador',
+  },
+  detail: {
+    payments: 'Pagos',
+    issued: 'Marcada como enviada',
+    voidTitle: '¿Anular esta nota de cobro?',
+    voided: 'Nota de cobro anulada',
+    deleteTitle: '¿Eliminar este borrador?',
+    deleted: 'Borrador eliminado',
+    overdue_one: 'El pago lleva {{count}} día de retraso.',
+    overdue_other: 'El pago lleva {{count}} días de retraso.',
+    replaced: 'Esta nota fue sustituida por otra corregida.',
+    replaces: 'Esta nota corrige una anterior.',
+    openInvoice: 'Abrir {{number}}',
+  },
+  editor: {
+    editTitle: 'Editar borrador',
+    noLines: 'Añade un bono, una clase suelta u otro concepto.',
+    addLine: 'Añadir un concepto',
+    removeLine: 'Quitar el concepto',
+    lineHints: {
+      package: 'Sus clases se pueden usar de inmediato',
+      prepaid_session: 'Se paga por adelantado y no se vuelve a cobrar',
+      custom: 'Libros, tasas de examen u otros',
+    },
+    template: 'Bono',
+    description: 'Descripción',
+    quantity: 'Cantidad',
+    sessionCount: 'Clases por bono',
+    coverLessons_one: 'Usar el bono para {{count}} clase ya cargada',
+    coverLessons_other: 'Usar el bono para {{count}} clases ya cargadas',
+    whenSent: 'Al enviarla',
+    afterDays_one: 'En {{count}} día',
+    afterDays_other: 'En {{count}} días',
+    notesHint: 'Se imprimen en la nota de cobro.',
+    correctionNotice: 'Al guardar se anula {{number}} y se emite otra nota, que conserva sus pagos y bonos.',
+    corrected: {
+      title: '¿Enviar la nota corregida?',
+      message: 'La familia aún tiene la anterior, que ya está anulada.',
+      later: 'Ahora no',
+    },
+  },
+};
 
 export const invoicesErrors: Translation<typeof en.invoicesErrors> = {};
 

@@ -1,8 +1,42 @@
 import type { Translation } from '../../translation';
 import type * as en from '../en/monthEnd';
 
-export const monthEnd: Translation<typeof en.monthEnd> = {};
+export const monthEnd: Translation<typeof en.monthEnd> = {
+  title: '초안 보내기',
+  previousMonth: '이전 달',
+  nextMonth: '다음 달',
+  toSend: '보낼 청구서',
+  sent: '보냄',
+  allSent: '모두 보냈어요',
+  progress_other: '{{count}}가족 중 {{sent}}가족에게 보냈어요',
+  position: '{{total}}가족 중 {{position}}번째',
+  laterLines_other: '이후 {{count}}건은 다음 초안으로',
+  start: '보내기 시작',
+  resume: '이어서 보내기',
+  skip: '건너뛰기',
+  stop: '잠시 멈추기',
+  unmarked: {
+    title_other: '출석 체크하지 않은 지난 수업 {{count}}회',
+    message: '빠지는 금액이 없도록 먼저 출석을 체크하세요.',
+  },
+  unbilled: {
+    message: '{{month}} 월 수강료가 아직 청구되지 않았어요.',
+    action: '해당 월 확인',
+  },
+  fees: {
+    add_other: '월 수강료 {{count}}건 추가',
+    added_other: '월 수강료 {{count}}건을 추가했어요',
+    waive: '이 달 수강료는 청구하지 않기',
+    waiveConfirm: '청구하지 않기',
+  },
+  empty: {
+    title: '보낼 청구서가 없어요',
+    hint: '이 달에는 초안이나 월 수강료가 없어요.',
+  },
+};
 
 export const monthEndErrors: Translation<typeof en.monthEndErrors> = {};
 
-export const monthEndConsequences: Translation<typeof en.monthEndConsequences> = {};
+export const monthEndConsequences: Translation<typeof en.monthEndConsequences> = {
+  monthlyFeesWaived_other: '월 수강료 {{count}}건({{amount}})은 앞으로도 청구되지 않아요.',
+};

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { getSignedAmount } from '../core/allocation';
+import type { PaymentListItem } from '../db/payments/listPayments';
+import { useLocalization } from '../hooks/useLocalization';
+import { joinDetails } from '../i18n/phrases';
+import { DateTile, Row, Text } from './ui';
+
+/** Opens the payment or refund. */
+export function PaymentRow({ payment }: { payment: PaymentListItem }): ReactNode {
+  const navigation = useNavigation();
+  const { t, formatter } = useLocalization();
+  const tone = payment.kind === 'refund' ? 'accent' : 'success';
+  return (
+    <Row
+      title={t(`payments.kinds.${payment.kind}`)}
+      subtitle={joinDetails(
+        t(`common.paymentMethods.${payment.method}`),
+        payment.invoiceNumber,
+        payment.note,
+      )}
+      leading={<DateTile date={payment.date} tone={tone} />}
+      trailing={
+        <Text variant="rowTitle" tone={tone}>
+          {formatter.formatAmount(getSignedAmount(payment))}
+        </Text>
+      }
+      onPress={() => navigation.navigate('PaymentEditor', { paymentId: payment.id })}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import { Button, EmptyState, ErrorScreen, ListScreen } from '../../../components/ui';
+import type { LocalMonth } from '../../../core/dates';
+import { getMonthEndReview, type StudentBill } from '../../../db/monthEnd/monthEndReview';
+import { prepareMonthEnd } from '../../../db/monthEnd/prepareMonthEnd';
+import { useCommand } from '../../../hooks/useCommand';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useQuery } from '../../../hooks/useQuery';
+import { listRecipients, type Recipient } from '../recipients';
+import { BillRow } from './BillRow';
+import { DueFeeButtons } from './DueFeeButtons';
+import { MonthCard } from './MonthCard';
+import { ReviewWarnings } from './ReviewWarnings';
+import { SendSheet } from './SendSheet';
+
+export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): ReactNode {
+  const navigation = useNavigation();
+  const { t, formatter } = useLocalization();
+  const runCommand = useCommand();
+  const [month, setMonth] = useState(initialMonth);
+  const [queue, setQueue] = useState<Recipient[] | null>(null);
+  const query = useQuery(getMonthEndReview, month);
+  if (query.status === 'error') return <ErrorScreen title={t('monthEnd.title')} query={query} />;
+
+  const review = query.data;
+  const unsent = listRecipients(
+    formatter,
+    review.bills.filter(({ isSent }) => !isSent),
+  );
+  const sent = listRecipients(
+    formatter,
+    review.bills.filter(({ isSent }) => isSent),
+  );
+
+  function openBill({ studentId, invoiceIds: [invoiceId, ...otherIds] }: StudentBill): void {
+    if (invoiceId !== undefined && otherIds.length === 0) navigation.navigate('InvoiceDetail', { invoiceId });
+    else navigation.navigate('StudentDetail', { studentId });
+  }
+
+  function renderFooter(): ReactNode {
+    if (review.dueFeeCount > 0) return <DueFeeButtons month={month} feeCount={review.dueFeeCount} />;
+    if (unsent.length === 0) return null;
+    return (
+      <Button
+        variant="filled"
+        icon="paper-plane-outline"
+        label={sent.length > 0 ? t('monthEnd.resume') : t('monthEnd.start')}
+        onPress={() =>
+          runCommand((context) => prepareMonthEnd(context, month), { onSuccess: () => setQueue(unsent) })
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('monthEnd.title')}
+        header={
+          <>
+            <MonthCard month={month} onChange={setMonth} unsent={unsent} sent={sent} />
+            <ReviewWarnings review={review} onSelectMonth={setMonth} />
+          </>
+        }
+        items={[...unsent, ...sent].flatMap(({ bills }) => bills)}
+        getKey={({ studentId, isSent }) => `${studentId}:${isSent}`}
+        getSectionTitle={({ isSent }) => (isSent ? t('monthEnd.sent') : t('monthEnd.toSend'))}
+        renderItem={(bill) => <BillRow bill={bill} onPress={() => openBill(bill)} />}
+        emptyState={
+          <EmptyState
+            icon="paper-plane-outline"
+            title={t('monthEnd.empty.title')}
+            hint={t('monthEnd.empty.hint')}
+          >
+            <Button
+              icon="add"
+              label={t('invoices.list.add')}
+              onPress={() => navigation.navigate('InvoiceEditor', {})}
+            />
+          </EmptyState>
+        }
+        footer={renderFooter()}
+      />
+      {queue && <SendSheet month={month} queue={queue} onClose={() => setQueue(null)} />}
+    </>
+  );
+}

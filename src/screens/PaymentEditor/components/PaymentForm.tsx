@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import { StudentField } from '../../../components/RecordFields';
+import {
+  AmountField,
+  Card,
+  ChoiceField,
+  DateField,
+  FieldRow,
+  FormScreen,
+  TextField,
+} from '../../../components/ui';
+import { PAYMENT_METHODS } from '../../../core/allocation';
+import { getAmountDue, type PaymentFormData } from '../../../db/payments/paymentForm';
+import { paymentSchema, savePayment } from '../../../db/payments/savePayment';
+import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useNotebook } from '../../../hooks/useNotebook';
+import type { PaymentValues } from '../values';
+import { InvoiceField } from './InvoiceField';
+import { PaymentEffect } from './PaymentEffect';
+import { SavedPaymentActions } from './SavedPaymentActions';
+import { StudentSummary } from './StudentSummary';
+
+interface PaymentFormProps {
+  data: PaymentFormData;
+  onSelectStudent: (studentId: string) => void;
+  onSaved: (paymentId: string, values: PaymentValues) => void;
+}
+
+export function PaymentForm({
+  data: { student, values, invoices },
+  onSelectStudent,
+  onSaved,
+}: PaymentFormProps): ReactNode {
+  const { t } = useLocalization();
+  const { context } = useNotebook();
+  const form = useCommandForm({ schema: paymentSchema, defaultValues: values, save: savePayment, onSaved });
+  const { control } = form;
+  const { id: paymentId, kind } = values;
+  const isNew = paymentId === undefined;
+
+  function prefillAmount(invoiceId: string): void {
+    if (student && !form.getFieldState('amount').isTouched)
+      form.setValue('amount', getAmountDue(context, student, invoiceId));
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={isNew ? t(`payments.${kind}.createTitle`) : t(`payments.kinds.${kind}`)}
+      subtitle={isNew ? undefined : (invoices.find(({ id }) => id === values.invoiceId)?.number ?? undefined)}
+      summary={
+        student && (isNew || form.isDirty) && <PaymentEffect control={control} studentName={student.name} />
+      }
+    >
+      {student && <StudentSummary student={student} />}
+      <Card>
+        {!student && (
+          <StudentField
+            control={control}
+            name="studentId"
+            label={t('common.fields.student')}
+            onSelect={onSelectStudent}
+          />
+        )}
+        <FieldRow>
+          <AmountField
+            control={control}
+            name="amount"
+            label={t('common.fields.amount')}
+            autoFocus={student !== null && values.amount === undefined}
+          />
+          <DateField control={control} name="date" label={t('common.fields.date')} />
+        </FieldRow>
+        <ChoiceField
+          control={control}
+          name="method"
+          label={t('payments.method')}
+          options={PAYMENT_METHODS.map((value) => ({ value, label: t(`common.paymentMethods.${value}`) }))}
+        />
+        {isNew && invoices.length > 0 && (
+          <InvoiceField control={control} invoices={invoices} onSelect={prefillAmount} />
+        )}
+        <TextField control={control} name="note" label={t('payments.note')} isLast />
+      </Card>
+      {!isNew && <SavedPaymentActions paymentId={paymentId} kind={kind} isDirty={form.isDirty} />}
+    </FormScreen>
+  );
+}

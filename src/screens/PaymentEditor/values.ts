@@ -1,0 +1,5 @@
+import type { z } from 'zod';
+
+import type { paymentSchema } from '../../db/payments/savePayment';
+
+export type PaymentValues = z.input<typeof paymentSchema>;
