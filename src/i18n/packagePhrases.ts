@@ -43,3 +43,10 @@ export function formatTemplateTerms(
     validityDays !== null && t('packages.dayCount', { count: validityDays }),
   );
 }
+
+export function formatPackageUsage(
+  { t }: Localization,
+  { usedSessionCount, sessionCount }: { usedSessionCount: number; sessionCount: number },
+): string {
+  return t('packages.usage', { used: usedSessionCount, total: sessionCount });
+}

@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
 
+import type { PaymentMethod } from '../../core/allocation';
 import { requireRecord } from '../../core/errors';
 import type { Debt } from '../../core/familyPayment';
 import { type Money, sumAmounts } from '../../core/money';
 import type { DatabaseContext } from '../context';
+import { getLastPaymentMethod } from '../payments/listPayments';
 import { families, students } from '../schema';
 import { type AccountSummary, type StudentAccount, summarizeAccounts } from '../students/accountSummaries';
 
@@ -15,6 +17,7 @@ export interface Family extends AccountSummary {
   debts: Debt[];
   /** Unlike `balance`, it is not offset by a sibling's credit. */
   debtAmount: Money;
+  lastPaymentMethod: PaymentMethod;
 }
 
 export function getFamily(context: DatabaseContext, familyId: string): Family {
@@ -35,6 +38,7 @@ export function getFamily(context: DatabaseContext, familyId: string): Family {
     members,
     debts,
     debtAmount: sumAmounts(debts.map(({ amount }) => amount)),
+    lastPaymentMethod: getLastPaymentMethod(context),
     balance: sumAmounts(members.map(({ balance }) => balance)),
     uninvoicedAmount: sumAmounts(members.map(({ uninvoicedAmount }) => uninvoicedAmount)),
     openingDebtAmount: sumAmounts(members.map(({ openingDebtAmount }) => openingDebtAmount)),

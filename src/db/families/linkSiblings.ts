@@ -6,6 +6,7 @@ import { idSchema, nameSchema, optionalNameSchema, parseInput } from '../../core
 import { type DatabaseContext, runCommand } from '../context';
 import { families, type Student, students } from '../schema';
 import { getStudent } from '../students/getStudent';
+import { saveStudent } from '../students/saveStudent';
 
 const MIN_MEMBER_COUNT = 2;
 
@@ -42,19 +43,29 @@ export function linkSiblings(context: DatabaseContext, studentIds: string[], nam
   });
 }
 
-/** Takes the student out of their family, and deletes a family that is left with one member. */
-export function unlinkSibling(context: DatabaseContext, studentId: string): void {
+/** Creates a student named `name` with the guardian and contacts of `studentId`, and links the two. */
+export function createSibling(context: DatabaseContext, studentId: string, name: string): void {
   runCommand(context, (transaction) => {
+    const { guardianName, phone, email } = getStudent(transaction, studentId);
+    linkSiblings(transaction, [studentId, saveStudent(transaction, { name, guardianName, phone, email })]);
+  });
+}
+
+/** Takes the student out of their family, and deletes a family that is left with one member. */
+export function unlinkSibling(context: DatabaseContext, studentId: string): { isFamilyDeleted: boolean } {
+  return runCommand(context, (transaction) => {
     const { db } = transaction;
     const { familyId } = getStudent(transaction, studentId);
-    if (familyId === null) return;
+    if (familyId === null) return { isFamilyDeleted: false };
     db.update(students).set({ familyId: null }).where(eq(students.id, studentId)).run();
     const members = db
       .select({ id: students.id })
       .from(students)
       .where(eq(students.familyId, familyId))
       .all();
-    if (members.length < MIN_MEMBER_COUNT) db.delete(families).where(eq(families.id, familyId)).run();
+    const isFamilyDeleted = members.length < MIN_MEMBER_COUNT;
+    if (isFamilyDeleted) db.delete(families).where(eq(families.id, familyId)).run();
+    return { isFamilyDeleted };
   });
 }
 

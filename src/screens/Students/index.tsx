@@ -5,6 +5,7 @@ import {
   Button,
   EmptyState,
   ErrorScreen,
+  IconButton,
   ListScreen,
   NoSearchResults,
   PillTabs,
@@ -28,6 +29,10 @@ export function StudentsScreen(): ReactNode {
     label: t('students.list.add'),
     onPress: () => navigation.navigate('StudentEditor', {}),
   };
+  const importAction = {
+    label: t('students.list.import'),
+    onPress: () => navigation.navigate('StudentImport'),
+  };
   const emptyState = (
     <EmptyState
       icon="people-outline"
@@ -35,6 +40,7 @@ export function StudentsScreen(): ReactNode {
       hint={t(`students.list.empty.${filter}.hint`)}
     >
       <Button variant="filled" icon="add" {...addAction} />
+      {filter === 'active' && <Button variant="text" {...importAction} />}
     </EmptyState>
   );
 
@@ -42,6 +48,7 @@ export function StudentsScreen(): ReactNode {
     <ListScreen
       title={t('students.list.title')}
       subtitle={t('common.studentCount', { count: students.length })}
+      actions={<IconButton variant="tile" icon="download-outline" {...importAction} />}
       toolbar={
         <>
           <SearchField label={t('students.list.search')} value={search} onChange={setSearch} />

@@ -5,6 +5,7 @@ export const students: Translation<typeof en.students> = {
   list: {
     title: 'Alumnos',
     add: 'Añadir un alumno',
+    import: 'Importar de una hoja de cálculo',
     search: 'Nombre, familiar, teléfono o correo',
     filters: {
       active: 'Todos',
@@ -33,8 +34,82 @@ export const students: Translation<typeof en.students> = {
     guardianName: 'Padre, madre o tutor legal',
     guardianHint: 'Las notas de cobro se dirigen a esta persona.',
   },
+  account: {
+    balance: 'Saldo',
+    owing: 'Con deuda',
+    inCredit: 'Saldo a favor',
+    settled: 'Al día',
+    uninvoiced: '{{amount}} aún sin nota de cobro',
+    openingDebt: 'Incluye {{amount}} de deuda anterior a Chalkbook',
+    recordPayment: 'Registrar pago',
+    createInvoice: 'Crear nota de cobro',
+    refund: 'Devolver saldo',
+    shareStatement: 'Compartir extracto',
+    statement: 'Extracto',
+  },
+  detail: {
+    packages: 'Bonos',
+    showAll: 'Ver todos',
+    morePackages_one: 'y {{count}} bono más',
+    morePackages_other: 'y {{count}} bonos más',
+    classes: 'Grupos',
+    noClasses: 'Aún no está en ningún grupo.',
+    openClasses: 'Elegir un grupo',
+    noContacts: 'Aún no hay teléfono ni correo.',
+    addContacts: 'Añadir datos de contacto',
+    noNotes: 'Apunta aquí su nivel, objetivos o fechas de examen.',
+    addNotes: 'Añadir notas',
+    archivedHint: 'No aparece en tus listas. Se conservan su historial y su saldo.',
+    tabs: {
+      attendance: 'Asistencia',
+      profile: 'Ficha',
+      invoices: 'Cobros',
+      payments: 'Pagos',
+      absences: 'Faltas',
+      notes: 'Notas',
+    },
+    empty: {
+      attendance: 'Las clases aparecen aquí cuando pasas lista.',
+      invoices: 'Aún no hay notas de cobro.',
+      payments: 'Aún no hay pagos.',
+      absences: 'No hay faltas justificadas.',
+    },
+  },
+  removal: {
+    archiveTitle: '¿Archivar a {{name}}?',
+    archived: 'Has archivado a {{name}}',
+    restored: '{{name}} vuelve a estar en tu lista',
+    deleteTitle: '¿Eliminar a {{name}}?',
+    deleted: 'Has eliminado a {{name}}',
+    blockedTitle: '¿Prefieres archivar?',
+    blockedHint:
+      'Al archivar, deja sus grupos y no aparece en tus listas. Se conservan su historial y su saldo.',
+  },
+  opening: {
+    title: 'Situación inicial',
+    summary: 'Clases y saldo de antes de Chalkbook',
+    hint: 'Cómo estaban las cosas antes de Chalkbook. Nada cuenta como ingreso hasta que registres un pago.',
+    sessionCount: 'Clases ya pagadas',
+    balanceKind: 'Saldo inicial',
+    kinds: {
+      debt: 'Debía',
+      credit: 'Tenía a favor',
+    },
+  },
 };
 
-export const studentsErrors: Translation<typeof en.studentsErrors> = {};
+export const studentsErrors: Translation<typeof en.studentsErrors> = {
+  studentHasDebt: '{{name}} aún debe {{amount}}, así que no se puede eliminar.',
+  studentHasCredit: '{{name}} tiene {{amount}} a favor. No se puede eliminar hasta devolverlo.',
+  studentHasDraft: '{{name}} tiene un borrador de cobro. No se puede eliminar hasta cobrarlo o quitarlo.',
+};
 
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {};
+export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
+  studentLeavesClasses_one: '{{name}} deja {{count}} grupo desde hoy. Se conservan su historial y su saldo.',
+  studentLeavesClasses_other:
+    '{{name}} deja {{count}} grupos desde hoy. Se conservan su historial y su saldo.',
+  studentErased:
+    'Los contactos y las notas de {{name}} se borran para siempre. Se conservan las notas de cobro emitidas, los pagos y las estadísticas.',
+  studentSessionsForfeited_one: 'Se pierde {{count}} clase pagada que no se ha usado.',
+  studentSessionsForfeited_other: 'Se pierden {{count}} clases pagadas que no se han usado.',
+};

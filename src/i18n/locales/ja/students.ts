@@ -5,6 +5,7 @@ export const students: Translation<typeof en.students> = {
   list: {
     title: '生徒',
     add: '生徒を追加',
+    import: '表計算ファイルから取り込む',
     search: '名前・保護者・電話・メール',
     filters: {
       active: 'すべて',
@@ -33,8 +34,76 @@ export const students: Translation<typeof en.students> = {
     guardianName: '保護者',
     guardianHint: '請求書の宛名になります。',
   },
+  account: {
+    balance: '残高',
+    owing: '未納あり',
+    inCredit: '繰越あり',
+    settled: '未納なし',
+    uninvoiced: '未請求 {{amount}}',
+    openingDebt: 'Chalkbook導入前の未納{{amount}}を含みます',
+    recordPayment: '入金を記録',
+    createInvoice: '請求書を作成',
+    refund: '繰越金を返金',
+    shareStatement: '明細書を共有',
+    statement: '明細書',
+  },
+  detail: {
+    packages: '回数券',
+    showAll: 'すべて表示',
+    morePackages_other: 'ほか{{count}}件',
+    classes: 'クラス',
+    noClasses: 'まだクラスに入っていません。',
+    openClasses: 'クラスを選ぶ',
+    noContacts: '電話番号とメールは未登録です。',
+    addContacts: '連絡先を追加',
+    noNotes: 'レベルや目標、試験日などを残せます。',
+    addNotes: 'メモを追加',
+    archivedHint: '一覧には表示されません。履歴と残高は残ります。',
+    tabs: {
+      attendance: '出欠',
+      profile: '基本情報',
+      invoices: '請求書',
+      payments: '入金',
+      absences: '欠席',
+      notes: 'メモ',
+    },
+    empty: {
+      attendance: '出欠をとると、ここに表示されます。',
+      invoices: '請求書はまだありません。',
+      payments: '入金はまだありません。',
+      absences: '連絡ありの欠席はありません。',
+    },
+  },
+  removal: {
+    archiveTitle: '{{name}}をアーカイブしますか？',
+    archived: '{{name}}をアーカイブしました',
+    restored: '{{name}}を一覧に戻しました',
+    deleteTitle: '{{name}}を削除しますか？',
+    deleted: '{{name}}を削除しました',
+    blockedTitle: '代わりにアーカイブしますか？',
+    blockedHint: 'アーカイブするとクラスから外れ、一覧に表示されなくなります。履歴と残高は残ります。',
+  },
+  opening: {
+    title: '開始時の残高',
+    summary: 'Chalkbook導入前の回数と残高',
+    hint: 'Chalkbook導入前の状況です。入金を記録するまで収入には含まれません。',
+    sessionCount: '支払い済みの回数',
+    balanceKind: '開始時の残高の種類',
+    kinds: {
+      debt: '未納',
+      credit: '繰越金',
+    },
+  },
 };
 
-export const studentsErrors: Translation<typeof en.studentsErrors> = {};
+export const studentsErrors: Translation<typeof en.studentsErrors> = {
+  studentHasDebt: '{{name}}には{{amount}}の未納があるため、削除できません。',
+  studentHasCredit: '{{name}}には{{amount}}の繰越金があるため、返金するまで削除できません。',
+  studentHasDraft: '{{name}}には請求書の下書きがあるため、精算するか取り消すまで削除できません。',
+};
 
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {};
+export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
+  studentLeavesClasses_other: '{{name}}は今日から{{count}}件のクラスを外れます。履歴と残高は残ります。',
+  studentErased: '{{name}}の連絡先とメモは完全に消去されます。発行済みの請求書、入金、統計は残ります。',
+  studentSessionsForfeited_other: '支払い済みで未使用の{{count}}回分は失われます。',
+};

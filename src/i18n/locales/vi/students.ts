@@ -5,6 +5,7 @@ export const students: Translation<typeof en.students> = {
   list: {
     title: 'Học sinh',
     add: 'Thêm học sinh',
+    import: 'Nhập từ bảng tính',
     search: 'Tên, phụ huynh, điện thoại, email',
     filters: {
       active: 'Tất cả',
@@ -33,8 +34,78 @@ export const students: Translation<typeof en.students> = {
     guardianName: 'Phụ huynh',
     guardianHint: 'Phiếu học phí sẽ ghi tên người này.',
   },
+  account: {
+    balance: 'Số dư',
+    owing: 'Còn nợ',
+    inCredit: 'Còn dư',
+    settled: 'Không nợ',
+    uninvoiced: '{{amount}} chưa lập phiếu',
+    openingDebt: 'Gồm {{amount}} nợ từ trước khi dùng Chalkbook',
+    recordPayment: 'Thu tiền',
+    createInvoice: 'Lập phiếu học phí',
+    refund: 'Hoàn tiền dư',
+    shareStatement: 'Gửi bảng kê',
+    statement: 'Bảng kê',
+  },
+  detail: {
+    packages: 'Gói',
+    showAll: 'Xem tất cả',
+    morePackages_other: 'và {{count}} gói nữa',
+    classes: 'Lớp',
+    noClasses: 'Chưa học lớp nào.',
+    openClasses: 'Chọn lớp',
+    noContacts: 'Chưa có số điện thoại hay email.',
+    addContacts: 'Thêm thông tin liên hệ',
+    noNotes: 'Ghi trình độ, mục tiêu hay lịch thi ở đây.',
+    addNotes: 'Thêm ghi chú',
+    archivedHint: 'Đã ẩn khỏi danh sách. Lịch sử và số dư vẫn được giữ.',
+    tabs: {
+      attendance: 'Điểm danh',
+      profile: 'Hồ sơ',
+      invoices: 'Phiếu',
+      payments: 'Đã thu',
+      absences: 'Nghỉ học',
+      notes: 'Ghi chú',
+    },
+    empty: {
+      attendance: 'Buổi học sẽ hiện ở đây sau khi điểm danh.',
+      invoices: 'Chưa có phiếu học phí.',
+      payments: 'Chưa thu khoản nào.',
+      absences: 'Chưa có buổi nghỉ có phép.',
+    },
+  },
+  removal: {
+    archiveTitle: 'Lưu trữ {{name}}?',
+    archived: 'Đã lưu trữ {{name}}',
+    restored: '{{name}} đã trở lại danh sách',
+    deleteTitle: 'Xoá {{name}}?',
+    deleted: 'Đã xoá {{name}}',
+    blockedTitle: 'Lưu trữ thay vì xoá?',
+    blockedHint:
+      'Khi lưu trữ, học sinh rời các lớp và được ẩn khỏi danh sách. Lịch sử và số dư vẫn được giữ.',
+  },
+  opening: {
+    title: 'Số dư ban đầu',
+    summary: 'Số buổi và tiền từ trước khi dùng Chalkbook',
+    hint: 'Tình hình trước khi dùng Chalkbook. Chỉ tính là thu nhập khi bạn ghi nhận thanh toán.',
+    sessionCount: 'Số buổi đã đóng trước',
+    balanceKind: 'Số dư lúc bắt đầu',
+    kinds: {
+      debt: 'Còn nợ',
+      credit: 'Còn dư',
+    },
+  },
 };
 
-export const studentsErrors: Translation<typeof en.studentsErrors> = {};
+export const studentsErrors: Translation<typeof en.studentsErrors> = {
+  studentHasDebt: '{{name}} còn nợ {{amount}} nên chưa thể xoá.',
+  studentHasCredit: '{{name}} còn dư {{amount}}. Hãy hoàn tiền trước khi xoá.',
+  studentHasDraft: '{{name}} còn phiếu nháp. Hãy thu hoặc xoá phiếu đó trước.',
+};
 
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {};
+export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
+  studentLeavesClasses_other: '{{name}} rời {{count}} lớp từ hôm nay. Lịch sử và số dư vẫn được giữ.',
+  studentErased:
+    'Thông tin liên hệ và ghi chú của {{name}} sẽ bị xoá vĩnh viễn. Phiếu đã gửi, các khoản thu và thống kê vẫn được giữ.',
+  studentSessionsForfeited_other: '{{count}} buổi đã đóng nhưng chưa dùng sẽ bị mất.',
+};

@@ -1,0 +1,68 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { z } from 'zod';
+
+import { type Money, subtractAmount, sumAmounts } from '../../core/money';
+import type { DatabaseContext } from '../context';
+import { getInvoice } from '../invoices/getInvoice';
+import { invoiceLines, invoices } from '../schema';
+import { getRemainingSessionCount } from './packageUsage';
+import { type packageSaleSchema, sellPackage } from './sellPackage';
+
+export type PackageSale = z.input<typeof packageSaleSchema>;
+
+interface SaleOutcome {
+  remainingSessionCount: number;
+  draftTotal: Money;
+  /** The prices of the lessons that stay charged on a draft. */
+  chargePrices: Money[];
+}
+
+export interface SalePreview extends Omit<SaleOutcome, 'chargePrices'> {
+  previousSessionCount: number;
+  /** The lessons that the sale can cover, whether or not `coversChargedLessons` is set. */
+  coverableLessonCount: number;
+  coverableAmount: Money;
+}
+
+function listChargePrices({ db }: DatabaseContext, studentId: string): Money[] {
+  return db
+    .select({ unitPrice: invoiceLines.unitPrice })
+    .from(invoices)
+    .innerJoin(invoiceLines, eq(invoiceLines.invoiceId, invoices.id))
+    .where(
+      and(eq(invoices.studentId, studentId), eq(invoices.status, 'draft'), eq(invoiceLines.kind, 'session')),
+    )
+    .all()
+    .map(({ unitPrice }) => unitPrice);
+}
+
+/** Runs the real command and rolls it back, so that the preview cannot differ from the sale. */
+function simulateSale(context: DatabaseContext, sale: PackageSale): SaleOutcome {
+  const transaction = { ...context, consequences: [] };
+  context.db.run(sql`begin`);
+  try {
+    const draftId = sellPackage(transaction, sale);
+    return {
+      remainingSessionCount: getRemainingSessionCount(transaction, sale.studentId),
+      draftTotal: getInvoice(transaction, draftId).totalAmount,
+      chargePrices: listChargePrices(transaction, sale.studentId),
+    };
+  } finally {
+    context.db.run(sql`rollback`);
+  }
+}
+
+/** Returns what sellPackage would do. Changes nothing. */
+export function previewPackageSale(context: DatabaseContext, sale: PackageSale): SalePreview {
+  const chargePrices = listChargePrices(context, sale.studentId);
+  const covering = simulateSale(context, { ...sale, coversChargedLessons: true });
+  const { remainingSessionCount, draftTotal } =
+    sale.coversChargedLessons === false ? simulateSale(context, sale) : covering;
+  return {
+    remainingSessionCount,
+    draftTotal,
+    previousSessionCount: getRemainingSessionCount(context, sale.studentId),
+    coverableLessonCount: chargePrices.length - covering.chargePrices.length,
+    coverableAmount: subtractAmount(sumAmounts(chargePrices), sumAmounts(covering.chargePrices)),
+  };
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { AmountField, Card, ChoiceField, DateField, FieldRow, FormSheet } from '../../../components/ui';
+import { PAYMENT_METHODS } from '../../../core/allocation';
+import { splitFamilyPayment } from '../../../core/familyPayment';
+import { toMoney } from '../../../core/money';
+import type { Family } from '../../../db/families/getFamily';
+import { familyPaymentSchema, saveFamilyPayment } from '../../../db/families/saveFamilyPayment';
+import { useCommandForm } from '../../../hooks/useCommandForm';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useToday } from '../../../hooks/useNow';
+import { useToast } from '../../../hooks/useToast';
+import { PaymentSplit } from './PaymentSplit';
+
+export function FamilyPaymentSheet({ family, onClose }: { family: Family; onClose: () => void }): ReactNode {
+  const { t, formatter } = useLocalization();
+  const showToast = useToast();
+  const today = useToday();
+  const { members, debts } = family;
+  const form = useCommandForm({
+    schema: familyPaymentSchema,
+    defaultValues: {
+      familyId: family.id,
+      amount: family.debtAmount || undefined,
+      date: today,
+      method: family.lastPaymentMethod,
+      creditStudentId: (members.find(({ isArchived }) => !isArchived) ?? members[0])?.id,
+    },
+    save: saveFamilyPayment,
+    onSaved(_paymentIds, { amount }) {
+      onClose();
+      showToast({
+        message: t('families.payment.saved', { amount: formatter.formatShortAmount(toMoney(amount)) }),
+      });
+    },
+  });
+  const { control } = form;
+  const [amount, creditStudentId] = useWatch({ control, name: ['amount', 'creditStudentId'] });
+  const { amountByStudentId, excessAmount } = splitFamilyPayment(
+    toMoney(amount || 0),
+    debts,
+    creditStudentId,
+  );
+
+  return (
+    <FormSheet form={form} title={t('families.payment.title')} onClose={onClose}>
+      <Card>
+        <FieldRow>
+          <AmountField control={control} name="amount" label={t('common.fields.amount')} />
+          <DateField control={control} name="date" label={t('common.fields.date')} />
+        </FieldRow>
+        <ChoiceField
+          control={control}
+          name="method"
+          label={t('families.payment.method')}
+          options={PAYMENT_METHODS.map((value) => ({ value, label: t(`common.paymentMethods.${value}`) }))}
+        />
+        {excessAmount > 0 && (
+          <ChoiceField
+            control={control}
+            name="creditStudentId"
+            label={t('families.payment.creditStudent', { amount: formatter.formatShortAmount(excessAmount) })}
+            options={members.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+      </Card>
+      <PaymentSplit members={members} amountByStudentId={amountByStudentId} />
+    </FormSheet>
+  );
+}
