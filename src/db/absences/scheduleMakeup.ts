@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { joinDateTime } from '../../core/dates';
@@ -25,6 +25,8 @@ export const makeupSchema = z.object({
   teacherId: optionalIdSchema,
 });
 
+export type MakeupInput = z.input<typeof makeupSchema>;
+
 /** Sets the state and make-up of an absence that has no mark at a make-up. */
 function relinkAbsence(
   transaction: Transaction,
@@ -39,6 +41,18 @@ function relinkAbsence(
 
 export function getAbsence({ db }: DatabaseContext, absenceId: string): Absence {
   return requireRecord(db.select().from(absences).where(eq(absences.id, absenceId)).get());
+}
+
+/** Returns the id of the absence that the student's excused mark at `sessionId` opened. */
+export function getAbsenceIdOfMark({ db }: DatabaseContext, sessionId: string, studentId: string): string {
+  return requireRecord(
+    db
+      .select({ id: absences.id })
+      .from(attendances)
+      .innerJoin(absences, eq(absences.attendanceId, attendances.id))
+      .where(and(eq(attendances.sessionId, sessionId), eq(attendances.studentId, studentId)))
+      .get(),
+  ).id;
 }
 
 /** Adds the absence's student to an existing make-up. */
@@ -57,7 +71,7 @@ export function joinMakeup(context: DatabaseContext, absenceId: string, makeupSe
 }
 
 /** Creates a make-up session for the absence. Returns the session's id. */
-export function scheduleMakeup(context: DatabaseContext, input: z.input<typeof makeupSchema>): string {
+export function scheduleMakeup(context: DatabaseContext, input: MakeupInput): string {
   const { absenceId, date, startTime, durationMinutes, teacherId } = parseInput(makeupSchema, input);
   return runCommand(context, (transaction) => {
     const { db } = transaction;

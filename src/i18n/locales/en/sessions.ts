@@ -10,7 +10,7 @@ export const sessions = {
   notePlaceholder: 'How did it go?',
   previousLesson: 'Last time · {{date}}',
   emptyRoster: 'Nobody is enrolled on this date.',
-  makesUpFor: 'Makes up for {{date}}',
+  studentAction: '{{action}}: {{name}}',
   effects: {
     packageAvailable: 'Package: {{remaining}} left',
     priceApplies: 'No package: {{amount}} a lesson',

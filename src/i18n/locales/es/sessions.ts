@@ -13,7 +13,7 @@ export const sessions: Translation<typeof en.sessions> = {
   notePlaceholder: '¿Qué tal ha ido?',
   previousLesson: 'Clase anterior · {{date}}',
   emptyRoster: 'No hay nadie inscrito en esta fecha.',
-  makesUpFor: 'Recupera el {{date}}',
+  studentAction: '{{action}}: {{name}}',
   effects: {
     packageAvailable: 'Bono: le quedan {{remaining}}',
     priceApplies: 'Sin bono: {{amount}} por clase',

@@ -13,7 +13,7 @@ export const sessions: Translation<typeof en.sessions> = {
   notePlaceholder: 'レッスンの様子',
   previousLesson: '前回 · {{date}}',
   emptyRoster: 'この日に在籍している生徒はいません。',
-  makesUpFor: '{{date}}の振替',
+  studentAction: '{{action}}：{{name}}',
   effects: {
     packageAvailable: '回数券：残り{{remaining}}回',
     priceApplies: '回数券なし：1回{{amount}}',

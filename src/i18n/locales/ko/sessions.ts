@@ -13,7 +13,7 @@ export const sessions: Translation<typeof en.sessions> = {
   notePlaceholder: '수업은 어땠나요?',
   previousLesson: '지난 수업 · {{date}}',
   emptyRoster: '이 날짜에 등록된 학생이 없어요.',
-  makesUpFor: '{{date}} 보강',
+  studentAction: '{{action}}: {{name}}',
   effects: {
     packageAvailable: '수강권: {{remaining}}회 남음',
     priceApplies: '수강권 없음: 1회 {{amount}}',

@@ -13,7 +13,7 @@ export const sessions: Translation<typeof en.sessions> = {
   notePlaceholder: 'Buổi học thế nào?',
   previousLesson: 'Buổi trước · {{date}}',
   emptyRoster: 'Chưa có học sinh nào vào ngày này.',
-  makesUpFor: 'Bù cho buổi {{date}}',
+  studentAction: '{{action}}: {{name}}',
   effects: {
     packageAvailable: 'Gói: còn {{remaining}} buổi',
     priceApplies: 'Không có gói: {{amount}} một buổi',

@@ -1,0 +1,30 @@
+import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import { getMonthPart, type LocalMonth } from '../../core/dates';
+import type { DatabaseContext } from '../context';
+import { attendances, sessions } from '../schema';
+
+/** A session is taught once someone is marked present or late. */
+export function isTaughtBy(teacherId: string): SQL | undefined {
+  return and(
+    eq(sessions.teacherId, teacherId),
+    sql`exists (select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id} and ${attendances.mark} in ('present', 'late'))`,
+  );
+}
+
+/** Returns the month of the teacher's first or last taught session, or null if they have taught none. */
+export function findTaughtMonth(
+  { db }: DatabaseContext,
+  teacherId: string,
+  bound: 'first' | 'last',
+): LocalMonth | null {
+  const { startsAt } = sessions;
+  const session = db
+    .select({ startsAt })
+    .from(sessions)
+    .where(isTaughtBy(teacherId))
+    .orderBy(bound === 'first' ? asc(startsAt) : desc(startsAt))
+    .limit(1)
+    .get();
+  return session ? getMonthPart(session.startsAt) : null;
+}
