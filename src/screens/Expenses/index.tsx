@@ -1,7 +1,83 @@
 import type { ReactNode } from 'react';
 
-import { Screen } from '../../components/ui';
+import { PeriodNavigator } from '../../components/PeriodNavigator';
+import {
+  Button,
+  Card,
+  Chip,
+  EmptyState,
+  ErrorScreen,
+  Inline,
+  ListScreen,
+  Stack,
+  Text,
+} from '../../components/ui';
+import { addMonths, getMonthPart } from '../../core/dates';
+import { listExpenses, type MonthExpenses } from '../../db/expenses/listExpenses';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
+import { usePageLimit } from '../../hooks/usePageLimit';
+import { useQuery } from '../../hooks/useQuery';
+import type { RouteProps } from '../../navigation/params';
+import { ExpenseRow } from './components/ExpenseRow';
 
-export function ExpensesScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+function TotalCard({
+  totalAmount,
+  expenseCount,
+}: Pick<MonthExpenses, 'totalAmount' | 'expenseCount'>): ReactNode {
+  const { t, formatter } = useLocalization();
+  return (
+    <Card isHero>
+      <Inline wrap justify="space-between">
+        <Stack gap="none">
+          <Text variant="caption" tone="textSecondary">
+            {t('expenses.total')}
+          </Text>
+          <Text variant="amount">{formatter.formatAmount(totalAmount)}</Text>
+        </Stack>
+        <Chip tone="accent" label={t('expenses.count', { count: expenseCount })} />
+      </Inline>
+    </Card>
+  );
+}
+
+export function ExpensesScreen({ navigation, route }: RouteProps<'Expenses'>): ReactNode {
+  const { t, formatter } = useLocalization();
+  const today = useToday();
+  const month = route.params?.month ?? getMonthPart(today);
+  const { limit, loadMore } = usePageLimit(month);
+  const query = useQuery(listExpenses, month, limit);
+  if (query.status === 'error') return <ErrorScreen title={t('expenses.title')} query={query} />;
+
+  const { items, hasMore, totalAmount, expenseCount } = query.data;
+  const date = month === getMonthPart(today) ? today : `${month}-01`;
+  const addAction = {
+    label: t('expenses.add'),
+    onPress: () => navigation.navigate('ExpenseEditor', { date }),
+  };
+
+  return (
+    <ListScreen
+      title={t('expenses.title')}
+      toolbar={
+        <PeriodNavigator
+          title={formatter.formatDate(month, 'monthYear')}
+          previousLabel={t('expenses.previousMonth')}
+          nextLabel={t('expenses.nextMonth')}
+          onShift={(stepCount) => navigation.setParams({ month: addMonths(month, stepCount) })}
+        />
+      }
+      header={expenseCount > 0 && <TotalCard totalAmount={totalAmount} expenseCount={expenseCount} />}
+      items={items}
+      getKey={({ id }) => id}
+      renderItem={(expense) => <ExpenseRow expense={expense} />}
+      onEndReached={hasMore ? loadMore : undefined}
+      emptyState={
+        <EmptyState icon="wallet-outline" title={t('expenses.empty.title')} hint={t('expenses.empty.hint')}>
+          <Button variant="filled" icon="add" {...addAction} />
+        </EmptyState>
+      }
+      addAction={expenseCount > 0 ? addAction : undefined}
+    />
+  );
 }

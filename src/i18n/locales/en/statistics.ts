@@ -31,19 +31,13 @@ export const statistics = {
   noMoney: 'No payments or expenses in this period.',
   moneyChart: 'Chart of income and expenses',
   showFigures: 'Show figures',
-  compact: {
-    thousand: '{{value}}k',
-    million: '{{value}}M',
-    billion: '{{value}}B',
-    tenThousand: '{{value}}0k',
-    hundredMillion: '{{value}}00M',
-  },
   sessions: {
     title: 'Sessions per week',
     average: '{{average}} on average',
     held_one: '{{count}} session held',
     held_other: '{{count}} sessions held',
     empty: 'No sessions were held in this period.',
+    showWeeks: 'Show weeks',
   },
   attendance: {
     title: 'Attendance',
@@ -57,6 +51,8 @@ export const statistics = {
     title: 'Expenses by category',
     empty: 'No expenses in this period.',
   },
+  quarterLabel: 'Q{{quarter}} ’{{year}}',
+  figuresTitle: 'Income, expenses and net',
 } as const;
 
 export const statisticsErrors = {} as const;

@@ -34,19 +34,13 @@ export const statistics: Translation<typeof en.statistics> = {
   noMoney: 'No hay cobros ni gastos en este periodo.',
   moneyChart: 'Gráfico de ingresos y gastos',
   showFigures: 'Ver cifras',
-  compact: {
-    thousand: '{{value}} mil',
-    million: '{{value}} M',
-    billion: '{{value}} mil M',
-    tenThousand: '{{value}}0 mil',
-    hundredMillion: '{{value}}00 M',
-  },
   sessions: {
     title: 'Clases por semana',
     average: '{{average}} de media',
     held_one: '{{count}} clase impartida',
     held_other: '{{count}} clases impartidas',
     empty: 'No se impartieron clases en este periodo.',
+    showWeeks: 'Ver semanas',
   },
   attendance: {
     title: 'Asistencia',
@@ -60,6 +54,8 @@ export const statistics: Translation<typeof en.statistics> = {
     title: 'Gastos por categoría',
     empty: 'No hay gastos en este periodo.',
   },
+  quarterLabel: 'T{{quarter}} {{year}}',
+  figuresTitle: 'Ingresos, gastos y neto',
 };
 
 export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};

@@ -34,18 +34,12 @@ export const statistics: Translation<typeof en.statistics> = {
   noMoney: 'この期間の入金と経費はありません。',
   moneyChart: '収入と経費のグラフ',
   showFigures: '数値を表示',
-  compact: {
-    thousand: '{{value}}千',
-    million: '{{value}}百万',
-    billion: '{{value}}十億',
-    tenThousand: '{{value}}万',
-    hundredMillion: '{{value}}億',
-  },
   sessions: {
     title: '週ごとのレッスン数',
     average: '平均{{average}}回',
     held_other: '実施 {{count}}回',
     empty: 'この期間に実施したレッスンはありません。',
+    showWeeks: '週ごとに表示',
   },
   attendance: {
     title: '出席率',
@@ -59,6 +53,8 @@ export const statistics: Translation<typeof en.statistics> = {
     title: 'カテゴリ別の経費',
     empty: 'この期間の経費はありません。',
   },
+  quarterLabel: '{{year}}年Q{{quarter}}',
+  figuresTitle: '収入・経費・収支',
 };
 
 export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};

@@ -34,18 +34,12 @@ export const statistics: Translation<typeof en.statistics> = {
   noMoney: '이 기간에는 수입과 지출이 없어요.',
   moneyChart: '수입과 지출 그래프',
   showFigures: '수치 보기',
-  compact: {
-    thousand: '{{value}}천',
-    million: '{{value}}백만',
-    billion: '{{value}}십억',
-    tenThousand: '{{value}}만',
-    hundredMillion: '{{value}}억',
-  },
   sessions: {
     title: '주간 수업 횟수',
     average: '평균 {{average}}회',
     held_other: '총 {{count}}회 진행',
     empty: '이 기간에 진행한 수업이 없어요.',
+    showWeeks: '주별로 보기',
   },
   attendance: {
     title: '출석률',
@@ -59,6 +53,8 @@ export const statistics: Translation<typeof en.statistics> = {
     title: '분류별 지출',
     empty: '이 기간에는 지출이 없어요.',
   },
+  quarterLabel: '{{year}}년Q{{quarter}}',
+  figuresTitle: '수입·지출·순수익',
 };
 
 export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};

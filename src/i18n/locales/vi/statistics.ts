@@ -34,18 +34,12 @@ export const statistics: Translation<typeof en.statistics> = {
   noMoney: 'Kỳ này chưa có khoản thu chi nào.',
   moneyChart: 'Biểu đồ thu chi',
   showFigures: 'Xem số liệu',
-  compact: {
-    thousand: '{{value}}k',
-    million: '{{value}} tr',
-    billion: '{{value}} tỷ',
-    tenThousand: '{{value}}0k',
-    hundredMillion: '{{value}}00 tr',
-  },
   sessions: {
     title: 'Số buổi mỗi tuần',
     average: 'Trung bình {{average}}',
     held_other: 'Đã dạy {{count}} buổi',
     empty: 'Kỳ này chưa dạy buổi nào.',
+    showWeeks: 'Xem từng tuần',
   },
   attendance: {
     title: 'Chuyên cần',
@@ -59,6 +53,8 @@ export const statistics: Translation<typeof en.statistics> = {
     title: 'Chi theo hạng mục',
     empty: 'Kỳ này chưa có khoản chi nào.',
   },
+  quarterLabel: 'Q{{quarter}}/{{year}}',
+  figuresTitle: 'Thu, chi và lãi',
 };
 
 export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};

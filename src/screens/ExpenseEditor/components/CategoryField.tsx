@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { type FieldProps, Inline, Pill, Stack, TextField, useField } from '../../../components/ui';
+import { getCategoryKey, removeDuplicateCategories } from '../../../core/expenseCategories';
+import { useLocalization } from '../../../hooks/useLocalization';
+
+const DEFAULT_CATEGORIES = ['materials', 'rent', 'travel', 'software', 'advertising', 'utilities'] as const;
+const MAX_SUGGESTION_COUNT = 8;
+
+/** Free text, with the user's recent categories and then the default ones as suggestions. */
+export function CategoryField<Values extends FieldValues>({
+  recentCategories,
+  ...fieldProps
+}: FieldProps<Values> & { recentCategories: string[] }): ReactNode {
+  const { t } = useLocalization();
+  const { value, setValue } = useField<string, Values>(fieldProps);
+  const suggestions = removeDuplicateCategories([
+    ...recentCategories,
+    ...DEFAULT_CATEGORIES.map((key) => t(`expenses.categories.${key}`)),
+  ]).slice(0, MAX_SUGGESTION_COUNT);
+
+  return (
+    <Stack gap="xs">
+      <TextField {...fieldProps} placeholder={t('expenses.editor.categoryPlaceholder')} />
+      <Inline wrap role="radiogroup" aria-label={t('expenses.editor.suggestions')} style={styles.suggestions}>
+        {suggestions.map((category) => (
+          <Pill
+            key={category}
+            role="radio"
+            label={category}
+            isSelected={getCategoryKey(category) === getCategoryKey(value ?? '')}
+            onPress={() => setValue(category)}
+          />
+        ))}
+      </Inline>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { rowGap: 0 },
+});
