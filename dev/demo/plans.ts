@@ -16,13 +16,13 @@ export function seedPlans(context: DatabaseContext, { classIds, studentIds }: De
     },
     {
       title: 'Mock exam on quadratics',
-      body: 'Warm-up: factorising (10 min)\nSix exam questions (40 min)\nGo through the marking together (10 min)',
+      body: 'Warm-up: factorising (10 min)\nSix exam questions (40 min)\nCorrections (10 min)',
       dueDate: addDays(today, 2),
       dueTime: '17:00',
       classId: classIds.maths,
       hasReminder: true,
     },
-    { title: 'Agree an exam date with the family', dueDate: addDays(today, 4), studentId: studentIds.jiwoo },
+    { title: 'Agree an exam date', dueDate: addDays(today, 4), studentId: studentIds.jiwoo },
     {
       title: 'Find harder word problems',
       body: 'She finishes the class set early.',

@@ -19,9 +19,9 @@ export const planningEntries: GalleryEntry[] = [
   { name: 'dashboard', route: 'Dashboard', open: openDashboard },
   { name: 'dashboard-empty', route: 'Dashboard', parameters: { dataset: 'blank' }, open: openDashboard },
   {
-    name: 'dashboard-day-off',
+    name: 'dashboard-next-session',
     route: 'Dashboard',
-    parameters: { now: '2027-01-10T10:00', clock: '12' },
+    parameters: { now: '2027-01-11T16:40', clock: '12' },
     open: openDashboard,
   },
   {

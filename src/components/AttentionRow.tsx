@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { countDaysBetween, getDatePart, type LocalDate } from '../core/dates';
@@ -14,7 +14,7 @@ import { AttentionTile } from './AttentionTile';
 import { Row } from './ui';
 
 interface RowContext extends Localization {
-  navigation: Pick<ReturnType<typeof useNavigation>, 'navigate'>;
+  navigation: Pick<NavigationProp<ReactNavigation.RootParamList>, 'navigate'>;
   today: LocalDate;
 }
 
