@@ -1,7 +1,7 @@
-import { and, eq, gt, gte, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lte, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { getEarlierDate, type LocalDate } from '../../core/dates';
+import { addDays, type DateRange, getEarlierDate, type LocalDate } from '../../core/dates';
 import { dateSchema, idSchema, parseInput } from '../../core/validation';
 import { type DatabaseContext, getToday, runCommand, type Transaction } from '../context';
 import { enrollments, sessions } from '../schema';
@@ -69,4 +69,30 @@ export function leaveClass(context: DatabaseContext, input: EnrollmentChange): v
       .run();
     refreshClassStatuses(transaction, change.classId, change.date);
   });
+}
+
+/** Takes the dates of `gap` out of every enrolment in the class, splitting those that span it. */
+export function interruptEnrollments(transaction: Transaction, classId: string, gap: DateRange): void {
+  const { db, createId } = transaction;
+  const overlapping = db
+    .delete(enrollments)
+    .where(
+      and(
+        eq(enrollments.classId, classId),
+        lte(enrollments.joinDate, gap.endDate),
+        hasNotEndedBefore(gap.startDate),
+      ),
+    )
+    .returning()
+    .all();
+  for (const enrollment of overlapping) {
+    if (enrollment.joinDate < gap.startDate)
+      db.insert(enrollments)
+        .values({ ...enrollment, endDate: addDays(gap.startDate, -1) })
+        .run();
+    if (enrollment.endDate === null || enrollment.endDate > gap.endDate)
+      db.insert(enrollments)
+        .values({ ...enrollment, id: createId(), joinDate: addDays(gap.endDate, 1) })
+        .run();
+  }
 }

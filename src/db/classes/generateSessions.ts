@@ -1,35 +1,24 @@
-import { and, eq, gte, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, lt, or } from 'drizzle-orm';
 
 import { splitIntoBatches } from '../../core/collections';
-import { addDays, type DateRange, joinDateTime, type LocalDate } from '../../core/dates';
+import { addDays, joinDateTime, type LocalDate } from '../../core/dates';
+import { findCoveringDayOff } from '../../core/daysOff';
 import { getGenerationEndDate, listOccurrenceDates } from '../../core/recurrence';
 import { type DatabaseContext, getToday, runTransaction, type Transaction } from '../context';
-import { type Class, classes, dayOffClasses, daysOff, sessions } from '../schema';
+import { listDaysOff } from '../daysOff/listDaysOff';
+import { type Class, classes, sessions } from '../schema';
 
 // Keeps one insert below SQLite's limit of 32,766 variables.
 const INSERT_BATCH_SIZE = 500;
-
-function listDaysOff(
-  { db }: Transaction,
-  classId: string,
-  firstDate: LocalDate,
-): (DateRange & { id: string })[] {
-  const coversClass = sql`(${daysOff.id}, ${classId}) in (select ${dayOffClasses.dayOffId}, ${dayOffClasses.classId} from ${dayOffClasses})`;
-  return db
-    .select()
-    .from(daysOff)
-    .where(and(gte(daysOff.endDate, firstDate), or(eq(daysOff.isClassLimited, false), coversClass)))
-    .all();
-}
 
 /** Inserts a session for each of the ascending `dates` that never had one. Those on a day off start cancelled. */
 export function insertOccurrences(transaction: Transaction, classRecord: Class, dates: LocalDate[]): void {
   const [firstDate] = dates;
   if (firstDate === undefined) return;
-  const classDaysOff = listDaysOff(transaction, classRecord.id, firstDate);
+  const daysOff = listDaysOff(transaction, firstDate);
 
   const rows = dates.map((date): typeof sessions.$inferInsert => {
-    const dayOff = classDaysOff.find(({ startDate, endDate }) => startDate <= date && date <= endDate);
+    const dayOff = findCoveringDayOff(daysOff, classRecord.id, date);
     return {
       id: transaction.createId(),
       classId: classRecord.id,

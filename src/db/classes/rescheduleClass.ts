@@ -1,17 +1,22 @@
 import { and, eq, gt, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
-import { addDays, getEarlierDate, getLaterDate, joinDateTime } from '../../core/dates';
-import { getGenerationEndDate, isOccurrenceDate, listOccurrenceDates } from '../../core/recurrence';
+import { addDays, getEarlierDate, joinDateTime } from '../../core/dates';
+import {
+  getGenerationEndDate,
+  isOccurrenceDate,
+  listOccurrenceDates,
+  listUpcomingOccurrenceDates,
+} from '../../core/recurrence';
 import { getNow, getToday, type Transaction } from '../context';
 import { type Class, classes, type Session, sessions } from '../schema';
 import { isUnmarkedSession } from '../sessions/getSession';
 import { insertOccurrences } from './generateSessions';
 
-function isFutureUnmarked(transaction: Transaction, classId: string): SQL | undefined {
+export function isFutureUnmarked(transaction: Transaction, classId: string): SQL | undefined {
   return and(eq(sessions.classId, classId), gt(sessions.startsAt, getNow(transaction)), isUnmarkedSession);
 }
 
-function hasTypedText({ topic, note, homework }: Session): boolean {
+export function hasTypedText({ topic, note, homework }: Session): boolean {
   return topic !== '' || note !== '' || homework !== '';
 }
 
@@ -59,15 +64,13 @@ function updateGeneratedSessions(transaction: Transaction, current: Class): void
 /** Inserts the occurrences of the rolling window that have not started yet. */
 export function insertUpcomingSessions(transaction: Transaction, classRecord: Class): void {
   const today = getToday(transaction);
-  const endDate = getGenerationEndDate(classRecord, today);
-  const dates = listOccurrenceDates(classRecord, {
-    startDate: getLaterDate(today, classRecord.startDate),
-    endDate,
-  }).filter((date) => joinDateTime(date, classRecord.startTime) > getNow(transaction));
+  const dates = listUpcomingOccurrenceDates(classRecord, today).filter(
+    (date) => joinDateTime(date, classRecord.startTime) > getNow(transaction),
+  );
   insertOccurrences(transaction, classRecord, dates);
   transaction.db
     .update(classes)
-    .set({ lastGeneratedDate: endDate })
+    .set({ lastGeneratedDate: getGenerationEndDate(classRecord, today) })
     .where(eq(classes.id, classRecord.id))
     .run();
 }

@@ -47,6 +47,7 @@ export const classSchema = z
     withCode('endBeforeStart', 'endDate'),
   );
 
+export type ClassInput = z.input<typeof classSchema>;
 type ClassValues = Omit<z.output<typeof classSchema>, 'id'>;
 
 function createClass(
@@ -112,7 +113,7 @@ function updateClass(
 }
 
 /** Creates the class if `input.id` is null, and brings its sessions in line. Returns the class's id. */
-export function saveClass(context: DatabaseContext, input: z.input<typeof classSchema>): string {
+export function saveClass(context: DatabaseContext, input: ClassInput): string {
   const { id, ...values } = parseInput(classSchema, input);
   return runCommand(context, (transaction) =>
     id === null ? createClass(transaction, values) : updateClass(transaction, id, values),

@@ -1,7 +1,73 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Screen } from '../../components/ui';
+import { ErrorScreen, ScreenFrame } from '../../components/ui';
+import { SPACING } from '../../constants/theme';
+import { addDays, joinDateTime } from '../../core/dates';
+import { DEFAULT_START_TIME } from '../../core/recurrence';
+import { getWeekIndex, getWeekStartDate } from '../../core/weekLayout';
+import { getCalendarWeek } from '../../db/calendar/getCalendarWeek';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useToday } from '../../hooks/useNow';
+import { useQuery } from '../../hooks/useQuery';
+import { Agenda } from './components/Agenda';
+import { HeaderActions } from './components/HeaderActions';
+import { WeekGrid } from './components/WeekGrid';
+import { WeekToolbar } from './components/WeekToolbar';
+import { formatMonthTitle, formatWeekSummary } from './weekHeading';
+
+/** From this text size the screen opens as an agenda, because the grid's text cannot grow. */
+const AGENDA_FONT_SCALE = 1.3;
 
 export function CalendarScreen(): ReactNode {
-  return <Screen>{null}</Screen>;
+  const navigation = useNavigation();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const today = useToday();
+  const { fontScale } = useWindowDimensions();
+  const [isAgenda, setIsAgenda] = useState(fontScale >= AGENDA_FONT_SCALE);
+  // Null follows today into the next week.
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [teacherId, setTeacherId] = useState<string | null>(null);
+  const todayIndex = getWeekIndex(today, formatter.firstWeekday);
+  const weekIndex = selectedIndex ?? todayIndex;
+  const startDate = getWeekStartDate(weekIndex, formatter.firstWeekday);
+  const query = useQuery(getCalendarWeek, startDate, teacherId);
+  if (query.status === 'error') return <ErrorScreen title={t('common.tabs.Calendar')} query={query} />;
+
+  const isCurrentWeek = weekIndex === todayIndex;
+  const focusDate = isCurrentWeek ? today : startDate;
+  const weekProps = {
+    week: query.data,
+    weekIndex,
+    onWeekChange: (index: number) => setSelectedIndex(index === todayIndex ? null : index),
+  };
+  const toolbar = <WeekToolbar {...weekProps} focusDate={focusDate} onTeacherChange={setTeacherId} />;
+  const frameProps = {
+    title: formatMonthTitle(localization, isCurrentWeek ? today : addDays(startDate, 3), today),
+    subtitle: formatWeekSummary(localization, query.data),
+    actions: (
+      <HeaderActions
+        isAgenda={isAgenda}
+        onToday={() => setSelectedIndex(null)}
+        onToggleView={() => setIsAgenda(!isAgenda)}
+      />
+    ),
+    addAction: {
+      label: t('calendar.addSession'),
+      onPress: () =>
+        navigation.navigate('SessionEditor', { startsAt: joinDateTime(focusDate, DEFAULT_START_TIME) }),
+    },
+  };
+
+  if (isAgenda) return <Agenda {...frameProps} toolbar={toolbar} sessions={query.data.sessions} />;
+  return (
+    <ScreenFrame {...frameProps}>
+      <View style={styles.toolbar}>{toolbar}</View>
+      <WeekGrid {...weekProps} />
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({ toolbar: { paddingHorizontal: SPACING.gutter } });

@@ -1,5 +1,77 @@
-export const calendar = {} as const;
+export const calendar = {
+  hours: '{{hours}} h',
+  previousWeek: 'Previous week',
+  nextWeek: 'Next week',
+  goToDate: 'Go to date',
+  showAgenda: 'Show as a list',
+  showGrid: 'Show as a grid',
+  filterByTeacher: 'Filter by teacher',
+  allTeachers: 'All teachers',
+  addSession: 'Add a one-off session',
+  empty: {
+    title: 'No sessions this week',
+    gridHint: 'Press and hold a time to add a session, or create a weekly class.',
+    agendaHint: 'Create a weekly class, or add a single session.',
+  },
+  clash: {
+    title: 'Already booked at this time',
+    people: '{{names}}: {{session}}',
+    more_one: 'And {{count}} more session.',
+    more_other: 'And {{count}} more sessions.',
+    hint: 'You can still save.',
+  },
+  session: {
+    createTitle: 'One-off session',
+    editTitle: 'Change session',
+    noClass: 'No class',
+    classHint: 'Choose a class to invite all its students.',
+    title: 'Title',
+    titlePlaceholder: 'Trial lesson',
+    price: 'Price per student',
+    whenSection: 'When',
+    singleChange: 'Only this session changes. The rest of the class stays as it is.',
+    marked: 'Attendance has been taken, so the date and price are fixed.',
+    added: 'Session added for {{date}}',
+  },
+  daysOff: {
+    title: 'Days off',
+    defaultName: 'Day off',
+    add: 'Add days off',
+    emptyTitle: 'No days off yet',
+    emptyHint: 'Cancel every session of a holiday in one go.',
+    upcoming: 'Coming up',
+    past: 'Past',
+    name: 'Reason (optional)',
+    namePlaceholder: 'Public holiday',
+    startDate: 'First day',
+    endDate: 'Last day',
+    allClasses: 'All classes',
+    noSessions: 'No session to cancel yet',
+    preview_one: '{{count}} session will be cancelled',
+    preview_other: '{{count}} sessions will be cancelled',
+    previewHint: 'Marked sessions stay. Weekly sessions added to these dates later are cancelled too.',
+    cancelled_one: '{{count}} session cancelled',
+    cancelled_other: '{{count}} sessions cancelled',
+    remove: 'Remove {{name}}',
+    removeTitle: 'Remove these days off?',
+    removed: 'Days off removed',
+  },
+} as const;
 
-export const calendarErrors = {} as const;
+export const calendarErrors = {
+  sessionNeedsStudent: 'Choose at least one student.',
+  markedSessionMoved: 'A marked session cannot move to another day. Clear its marks first.',
+  markedSessionRepriced: 'The price of a marked session cannot change. Clear its marks first.',
+  markedStudentRemoved: '{{name}} has been marked. Clear that mark first.',
+  markedSessionDeleted: 'A marked session cannot be deleted. Cancel it first.',
+  recurringSessionDeleted: 'A weekly session can be cancelled, but not deleted.',
+} as const;
 
-export const calendarConsequences = {} as const;
+export const calendarConsequences = {
+  movedSessionReinstated: 'This session is cancelled. Moving it to {{date}} puts it back on the calendar.',
+  scheduledMakeupsCancelled_one: '{{count}} make-up is cancelled and will need a new date.',
+  scheduledMakeupsCancelled_other: '{{count}} make-ups are cancelled and will need new dates.',
+  dayOffSessionsReinstated_one: '{{count}} cancelled session goes back on the calendar.',
+  dayOffSessionsReinstated_other: '{{count}} cancelled sessions go back on the calendar.',
+  dayOffRemoved: 'Weekly sessions will no longer be cancelled for these days off.',
+} as const;
