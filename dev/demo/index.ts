@@ -12,6 +12,7 @@ import { seedMonthlyFees } from './monthlyFees';
 import { seedOpeningPosition } from './openingPosition';
 import { seedPlans } from './plans';
 import { seedSchedule } from './schedule';
+import { DATASET_SIZES, seedSynthetic } from './synthetic';
 import { seedTeacherPay } from './teacherPay';
 
 function seedDemo(context: DatabaseContext): void {
@@ -27,6 +28,8 @@ function seedDemo(context: DatabaseContext): void {
 
 export const DATASETS = {
   demo: seedDemo,
+  typical: (context) => seedSynthetic(context, DATASET_SIZES.typical, 1),
+  large: (context) => seedSynthetic(context, DATASET_SIZES.large, 1),
   /** The first run is complete and there are no records. */
   blank: (context) => createProfile(context, { businessName: "Marta's Study Room", currency: 'EUR' }),
   /** A fresh install. */

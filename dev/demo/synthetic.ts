@@ -32,7 +32,7 @@ export const DATASET_SIZES = {
   typical: { studentCount: 40, classCount: 25, yearCount: 3 },
   large: { studentCount: 200, classCount: 125, yearCount: 6 },
 };
-export type DatasetSize = keyof typeof DATASET_SIZES;
+export type DatasetSize = (typeof DATASET_SIZES)['typical'];
 
 const PRICE = fromUnits(30);
 const INSERT_BATCH_SIZE = 400;
@@ -149,7 +149,7 @@ export function seedSynthetic(context: DatabaseContext, size: DatasetSize, seed:
   const random = createRandom(seed);
   runCommand(context, (transaction) => {
     createProfile(transaction, { businessName: 'Synthetic Academy', currency: 'EUR' });
-    const { studentIds, lessons } = seedRoster(transaction, random, DATASET_SIZES[size], PRICE);
+    const { studentIds, lessons } = seedRoster(transaction, random, size, PRICE);
     const rows: Rows = { invoices: [], lines: [], packages: [], attendances: [], absences: [], payments: [] };
     const lessonsByOutcome = groupBy(lessons, () => (random() < 0.04 ? 'excused' : 'attended'));
     for (const lesson of lessonsByOutcome.get('excused') ?? []) addAbsence(transaction, rows, lesson);

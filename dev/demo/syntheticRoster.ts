@@ -54,7 +54,7 @@ export function seedRoster(
   );
   for (const siblingIds of splitIntoBatches(studentIds.slice(0, studentCount / 5), 2))
     linkSiblings(transaction, siblingIds);
-  const teacherIds = Array.from({ length: classCount / 25 + 1 }, () =>
+  const teacherIds = Array.from({ length: Math.ceil(classCount / 25) + 1 }, () =>
     saveTeacher(transaction, { name: chooseOne(GIVEN_NAMES), payRate: price }),
   );
   savePackageTemplate(transaction, {
@@ -66,7 +66,7 @@ export function seedRoster(
   const studentGroups = groupBy([...studentIds.entries()], ([index]) => index % classCount);
   for (const [index, group] of studentGroups) {
     const weekdays = (index % 2 === 0 ? [0, 2] : [0]).map((offset) => ((index + offset) % 7) as Weekday);
-    saveClass(transaction, {
+    const classId = saveClass(transaction, {
       name: `${chooseOne(SUBJECTS)} ${index + 1}`,
       color: chooseOne(CLASS_COLORS).light,
       teacherId: chooseOne(teacherIds),
@@ -78,6 +78,14 @@ export function seedRoster(
       startDate,
       includesPastSessions: true,
     });
+    for (const [, studentId] of group)
+      saveStudentRate(transaction, {
+        classId,
+        studentId,
+        mode: 'monthly_fee',
+        amount: price,
+        startMonth: addMonths(getMonthPart(today), 1),
+      });
   }
 
   const packageUserIds = new Set(studentIds.filter(() => random() < 0.5));

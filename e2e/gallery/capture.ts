@@ -6,6 +6,7 @@ import { chromium } from '@playwright/test';
 import { splitIntoBatches } from '../../src/core/collections';
 import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from '../support/browser';
 import { createDriver } from '../support/driver';
+import startPreviewServer from '../support/previewServer';
 import { GALLERY_ENTRIES } from '.';
 
 const VARIANTS = {
@@ -91,6 +92,7 @@ async function writeContactSheets(browser, figures, variantName) {
 }
 
 async function captureGallery() {
+  const stopServer = await startPreviewServer();
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   const entries = GALLERY_ENTRIES.filter(({ name }) => new RegExp(options.only).test(name));
   for (const variantName of options.variants.split(',')) {
@@ -100,6 +102,7 @@ async function captureGallery() {
     await writeContactSheets(browser, figures, variantName);
   }
   await browser.close();
+  stopServer();
 }
 
 captureGallery();

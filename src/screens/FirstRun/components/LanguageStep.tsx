@@ -1,3 +1,4 @@
+import { RestoreButton } from '../../../components/RestoreButton';
 import { Button, Icon, Row, RowGroup, Screen, Section } from '../../../components/ui';
 import { LANGUAGES, LANGUAGE_NAMES } from '../../../core/locale';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ export function LanguageStep({ onContinue }: { onContinue: () => void }): ReactN
   const footer = (
     <>
       <Button variant="filled" label={t('common.continue')} onPress={onContinue} />
+      <RestoreButton />
     </>
   );
 

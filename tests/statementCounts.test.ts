@@ -1,0 +1,39 @@
+import { createTestContext } from './support/context';
+import { listLedgerViolations } from '../src/db/backups/verifyLedger';
+import { SCREEN_QUERIES } from '../bench/queries';
+import { selectSample } from '../bench/sample';
+import { seedSynthetic } from '../dev/demo/synthetic';
+
+let smallContext;
+let largeContext;
+
+function createSeededContext(size) {
+  const context = createTestContext();
+  seedSynthetic(context, size, 1);
+  return context;
+}
+
+function countStatements(context, query) {
+  const sample = selectSample(context);
+  const prepareStatement = jest.spyOn(context.db.$client, 'prepareSync');
+  query(context, sample);
+  const statementCount = prepareStatement.mock.calls.length;
+  prepareStatement.mockRestore();
+  return statementCount;
+}
+
+beforeAll(() => {
+  smallContext = createSeededContext({ studentCount: 10, classCount: 10, yearCount: 1 });
+  largeContext = createSeededContext({ studentCount: 40, classCount: 10, yearCount: 2 });
+});
+
+test('the synthetic records satisfy the invariants', () => {
+  expect(listLedgerViolations(largeContext)).toEqual([]);
+});
+
+test.each(Object.entries(SCREEN_QUERIES))(
+  '%s runs no more statements on eight times the rows',
+  (_name, query) => {
+    expect(countStatements(largeContext, query)).toBeLessThanOrEqual(countStatements(smallContext, query));
+  },
+);
