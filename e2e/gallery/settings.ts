@@ -26,6 +26,15 @@ function scrollTo(app, key) {
 }
 
 export const settingsEntries: GalleryEntry[] = [
+  {
+    name: 'payment-qr',
+    route: 'InvoiceDetail',
+    async open(app) {
+      await app.openTab('Invoices');
+      await app.tap(app.t('common.invoiceStatuses.overdue'));
+      await app.tap(app.t('invoices.actions.showQr'));
+    },
+  },
   { name: 'settings', route: 'Settings', open: (app) => openSettings(app) },
   {
     name: 'settings-end',

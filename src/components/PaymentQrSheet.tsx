@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '../constants/theme';
 import { getPaymentQr } from '../core/paymentQr';
 import { getInvoiceDocument, type InvoiceDocument } from '../db/documents/invoiceDocument';
+import { assignInvoiceNumber } from '../db/invoices/issueInvoice';
 import { buildPaymentRequest } from '../documents/invoice';
 import { formatPaymentDetails } from '../documents/paymentDetails';
+import { useCommand } from '../hooks/useCommand';
 import { useLocalization } from '../hooks/useLocalization';
 import { useProfile } from '../hooks/useNotebook';
 import { useQuery } from '../hooks/useQuery';
@@ -44,7 +46,7 @@ function PaymentQrContent({ invoice }: { invoice: InvoiceDocument }): ReactNode 
   );
 }
 
-/** Shows an invoice's payment QR code at full height, for a parent to scan. */
+/** Shows an invoice's payment QR code at full height, for a parent to scan. It numbers a draft but does not issue it. */
 export function PaymentQrSheet({
   invoiceId,
   onClose,
@@ -54,6 +56,13 @@ export function PaymentQrSheet({
 }): ReactNode {
   const { t } = useLocalization();
   const query = useQuery(getInvoiceDocument, invoiceId);
+  const runCommand = useCommand();
+  const needsNumber = query.status !== 'error' && query.data.number === null;
+  const numberDraft = useEffectEvent(() => runCommand((context) => assignInvoiceNumber(context, invoiceId)));
+  useEffect(() => {
+    if (needsNumber) void numberDraft();
+  }, [needsNumber]);
+
   return (
     <Sheet isList title={t('documents.payment.scan')} onClose={onClose}>
       <ScrollView contentContainerStyle={styles.content}>

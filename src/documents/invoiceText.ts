@@ -36,7 +36,7 @@ function listPaymentLines(
   const { t } = localization;
   const details = formatPaymentDetails(localization, sender);
   if (dueAmount === 0 || details === '') return [];
-  return [t('documents.payment.title'), details, t('documents.payment.reference', { number })];
+  return [t('documents.payment.title'), details, t('documents.payment.reference', { number: number ?? '' })];
 }
 
 /** Returns the invoice as a message for a chat app. */
@@ -77,7 +77,7 @@ export function formatReminderText(
 ): string {
   const { t, formatter } = localization;
   const values = {
-    number: invoice.number,
+    number: invoice.number ?? '',
     name: invoice.billedStudentName,
     amount: formatter.formatShortAmount(invoice.dueAmount),
     date: formatter.formatDate(invoice.dueDate),

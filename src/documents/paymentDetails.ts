@@ -23,7 +23,7 @@ export function formatBankAccount({ t }: Localization, account: BankAccount): st
   if (account.scheme === 'sepa') {
     return [
       account.holderName,
-      t('documents.payment.iban', { iban: friendlyFormatIBAN(account.iban) }),
+      t('documents.payment.iban', { iban: friendlyFormatIBAN(account.iban) ?? '' }),
       ...(account.bic === '' ? [] : [t('documents.payment.bic', { bic: account.bic })]),
     ];
   }

@@ -152,11 +152,12 @@ export const DOCUMENT_STYLES = html`<style>
     flex: none;
     width: 112pt;
     height: 112pt;
+    margin-left: -7pt;
   }
   .payment img {
     flex: none;
     width: 130pt;
-    max-height: 200pt;
+    max-height: 285pt;
     margin-right: 6pt;
     object-fit: contain;
   }

@@ -1,7 +1,11 @@
 import { AppError } from '../core/errors';
 import { getPaymentQr } from '../core/paymentQr';
 import { getToday, runCommand } from '../db/context';
-import { getInvoiceDocument, type InvoiceDocument } from '../db/documents/invoiceDocument';
+import {
+  getInvoiceDocument,
+  type InvoiceDocument,
+  listInvoiceDocuments,
+} from '../db/documents/invoiceDocument';
 import { getInvoiceReceipt, getPaymentReceipt } from '../db/documents/receiptDocument';
 import { getStatement, type StatementRequest } from '../db/documents/statementDocument';
 import { getInvoice } from '../db/invoices/getInvoice';
@@ -49,7 +53,7 @@ async function buildPdfSource(
 
 function buildInvoicesPdfSource(context: WorkflowContext, invoiceIds: string[]): Promise<PdfSource> {
   numberDrafts(context, invoiceIds);
-  const invoices = invoiceIds.map((id) => getInvoiceDocument(context, id));
+  const invoices = listInvoiceDocuments(context, invoiceIds);
   return buildPdfSource(
     context,
     invoices.map((invoice) => buildInvoiceContent(context, invoice)),

@@ -49,10 +49,12 @@ function isOlder(left: AccountInvoice, right: AccountInvoice): boolean {
   return (compareStrings(left.issueDate, right.issueDate) || left.sequence - right.sequence) < 0;
 }
 
-function getSettlement(context: DatabaseContext, invoice: DatedInvoice): Settlement {
+function getSettlement(context: DatabaseContext, invoice: DatedInvoice, batch: DatedInvoice[]): Settlement {
   const account = getAccount(context, invoice.studentId);
-  const issuedInvoices: AccountInvoice[] =
-    invoice.status === 'draft' ? [...account.issuedInvoices, invoice] : account.issuedInvoices;
+  const drafts = batch.filter(
+    ({ status, studentId }) => status === 'draft' && studentId === invoice.studentId,
+  );
+  const issuedInvoices: AccountInvoice[] = [...account.issuedInvoices, ...drafts];
   const { paidAmountByInvoiceId, balance } = allocatePayments({ ...account, issuedInvoices });
   const getPaidAmount = ({ id }: AccountInvoice): Money => paidAmountByInvoiceId.get(id) ?? ZERO_AMOUNT;
   const getDueAmount = (item: AccountInvoice): Money => subtractAmount(item.totalAmount, getPaidAmount(item));
@@ -67,17 +69,32 @@ function getSettlement(context: DatabaseContext, invoice: DatedInvoice): Settlem
   };
 }
 
-export function getInvoiceDocument(context: DatabaseContext, invoiceId: string): InvoiceDocument {
-  const invoice = getDatedInvoice(context, invoiceId);
-  const lines = groupLines(listInvoiceLines(context, invoiceId));
+/** `batch` holds `invoice` and the invoices that are sent with it. */
+function buildInvoiceDocument(
+  context: DatabaseContext,
+  invoice: DatedInvoice,
+  batch: DatedInvoice[],
+): InvoiceDocument {
+  const lines = groupLines(listInvoiceLines(context, invoice.id));
   const subtotal = getSubtotal(lines);
   return {
     ...invoice,
-    ...(invoice.status === 'void' ? VOID_SETTLEMENT : getSettlement(context, invoice)),
+    ...(invoice.status === 'void' ? VOID_SETTLEMENT : getSettlement(context, invoice, batch)),
     lines,
     subtotal,
     discountAmount: subtractAmount(subtotal, invoice.totalAmount),
     replacedInvoiceNumber:
       invoice.replacedInvoiceId === null ? null : getInvoice(context, invoice.replacedInvoiceId).number,
   };
+}
+
+export function getInvoiceDocument(context: DatabaseContext, invoiceId: string): InvoiceDocument {
+  const invoice = getDatedInvoice(context, invoiceId);
+  return buildInvoiceDocument(context, invoice, [invoice]);
+}
+
+/** Treats the drafts as issued together, so that a student's credit is not counted on two of them. */
+export function listInvoiceDocuments(context: DatabaseContext, invoiceIds: string[]): InvoiceDocument[] {
+  const batch = invoiceIds.map((id) => getDatedInvoice(context, id));
+  return batch.map((invoice) => buildInvoiceDocument(context, invoice, batch));
 }

@@ -74,11 +74,11 @@ export const settings = {
   },
   backups: {
     title: 'Backups',
-    hint: 'Back up, restore or move to a new phone',
+    hint: 'Back up, restore or change phone',
   },
   branding: {
     title: 'Branding',
-    hint: 'Display name, logo and payment QR code',
+    hint: 'Your name, logo and payment QR',
     letterhead: 'At the top of each document',
     payment: 'Getting paid',
     preview: 'Preview a sample invoice',
@@ -106,7 +106,7 @@ export const settings = {
   qr: {
     sources: {
       image: 'My own image',
-      generated: 'With the amount',
+      generated: 'Bank account',
     },
     imageHint: 'Use a picture of the QR code from your bank or payment app.',
     addImage: 'Add a QR image',

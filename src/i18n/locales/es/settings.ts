@@ -80,7 +80,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   branding: {
     title: 'Tu marca',
-    hint: 'Nombre visible, logotipo y QR de pago',
+    hint: 'Nombre, logotipo y QR de pago',
     letterhead: 'En la cabecera de cada documento',
     payment: 'Cobros',
     preview: 'Ver una nota de ejemplo',
@@ -108,7 +108,7 @@ export const settings: Translation<typeof en.settings> = {
   qr: {
     sources: {
       image: 'Mi imagen',
-      generated: 'Con el importe',
+      generated: 'Cuenta bancaria',
     },
     imageHint: 'Usa una imagen del código QR de tu banco o app de pagos.',
     addImage: 'Añadir una imagen QR',

@@ -107,7 +107,7 @@ export const settings: Translation<typeof en.settings> = {
   qr: {
     sources: {
       image: '自分の画像',
-      generated: '金額入り',
+      generated: '口座から作成',
     },
     imageHint: '銀行や決済アプリのQRコードの画像を使えます。',
     addImage: 'QR画像を追加',

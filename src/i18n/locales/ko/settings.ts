@@ -106,7 +106,7 @@ export const settings: Translation<typeof en.settings> = {
   qr: {
     sources: {
       image: '내 이미지',
-      generated: '금액 포함',
+      generated: '계좌로 만들기',
     },
     imageHint: '은행이나 결제 앱의 QR 코드 이미지를 사용해요.',
     addImage: 'QR 이미지 추가',

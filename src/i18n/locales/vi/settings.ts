@@ -80,7 +80,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   branding: {
     title: 'Thương hiệu',
-    hint: 'Tên hiển thị, logo và mã QR thanh toán',
+    hint: 'Tên, logo và mã QR thanh toán',
     letterhead: 'Ở đầu mỗi phiếu',
     payment: 'Nhận học phí',
     preview: 'Xem phiếu mẫu',
@@ -108,7 +108,7 @@ export const settings: Translation<typeof en.settings> = {
   qr: {
     sources: {
       image: 'Ảnh của tôi',
-      generated: 'Kèm số tiền',
+      generated: 'Tạo từ tài khoản',
     },
     imageHint: 'Dùng ảnh mã QR từ ngân hàng hoặc ví điện tử của bạn.',
     addImage: 'Thêm ảnh QR',
