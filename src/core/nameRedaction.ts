@@ -1,6 +1,7 @@
 import { containsCjk } from './names';
 
 const WORD = /[\p{L}\p{M}]+/gu;
+const HYPHENATED_WORD = /[\p{L}\p{M}]+(?:-[\p{L}\p{M}]+)+/gu;
 const THREE_SYLLABLE_KOREAN_NAME = /^[\uac00-\ud7af]{3}$/;
 const MIN_NAME_PART_LENGTH = 2;
 
@@ -26,7 +27,7 @@ function listNameParts(name: string): string[] {
     return [words.join(''), ...words, ...givenNames].filter((part) => part.length >= MIN_NAME_PART_LENGTH);
   }
   // Only capitalized spellings count, so that "will" and "de" remain ordinary words.
-  return words
+  return [...words, ...(name.match(HYPHENATED_WORD) ?? [])]
     .filter((word) => word.length >= MIN_NAME_PART_LENGTH)
     .flatMap((word) => [capitalizeWord(word), word.toUpperCase()])
     .flatMap((word) => [word, removeDiacritics(word)]);

@@ -11,7 +11,8 @@ export type PreviousLesson = Pick<Session, 'startsAt' | 'topic' | 'homework'>;
 export interface SessionDetail extends Session {
   name: string;
   location: string | null;
-  teacherName: string | null;
+  /** Null if the class's own teacher gives the session, or nobody is assigned. */
+  substituteName: string | null;
   dayOffName: string | null;
   entries: AttendanceEntry[];
   previousLesson: PreviousLesson | null;
@@ -45,12 +46,15 @@ export function getSessionDetail(context: DatabaseContext, sessionId: string): S
         ...getTableColumns(sessions),
         name: sessionName,
         location: classes.location,
-        teacherName: teachers.name,
+        substituteName: teachers.name,
         dayOffName: daysOff.name,
       })
       .from(sessions)
       .leftJoin(classes, eq(classes.id, sessions.classId))
-      .leftJoin(teachers, eq(teachers.id, sessions.teacherId))
+      .leftJoin(
+        teachers,
+        and(eq(teachers.id, sessions.teacherId), sql`${teachers.id} is not ${classes.teacherId}`),
+      )
       .leftJoin(daysOff, eq(daysOff.id, sessions.dayOffId))
       .where(eq(sessions.id, sessionId))
       .get(),

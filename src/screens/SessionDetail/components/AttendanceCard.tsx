@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar, Card, Chip, Inline, Stack, Text, Touchable } from '../../../components/ui';
+import { SPACING } from '../../../constants/theme';
 import type { Mark } from '../../../core/attendance';
 import { getMarkEffect } from '../../../core/markEffect';
 import type { AttendanceEntry } from '../../../db/attendance/listAttendanceEntries';
@@ -28,11 +29,18 @@ export function AttendanceCard({
   const { t } = localization;
   const { studentName } = entry;
   const settledAbsence = mark === 'absent_excused' && entry.absence?.state !== 'open' ? entry.absence : null;
-  const canScheduleMakeup =
-    (mark === 'absent_excused' || mark === 'absent_unexcused') && settledAbsence === null;
   const caption = joinDetails(
     formatMarkEffect(localization, getMarkEffect(entry, mark)),
     settledAbsence && (formatMakeup(localization, settledAbsence) ?? t('absences.waive')),
+  );
+  const makeupButton = (
+    <Touchable
+      aria-label={t('sessions.studentAction', { action: t('absences.schedule'), name: studentName })}
+      onPress={onScheduleMakeup}
+      style={styles.makeup}
+    >
+      <Chip label={t('absences.schedule')} tone="secondary" isPending />
+    </Touchable>
   );
 
   return (
@@ -47,17 +55,15 @@ export function AttendanceCard({
             </Text>
           </Stack>
         </Inline>
-        {canScheduleMakeup && (
-          <Touchable
-            aria-label={t('sessions.studentAction', { action: t('absences.schedule'), name: studentName })}
-            onPress={onScheduleMakeup}
-            style={styles.makeup}
-          >
-            <Chip label={t('absences.schedule')} tone="secondary" isPending />
-          </Touchable>
-        )}
+        {mark === 'absent_excused' && settledAbsence === null && makeupButton}
       </Inline>
       <MarkPicker studentName={studentName} value={mark} onChange={onChangeMark} />
+      {/* A no-show's caption describes its charge and leaves no room beside it. */}
+      {mark === 'absent_unexcused' && (
+        <Inline justify="flex-end" style={styles.footer}>
+          {makeupButton}
+        </Inline>
+      )}
     </Card>
   );
 }
@@ -65,5 +71,6 @@ export function AttendanceCard({
 const styles = StyleSheet.create({
   header: { rowGap: 0 },
   student: { flexGrow: 1, flexBasis: 160 },
+  footer: { marginVertical: -SPACING.sm },
   makeup: { justifyContent: 'center', maxWidth: '100%' },
 });

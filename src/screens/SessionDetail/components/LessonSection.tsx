@@ -72,6 +72,7 @@ export function LessonSection({ control }: Pick<LessonFieldProps, 'control'>): R
 
 const styles = StyleSheet.create({
   field: { paddingTop: SPACING.md },
-  input: { minHeight: MIN_TOUCH_SIZE, paddingVertical: SPACING.sm },
+  // The touch target overlaps the label, so that the text sits directly below it.
+  input: { minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.sm, paddingVertical: SPACING.md },
   error: { paddingBottom: SPACING.md },
 });

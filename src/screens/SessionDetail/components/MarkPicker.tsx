@@ -50,7 +50,7 @@ const useStyles = createStyleHook((colors) => ({
   // Options share the row equally, and wrap when large text makes their labels too wide.
   option: {
     flexGrow: 1,
-    minWidth: '22%',
+    minWidth: '23%',
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

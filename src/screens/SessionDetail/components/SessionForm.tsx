@@ -44,7 +44,7 @@ export function SessionForm({ session }: { session: SessionDetail }): ReactNode 
         formatter.formatDate(session.startsAt, 'weekdayDayMonth'),
         formatTimeRange(localization, session),
         session.location,
-        session.teacherName,
+        session.substituteName,
       )}
       actions={<IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={showMenu} />}
       secondaryButton={
