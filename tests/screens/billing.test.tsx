@@ -1,0 +1,195 @@
+import { screen } from '@testing-library/react-native';
+
+import { linkSiblings } from '../../src/db/families/linkSiblings';
+import { getInvoice } from '../../src/db/invoices/getInvoice';
+import { fillField, openTab, renderApp, tap } from '../support/app';
+import { createWorkflowContext, readFileText } from '../support/context';
+import { createMonthlyStudent } from '../support/monthlyFees';
+import {
+  createClass,
+  createDraftInvoice,
+  createIssuedInvoice,
+  createPayment,
+  createStudent,
+  createTemplate,
+  getBalance,
+  listClassSessions,
+  listStudentInvoices,
+  markStudent,
+} from '../support/records';
+
+async function openInvoice(context) {
+  await renderApp(context);
+  await openTab('Invoices');
+  await tap(/Ana Ruiz/);
+}
+
+async function chooseAction(name) {
+  await tap('More actions');
+  await tap(new RegExp(name));
+}
+
+describe('sending a draft', () => {
+  async function openDraft(phoneOverrides) {
+    const context = await createWorkflowContext(phoneOverrides);
+    const invoiceId = createDraftInvoice(context, createStudent(context), 100_000);
+    await openInvoice(context);
+    return { context, getStatus: () => getInvoice(context, invoiceId).status };
+  }
+
+  test.each([
+    ['Yes, sent', 'issued'],
+    ['Not yet', 'draft'],
+  ])('answering "%s" after a share leaves the status %s', async (answer, expected) => {
+    const { getStatus } = await openDraft();
+
+    await tap('Share PDF');
+    await tap(answer);
+
+    expect(getStatus()).toBe(expected);
+  });
+
+  test('a failed share shows an error and leaves a draft', async () => {
+    const { context, getStatus } = await openDraft();
+    context.device.shareSheet.shareFile = () => Promise.reject(new Error('No activity found'));
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+
+    await tap('Share PDF');
+
+    expect(await screen.findByText('That could not be shared. Nothing was sent.')).toBeOnTheScreen();
+    expect(screen.queryByText('Did you send it?')).toBeNull();
+    expect(getStatus()).toBe('draft');
+    warn.mockRestore();
+  });
+
+  test.each([
+    ['completed', 'issued'],
+    ['cancelled', 'draft'],
+  ])('a %s print leaves the status %s', async (printOutcome, expected) => {
+    const { getStatus } = await openDraft({ printOutcome });
+
+    await chooseAction('Print');
+
+    expect(getStatus()).toBe(expected);
+  });
+
+  test('a print without an outcome asks whether it was sent', async () => {
+    await openDraft({ printOutcome: 'unknown' });
+
+    await chooseAction('Print');
+
+    expect(await screen.findByText('Did you send it?')).toBeOnTheScreen();
+  });
+
+  test('the payment form says that saving issues the draft', async () => {
+    await openDraft();
+
+    await chooseAction('Record payment');
+
+    expect(await screen.findByText(/Saving marks this draft as sent/)).toBeOnTheScreen();
+  });
+});
+
+describe('the invoice editor', () => {
+  test('the live total leaves out the lessons that a new package covers', async () => {
+    const context = await createWorkflowContext();
+    const studentId = createStudent(context);
+    const classId = createClass(context, { studentIds: [studentId], startDate: '2027-01-04' });
+    for (const { id } of listClassSessions(context, classId).slice(0, 3)) markStudent(context, id, studentId);
+    createTemplate(context);
+    await openInvoice(context);
+    await tap('Edit');
+    await tap('Add a line');
+    await tap(/Its sessions can be used at once/);
+    await tap('Package: Choose');
+    await tap(/10 sessions/, 'radio');
+    await tap(/^Add$/);
+    expect(screen.queryByText('€405.00')).toBeNull();
+
+    await tap(/Use the package for 3 lessons/, 'switch');
+
+    expect(await screen.findByText('€405.00')).toBeOnTheScreen();
+  });
+
+  test('a correction offers to share the replacement', async () => {
+    const context = await createWorkflowContext();
+    createIssuedInvoice(context, createStudent(context), 300_000);
+    await openInvoice(context);
+    await chooseAction('Correct invoice');
+    await fillField('Discount', '20');
+
+    await tap('Save');
+    await screen.findByText('Send the corrected invoice?');
+    await tap('Share PDF');
+
+    expect(readFileText(context.phone, context.phone.sharedUris[0])).toContain(
+      'This invoice replaces INV-0001.',
+    );
+  });
+});
+
+test('deleting a payment makes its amount owed again', async () => {
+  const context = await createWorkflowContext();
+  const studentId = createStudent(context);
+  const invoiceId = createIssuedInvoice(context, studentId, 100_000);
+  createPayment(context, studentId, 100_000, { invoiceId });
+  await openInvoice(context);
+
+  await tap(/Payment.*Cash/);
+  await tap('Delete');
+  await tap('Delete');
+
+  expect(getBalance(context, studentId)).toBe(-100_000);
+});
+
+describe('month-end billing', () => {
+  /** Kim is first in the queue, then the two Ortega siblings together. */
+  async function startSending() {
+    const context = await createWorkflowContext();
+    const studentIds = ['Kim Minjun', 'Lucía Ortega', 'Pablo Ortega'].map(
+      (name) => createMonthlyStudent(context, { name }).studentId,
+    );
+    linkSiblings(context, studentIds.slice(1), 'Ortega');
+    await renderApp(context);
+    await openTab('Invoices');
+    await tap('Send drafts');
+    await tap('Add 3 monthly fees');
+    await tap('Start sending');
+    return {
+      listStatuses: () =>
+        studentIds.flatMap((id) => listStudentInvoices(context, id)).map(({ status }) => status),
+    };
+  }
+
+  test('two taps issue the drafts of a family, and a skipped family keeps its draft', async () => {
+    const { listStatuses } = await startSending();
+    await tap('Skip');
+
+    await tap('Share');
+    await tap('Yes, sent');
+
+    expect(listStatuses()).toEqual(['draft', 'issued', 'issued']);
+  });
+
+  test('an unconfirmed share stays on the same family', async () => {
+    await startSending();
+
+    await tap('Share');
+    await tap('Not yet');
+
+    expect(screen.getByText('Family 1 of 2')).toBeOnTheScreen();
+  });
+
+  test('sending resumes with the families that are left', async () => {
+    await startSending();
+    await tap('Share');
+    await tap('Yes, sent');
+    await tap('Stop for now');
+    await tap('Back');
+
+    await tap('Send drafts');
+    await tap('Continue sending');
+
+    expect(screen.getByText('Family 1 of 1')).toBeOnTheScreen();
+  });
+});
