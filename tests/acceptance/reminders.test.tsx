@@ -19,7 +19,7 @@ test('check 11: with notifications denied, a session saves and Settings shows th
   expect(context.phone.scheduledNotifications).toEqual([]);
 
   await openTab('More');
-  await tap('Settings');
+  await tap(/Settings/);
 
   expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
 });

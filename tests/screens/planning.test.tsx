@@ -75,7 +75,7 @@ describe('Dashboard', () => {
     const { context } = await createGroupClass({}, { startDate: '2026-12-28' });
     await renderApp(context);
 
-    await tap('4 sessions are not marked');
+    await tap(/4 sessions are not marked/);
 
     expect(await screen.findAllByText('Maths is not marked')).toHaveLength(4);
   });
@@ -123,7 +123,7 @@ describe('reminders', () => {
     const context = await createWorkflowContext({ notificationPermission: 'undetermined' });
     await renderApp(context);
     await openTab('More');
-    await tap('Planner');
+    await tap(/Planner/);
     await tap('New plan');
     await fillField('Title', 'Quiz');
     await pickDateTime(context, 'Date', '2027-01-12T12:00');
@@ -163,7 +163,7 @@ describe('reminders', () => {
     const context = await createWorkflowContext({ notificationPermission: 'denied' });
     await renderApp(context);
     await openTab('More');
-    await tap('Settings');
+    await tap(/Settings/);
 
     await tap('Open phone settings');
 

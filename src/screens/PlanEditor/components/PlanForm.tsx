@@ -14,18 +14,14 @@ import {
   TimeField,
 } from '../../../components/ui';
 import { type PlanInput, planSchema, savePlan } from '../../../db/plans/savePlan';
+import { useCloseWithoutSaving } from '../../../hooks/useCloseWithoutSaving';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToast } from '../../../hooks/useToast';
 import { DeletePlanButton } from './DeletePlanButton';
 import { ReminderField } from './ReminderField';
 
-interface PlanFormProps {
-  initialValues: PlanInput;
-  onDeleted: () => void;
-}
-
-export function PlanForm({ initialValues, onDeleted }: PlanFormProps): ReactNode {
+export function PlanForm({ initialValues }: { initialValues: PlanInput }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const showToast = useToast();
@@ -38,15 +34,16 @@ export function PlanForm({ initialValues, onDeleted }: PlanFormProps): ReactNode
       navigation.goBack();
     },
   });
+  const { guardedForm, closeWithoutSaving } = useCloseWithoutSaving(form);
   const planId = initialValues.id;
   const { control } = form;
   const optionalProps = { control, isOptional: true, placeholder: t('planner.editor.none') };
 
   return (
     <FormScreen
-      form={form}
+      form={guardedForm}
       title={planId ? t('planner.editor.editTitle') : t('planner.add')}
-      actions={planId ? <DeletePlanButton planId={planId} onDeleted={onDeleted} /> : undefined}
+      actions={planId ? <DeletePlanButton planId={planId} onDeleted={closeWithoutSaving} /> : undefined}
     >
       <Card>
         <TextField
