@@ -10,6 +10,8 @@ function countSessions(weekday) {
 test('check 2: a class on Mon/Wed 17:00 fills every Monday and Wednesday for 12 weeks', async () => {
   await renderApp(await createWorkflowContext());
   await openTab('Calendar');
+  // React Native's Jest preset reports doubled text size, which opens the agenda.
+  await tap('Show as a grid');
   await tap('Create a class');
   await fillField('Name', 'Maths');
   await tap('Monday', 'checkbox');

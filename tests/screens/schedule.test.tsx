@@ -20,16 +20,19 @@ async function openCalendar(prepare = (_records) => undefined) {
   prepare(records);
   await renderApp(context);
   await openTab('Calendar');
+  // React Native's Jest preset reports doubled text size, which opens the agenda.
+  await tap('Show as a grid');
   return records;
 }
 
+/** Matches anywhere in the accessible name, because a row's starts with its icon. */
 async function tapEach(...names) {
-  for (const name of names) await tap(name);
+  for (const name of names) await tap(new RegExp(name));
 }
 
 test('a price set from the roster is what the next mark charges', async () => {
   const { context, studentId, markFirstSession } = await openCalendar();
-  await tapEach('More actions', 'Classes', 'Maths', 'Ana Ruiz', 'Change price');
+  await tapEach('More actions', 'Classes', 'Maths', 'Ana Ruiz.*a session', 'Change price');
   await tap('Own price', 'radio');
   await fillField('Price per session', '20');
   await tap('Save');
@@ -70,7 +73,7 @@ test('the days-off sheet counts the sessions of the chosen day before saving', a
 test('a clash warns and does not block saving', async () => {
   const { context, classId } = await openCalendar();
   await tapEach('Add a one-off session', 'Class:');
-  await tap('Maths', 'radio');
+  await tap(/Maths/, 'radio');
   expect(await screen.findByText('Already booked at this time')).toBeOnTheScreen();
 
   await tap('Save');
@@ -92,7 +95,7 @@ test('the teacher filter hides the sessions of other teachers', async () => {
   await tap(/Daniel/, 'radio');
 
   expect(await screen.findByText('Daniel · 1 session · 1 h')).toBeOnTheScreen();
-  expect(screen.queryByText('Maths')).toBeNull();
+  expect(screen.getAllByText(/^(Maths|Physics)$/)).toMatchObject([{ props: { children: 'Physics' } }]);
 });
 
 test('going to a date shows its week', async () => {
