@@ -133,6 +133,15 @@ export const financeEntries: GalleryEntry[] = [
       await app.tap(app.t('statistics.units.year'), 'tab');
     },
   },
+  {
+    name: 'statistics-year',
+    route: 'Statistics',
+    async open(app) {
+      await openScreen('Statistics')(app);
+      await app.tap(app.t('statistics.units.year'), 'tab');
+      await app.tap(app.t('statistics.previousPeriod'));
+    },
+  },
   { name: 'statistics-empty', route: 'Statistics', parameters: BLANK, open: openScreen('Statistics') },
   { name: 'csv-exports', route: 'CsvExports', open: openScreen('CsvExports') },
   { name: 'csv-exports-empty', route: 'CsvExports', parameters: BLANK, open: openScreen('CsvExports') },

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { DateRange } from '../core/dates';
 import { dateRangeSchema, getPresetRange, isSameRange, RANGE_PRESETS } from '../core/periods';
@@ -40,7 +39,7 @@ export function DateRangeSheet({
       onClose={onClose}
       footer={<Button variant="filled" label={submitLabel} onPress={submit} />}
     >
-      <Inline wrap role="radiogroup" aria-label={title} style={styles.presets}>
+      <Inline wrap role="radiogroup" aria-label={title} style={{ rowGap: 0 }}>
         {RANGE_PRESETS.map((preset) => {
           const range = getPresetRange(preset, today);
           return (
@@ -63,7 +62,3 @@ export function DateRangeSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  presets: { rowGap: 0 },
-});

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CsvRow } from './csv/readCsv';
+import { type CsvRow, getExcerpt } from './csv/readCsv';
 import { type ColumnRole, isArchivedStatus } from './csv/studentColumns';
 import { type ColumnMapping, getDataRows, readStudentTable, type StudentTable } from './csv/studentTable';
 import { containsCjk } from './names';
@@ -32,7 +32,7 @@ export interface UnreadableRow {
     | 'textTooLong'
     | 'extraCells'
     | 'brokenQuotes';
-  /** The student's name, or the row's first value if it has none. */
+  /** The student's name, or the row's values if it has none. */
   label: string;
   /** The rejected value, if the reason concerns one. */
   value: string;
@@ -46,7 +46,7 @@ export interface StudentCsv {
 /** Returns the non-empty cells of the columns that have one of `roles`, in the order of `roles`. */
 type GetValues = (...roles: ColumnRole[]) => string[];
 
-/** Google Contacts uses ` ::: `; people use the others. */
+/** Google Contacts uses ` ::: `; people use the others. A slash can also be part of one phone number. */
 const CONTACT_SEPARATOR = /:::|[;,\n]|\s\/\s/;
 const EMPTY_CONTACT = /^(?:[-–—?]*|n\/?a|none)$/i;
 
@@ -67,7 +67,13 @@ function getStudentName(getValues: GetValues): string {
 }
 
 function splitContacts(cells: string[]): string[] {
-  const contacts = cells.flatMap((cell) => cell.split(CONTACT_SEPARATOR)).map((contact) => contact.trim());
+  const contacts = cells
+    .flatMap((cell) =>
+      CONTACT_SEPARATOR.test(cell) && !phoneSchema.safeParse(cell).success
+        ? cell.split(CONTACT_SEPARATOR)
+        : cell,
+    )
+    .map((contact) => contact.trim());
   return [...new Set(contacts.filter((contact) => !EMPTY_CONTACT.test(contact)))];
 }
 
@@ -98,7 +104,7 @@ function readRow(
   const fields = getStudentFields((...selectedRoles) =>
     selectedRoles.flatMap((role) => cells.filter((cell, index) => cell !== '' && roles[index] === role)),
   );
-  const label = fields.name || (cells.find((cell) => cell !== '') ?? '');
+  const label = getExcerpt(fields.name || cells.filter((cell) => cell !== '').join(', '));
   const row = { rowNumber, label, value: '' };
   if (hasBrokenQuotes) return { ...row, reason: 'brokenQuotes' };
   // An unquoted separator inside a cell shifts the remaining values into the wrong columns.
@@ -108,8 +114,8 @@ function readRow(
   const result = csvStudentSchema.safeParse(fields);
   if (result.success) return result.data;
   const code = result.error.issues[0]?.message;
-  if (code === 'invalidPhone') return { ...row, reason: code, value: fields.phone ?? '' };
-  if (code === 'invalidEmail') return { ...row, reason: code, value: fields.email ?? '' };
+  if (code === 'invalidPhone') return { ...row, reason: code, value: getExcerpt(fields.phone ?? '') };
+  if (code === 'invalidEmail') return { ...row, reason: code, value: getExcerpt(fields.email ?? '') };
   return { ...row, reason: code === 'nameTooLong' || code === 'textTooLong' ? code : 'missingName' };
 }
 

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { AppError } from '../errors';
 import { unescapeCell } from './cells';
 
@@ -12,15 +13,23 @@ export interface CsvRow {
 
 export const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
-export function decodeCsv(bytes: Uint8Array): string {
+function decodeUtf8(bytes: Uint8Array): string {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    // UTF-16 text without accents or a byte order mark is also valid UTF-8.
-    if (!text.includes('\0')) return text;
-  } catch (error) {
-    if (!(error instanceof TypeError)) throw error;
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new AppError('csvNotUtf8');
   }
-  throw new AppError('csvNotUtf8');
+}
+
+export function decodeCsv(bytes: Uint8Array): string {
+  // UTF-16 text without accents or a byte order mark is also valid UTF-8, but contains NUL.
+  if (bytes.includes(0)) throw new AppError('csvNotUtf8');
+  return decodeUtf8(bytes);
+}
+
+/** Shortens text for display. After an unclosed quote, one cell can hold the rest of the file. */
+export function getExcerpt(text: string): string {
+  return text.slice(0, MAX_NAME_LENGTH).replace(/\s+/g, ' ');
 }
 
 /** Returns the first `maxRowCount` rows that are not empty, with trimmed cells. */

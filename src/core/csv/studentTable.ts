@@ -1,6 +1,6 @@
 import { AppError } from '../errors';
 import { emailSchema, phoneSchema } from '../validation';
-import { CSV_DELIMITERS, type CsvRow, readCsvRows } from './readCsv';
+import { CSV_DELIMITERS, type CsvRow, getExcerpt, readCsvRows } from './readCsv';
 import { type ColumnRole, detectColumnRoles, hasNameColumn } from './studentColumns';
 
 export interface ColumnMapping {
@@ -78,7 +78,7 @@ export function listTableColumns(table: StudentTable, hasHeader: boolean): Table
   for (const { cells } of getDataRows(table, hasHeader)) {
     cells.forEach((sample, index) => {
       if (sample !== '' && !columns.has(index))
-        columns.set(index, { index, header: headers[index] ?? '', sample });
+        columns.set(index, { index, header: getExcerpt(headers[index] ?? ''), sample: getExcerpt(sample) });
     });
   }
   return [...columns.values()].sort((left, right) => left.index - right.index);

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { type FieldProps, Inline, Pill, Stack, TextField, useField } from '../../../components/ui';
 import { getCategoryKey, removeDuplicateCategories } from '../../../core/expenseCategories';
@@ -24,7 +23,7 @@ export function CategoryField<Values extends FieldValues>({
   return (
     <Stack gap="xs">
       <TextField {...fieldProps} placeholder={t('expenses.editor.categoryPlaceholder')} />
-      <Inline wrap role="radiogroup" aria-label={t('expenses.editor.suggestions')} style={styles.suggestions}>
+      <Inline wrap role="radiogroup" aria-label={t('expenses.editor.suggestions')} style={{ rowGap: 0 }}>
         {suggestions.map((category) => (
           <Pill
             key={category}
@@ -38,7 +37,3 @@ export function CategoryField<Values extends FieldValues>({
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { rowGap: 0 },
-});

@@ -62,7 +62,7 @@ export function CashFlowCard({
         <Text variant="amount" tone={total.net < 0 ? 'danger' : 'text'}>
           {formatter.formatShortAmount(total.net)}
         </Text>
-        <Inline wrap gap="lg" style={styles.legend}>
+        <Inline wrap gap="lg" style={{ rowGap: SPACING.xs }}>
           <LegendEntry label={t('statistics.income')} amount={total.income} tone="primary" />
           <LegendEntry label={t('statistics.expenses')} amount={total.expenses} tone="accent" />
         </Inline>
@@ -86,6 +86,5 @@ export function CashFlowCard({
 
 const styles = StyleSheet.create({
   cardWithButton: { paddingBottom: SPACING.xs },
-  legend: { rowGap: SPACING.xs },
   swatch: { width: 8, height: 8, borderRadius: 4 },
 });

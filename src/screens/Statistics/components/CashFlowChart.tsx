@@ -61,7 +61,7 @@ function Bars({
   const barGap = barWidth / 5;
   const bucketGap = bucketWidth - 2 * barWidth - barGap;
   return (
-    <View style={styles.plot}>
+    <View style={[styles.plot, { marginLeft: bucketGap / 2 }]}>
       <BarChart
         data={buckets.flatMap(({ income, expenses }) => [
           { value: toUnits(income), frontColor: colors.primary, spacing: barGap },
@@ -80,7 +80,7 @@ function Bars({
         barWidth={barWidth}
         barBorderTopLeftRadius={barWidth / 4}
         barBorderTopRightRadius={barWidth / 4}
-        initialSpacing={bucketGap / 2}
+        initialSpacing={0}
         endSpacing={0}
         yAxisExtraHeight={0}
         yAxisLabelWidth={0}
