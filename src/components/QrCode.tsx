@@ -41,26 +41,27 @@ export function QrCode({ paymentQr, request = EMPTY_PAYMENT_REQUEST, maxSize }: 
       accessible
       role="img"
       aria-label={t('documents.payment.qrCode')}
-      style={[styles.frame, { maxWidth: maxSize }]}
+      style={[styles.container, { maxWidth: maxSize }]}
     >
-      {paymentQr.source === 'generated' ? (
-        <GeneratedCode payload={buildPaymentPayload(paymentQr.account, request)} />
-      ) : (
-        <Image
-          source={{ uri: getImageUri(context, paymentQr.image) }}
-          resizeMode="contain"
-          style={styles.image}
-        />
-      )}
+      <View style={styles.frame}>
+        {paymentQr.source === 'generated' ? (
+          <GeneratedCode payload={buildPaymentPayload(paymentQr.account, request)} />
+        ) : (
+          <Image
+            source={{ uri: getImageUri(context, paymentQr.image) }}
+            resizeMode="contain"
+            style={styles.image}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { width: '100%', alignSelf: 'center' },
   frame: {
-    width: '100%',
     aspectRatio: 1,
-    alignSelf: 'center',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: border,

@@ -5,7 +5,7 @@ import type { Localization } from '../i18n';
 import { joinDetails } from '../i18n/phrases';
 import type { DocumentContent } from './layout';
 
-export interface BilledNames {
+interface BilledNames {
   billedStudentName: string;
   billedGuardianName: string;
 }

@@ -114,8 +114,8 @@ describe('an invoice', () => {
   });
 
   test('shows an earlier debt apart from its own total, and no later one', async () => {
-    createIssuedInvoice(context, studentId, 30_000);
     const invoiceId = createIssuedInvoice(context, studentId, 100_000);
+    createIssuedInvoice(context, studentId, 30_000, { issueDate: '2026-12-01' });
     createIssuedInvoice(context, studentId, 7_000);
 
     expect(await shareAndReadInvoice(invoiceId)).toContain(

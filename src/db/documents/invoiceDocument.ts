@@ -1,5 +1,4 @@
 import { type Account, allocatePayments, getDebtAmount } from '../../core/allocation';
-import { compareStrings } from '../../core/collections';
 import type { LocalDate } from '../../core/dates';
 import { getSubtotal } from '../../core/invoices';
 import { groupLines, type LineGroup } from '../../core/lineGroups';
@@ -45,10 +44,6 @@ function getDatedInvoice(context: DatabaseContext, invoiceId: string): DatedInvo
     : (invoice as DatedInvoice);
 }
 
-function isOlder(left: AccountInvoice, right: AccountInvoice): boolean {
-  return (compareStrings(left.issueDate, right.issueDate) || left.sequence - right.sequence) < 0;
-}
-
 function getSettlement(context: DatabaseContext, invoice: DatedInvoice, batch: DatedInvoice[]): Settlement {
   const account = getAccount(context, invoice.studentId);
   const drafts = batch.filter(
@@ -58,7 +53,10 @@ function getSettlement(context: DatabaseContext, invoice: DatedInvoice, batch: D
   const { paidAmountByInvoiceId, balance } = allocatePayments({ ...account, issuedInvoices });
   const getPaidAmount = ({ id }: AccountInvoice): Money => paidAmountByInvoiceId.get(id) ?? ZERO_AMOUNT;
   const getDueAmount = (item: AccountInvoice): Money => subtractAmount(item.totalAmount, getPaidAmount(item));
-  const currentAndLaterInvoices = issuedInvoices.filter((item) => !isOlder(item, invoice));
+  // The allocation lists the invoices oldest first.
+  const orderedIds = [...paidAmountByInvoiceId.keys()];
+  const earlierIds = new Set(orderedIds.slice(0, orderedIds.indexOf(invoice.id)));
+  const currentAndLaterInvoices = issuedInvoices.filter(({ id }) => !earlierIds.has(id));
   return {
     paidAmount: getPaidAmount(invoice),
     dueAmount: getDueAmount(invoice),

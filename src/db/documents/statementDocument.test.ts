@@ -7,6 +7,7 @@ import {
 } from '../../../tests/support/records';
 import { withConfirmation } from '../context';
 import { voidInvoice } from '../invoices/voidInvoice';
+import { saveOpeningPosition } from '../students/openingPosition';
 import { getStatement } from './statementDocument';
 
 const JANUARY = { startDate: '2027-01-01', endDate: '2027-01-31' };
@@ -51,4 +52,11 @@ test('a debt that was paid after the period is not asked for again', () => {
   createPayment(context, studentId, 60_000, { date: '2027-02-01' });
 
   expect(getJanuaryStatement()).toMatchObject({ closingBalance: -60_000, dueAmount: 0 });
+});
+
+test('a debt from before the app was used is part of the opening balance', () => {
+  saveOpeningPosition(withConfirmation(context), { studentId, balanceKind: 'debt', amount: 80_000 });
+  createPayment(context, studentId, 30_000, { date: '2026-12-31' });
+
+  expect(getJanuaryStatement()).toMatchObject({ openingBalance: -50_000, dueAmount: 50_000 });
 });

@@ -18,8 +18,6 @@ import { SepaAccountSheet } from './SepaAccountSheet';
 import { UploadedQr } from './UploadedQr';
 import { VietQrAccountSheet } from './VietQrAccountSheet';
 
-const ACCOUNT_SHEETS = { sepa: SepaAccountSheet, vietQr: VietQrAccountSheet };
-
 export function PaymentQrCard(): ReactNode {
   const { t } = useLocalization();
   const profile = useProfile();
@@ -28,7 +26,6 @@ export function PaymentQrCard(): ReactNode {
   const [isEditingAccount, setIsEditingAccount] = useState(false);
   const scheme = getQrScheme(profile.currency);
   const paymentQr = getPaymentQr(profile);
-  const AccountSheet = scheme && ACCOUNT_SHEETS[scheme];
   const title = t('documents.payment.qrCode');
 
   function selectSource(source: PaymentQrSource): void {
@@ -41,6 +38,7 @@ export function PaymentQrCard(): ReactNode {
     setIsEditingAccount(false);
   }
 
+  const sheetProps = { onSaved: handleAccountSaved, onClose: () => setIsEditingAccount(false) };
   return (
     <Card>
       <Text variant="rowTitle">{title}</Text>
@@ -62,9 +60,8 @@ export function PaymentQrCard(): ReactNode {
       ) : (
         <UploadedQr fileName={profile.paymentQrFileName} />
       )}
-      {isEditingAccount && AccountSheet && (
-        <AccountSheet onSaved={handleAccountSaved} onClose={() => setIsEditingAccount(false)} />
-      )}
+      {isEditingAccount && scheme === 'sepa' && <SepaAccountSheet {...sheetProps} />}
+      {isEditingAccount && scheme === 'vietQr' && <VietQrAccountSheet {...sheetProps} />}
     </Card>
   );
 }
