@@ -28,7 +28,7 @@ async function openPackage(app) {
 }
 
 function openTemplates(app) {
-  return app.openFromMore(app.t('packages.templates.title'));
+  return app.openFromMore(app.t('firstRun.more.PackageTemplates.detail'));
 }
 
 async function openEditor(app) {
@@ -118,6 +118,7 @@ export const studentEntries: GalleryEntry[] = [
     route: 'FamilyDetail',
     async open(app) {
       await thenTap(openFamily, 'students.account.recordPayment')(app);
+      await app.tap(app.t('common.fields.amount'), 'textbox');
       await app.fill(app.t('common.fields.amount'), '500');
     },
   },

@@ -6,7 +6,7 @@ export const students: Translation<typeof en.students> = {
     title: 'Alumnos',
     add: 'Añadir un alumno',
     import: 'Importar de una hoja de cálculo',
-    search: 'Nombre, familiar, teléfono o correo',
+    search: 'Nombre, teléfono o correo',
     filters: {
       active: 'Todos',
       owing: 'Con deuda',

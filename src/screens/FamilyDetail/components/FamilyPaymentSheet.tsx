@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, Card, ChoiceField, DateField, FieldRow, FormSheet } from '../../../components/ui';
+import { AmountField, Card, ChoiceField, DateField, FormSheet } from '../../../components/ui';
 import { PAYMENT_METHODS } from '../../../core/allocation';
 import { splitFamilyPayment } from '../../../core/familyPayment';
 import { toMoney } from '../../../core/money';
@@ -46,10 +46,8 @@ export function FamilyPaymentSheet({ family, onClose }: { family: Family; onClos
   return (
     <FormSheet form={form} title={t('families.payment.title')} onClose={onClose}>
       <Card>
-        <FieldRow>
-          <AmountField control={control} name="amount" label={t('common.fields.amount')} />
-          <DateField control={control} name="date" label={t('common.fields.date')} />
-        </FieldRow>
+        <AmountField control={control} name="amount" label={t('common.fields.amount')} />
+        <DateField control={control} name="date" label={t('common.fields.date')} />
         <ChoiceField
           control={control}
           name="method"

@@ -22,7 +22,11 @@ export function MemberRow({ member }: { member: StudentAccount }): ReactNode {
       )}
       leading={<Avatar name={name} />}
       trailing={
-        balance === 0 ? <Chip label={t('students.account.settled')} /> : <BalanceChip balance={balance} />
+        balance === 0 ? (
+          <Chip tone="success" label={t('students.account.settled')} />
+        ) : (
+          <BalanceChip balance={balance} />
+        )
       }
       onPress={() => navigation.navigate('StudentDetail', { studentId: id })}
     />

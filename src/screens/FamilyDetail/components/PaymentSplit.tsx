@@ -12,12 +12,17 @@ interface PaymentSplitProps {
   amountByStudentId: Map<string, Money>;
 }
 
-function formatResultingBalance({ t, formatter }: Localization, balance: Money): string {
+function formatResultingBalance(
+  { t, formatter }: Localization,
+  previousBalance: Money,
+  share: Money,
+): string {
+  const balance = sumAmounts([previousBalance, share]);
   if (balance < 0)
     return t('families.payment.stillOwes', { amount: formatter.formatShortAmount(getDebtAmount(balance)) });
   if (balance > 0)
     return t('families.payment.willHaveCredit', { amount: formatter.formatShortAmount(balance) });
-  return t('families.payment.willBeSettled');
+  return share > 0 ? t('families.payment.willBeSettled') : t('students.account.settled');
 }
 
 /** Each sibling's share of a payment, and their balance after it. */
@@ -35,7 +40,7 @@ export function PaymentSplit({ members, amountByStudentId }: PaymentSplitProps):
               <Row
                 key={id}
                 title={name}
-                subtitle={formatResultingBalance(localization, sumAmounts([balance, share]))}
+                subtitle={formatResultingBalance(localization, balance, share)}
                 leading={<Avatar name={name} />}
                 trailing={
                   <Text variant="rowTitle" tone={share > 0 ? 'success' : 'textSecondary'}>

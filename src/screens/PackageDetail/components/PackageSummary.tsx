@@ -41,8 +41,11 @@ export function PackageSummary({ studentPackage }: { studentPackage: PackageDeta
       <RowGroup>
         {invoice && (
           <Row
-            title={joinDetails(formatter.formatAmount(price), invoice.number)}
-            subtitle={t('packages.detail.purchase', { date: formatter.formatDate(purchaseDate) })}
+            title={formatter.formatAmount(price)}
+            subtitle={joinDetails(
+              t('packages.detail.purchase', { date: formatter.formatDate(purchaseDate) }),
+              invoice.number,
+            )}
             leading={<IconTile icon="document-text-outline" />}
             trailing={<InvoiceStatusChip invoice={invoice} />}
             onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}

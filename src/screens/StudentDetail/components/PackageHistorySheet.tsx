@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, DateTile, ErrorBanner, Row, RowGroup, Sheet } from '../../../components/ui';
-import { isPackageUsable } from '../../../core/packages';
+import { countUnusedSessions, isPackageUsable } from '../../../core/packages';
 import { listStudentPackages } from '../../../db/packages/listStudentPackages';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
@@ -34,7 +34,7 @@ export function PackageHistorySheet({ studentId, onSelect, onClose }: PackageHis
               title={formatPackageName(localization, item)}
               subtitle={joinDetails(
                 formatPackageUsage(localization, item),
-                formatExpiry(localization, item.expiryDate, today),
+                countUnusedSessions([item]) > 0 && formatExpiry(localization, item.expiryDate, today),
               )}
               leading={
                 <DateTile
