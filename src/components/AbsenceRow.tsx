@@ -14,7 +14,7 @@ import { Avatar, Chip, type ChipProps, DateTile, Row } from './ui';
 
 const STATE_STYLES: Record<AbsenceState, Omit<ChipProps, 'label'>> = {
   open: { tone: 'secondary', isPending: true },
-  scheduled: { tone: 'secondary' },
+  scheduled: { tone: 'secondary', icon: 'repeat' },
   completed: { tone: 'success', icon: 'checkmark' },
   waived: {},
 };
@@ -85,10 +85,15 @@ export function AbsenceRow({
   const navigation = useNavigation();
   const localization = useLocalization();
   const showMenu = useAbsenceMenu(absence);
-  const { id, state, studentName, sessionName, startsAt } = absence;
+  const { t, formatter } = localization;
+  const { id, state, studentName, sessionName, startsAt, makeupStartsAt } = absence;
+  const showsMakeupDateInChip = showsStudent && state === 'scheduled' && makeupStartsAt !== null;
+  const chipLabel = showsMakeupDateInChip
+    ? formatter.formatDate(makeupStartsAt, 'dayMonth')
+    : t(`absences.states.${state}`);
   const subtitleLines = [
     showsStudent && formatMissedLesson(localization, absence),
-    formatMakeup(localization, absence),
+    !showsMakeupDateInChip && formatMakeup(localization, absence),
   ];
   return (
     <Row
@@ -101,7 +106,7 @@ export function AbsenceRow({
           <DateTile date={getDatePart(startsAt)} tone="secondary" />
         )
       }
-      trailing={<Chip label={localization.t(`absences.states.${state}`)} {...STATE_STYLES[state]} />}
+      trailing={<Chip label={chipLabel} {...STATE_STYLES[state]} />}
       onPress={state === 'open' ? () => navigation.navigate('MakeupEditor', { absenceId: id }) : showMenu}
     />
   );

@@ -42,7 +42,7 @@ test('check 4: an excused absence deducts nothing, and attending its make-up com
   await tap(/Ana Ruiz.*Missed Maths on 11 Jan/);
   await tap(/^Schedule$/);
   await tap('Scheduled', 'tab');
-  await tap(/Make-up on 12 Jan/);
+  await tap(/Ana Ruiz.*12 Jan/);
   await tap(/Open the make-up/);
   await tap('Present: Ana Ruiz', 'radio');
   await tap('Save');

@@ -12,9 +12,9 @@ import {
   waiveAbsence,
 } from '../../../db/absences/scheduleMakeup';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
+import { useCloseWithoutSaving } from '../../../hooks/useCloseWithoutSaving';
 import { useCommand } from '../../../hooks/useCommand';
 import { useCommandForm } from '../../../hooks/useCommandForm';
-import { useCloseWithoutSaving } from '../../../hooks/useCloseWithoutSaving';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToast } from '../../../hooks/useToast';
 import { formatMissedLesson } from '../../../i18n/absencePhrases';

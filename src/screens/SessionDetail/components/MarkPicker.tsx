@@ -4,6 +4,7 @@ import { MARK_STYLES } from '../../../components/MarkChip';
 import { Icon, Inline, Text, Touchable } from '../../../components/ui';
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { type Mark, MARKS } from '../../../core/attendance';
+import { splitIntoBatches } from '../../../core/collections';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { createStyleHook, useTheme } from '../../../hooks/useTheme';
 
@@ -14,43 +15,57 @@ interface MarkPickerProps {
   onChange: (mark: Mark | null) => void;
 }
 
-export function MarkPicker({ studentName, value, onChange }: MarkPickerProps): ReactNode {
+// The marks are laid out in pairs, so that labels too wide for one row wrap into two even rows.
+const MARK_PAIRS = splitIntoBatches(MARKS, 2);
+
+function MarkOption({ mark, studentName, value, onChange }: MarkPickerProps & { mark: Mark }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useLocalization();
+  const { icon, tone } = MARK_STYLES[mark];
+  const isSelected = mark === value;
+  const contentTone = isSelected ? 'onPrimary' : 'textSecondary';
+  const label = t(`common.marks.${mark}`);
   return (
-    <Inline wrap align="stretch" role="radiogroup" aria-label={studentName} style={styles.group}>
-      {MARKS.map((mark) => {
-        const { icon, tone } = MARK_STYLES[mark];
-        const isSelected = mark === value;
-        const contentTone = isSelected ? 'onPrimary' : 'textSecondary';
-        const label = t(`common.marks.${mark}`);
-        return (
-          <Touchable
-            key={mark}
-            role="radio"
-            aria-label={t('sessions.studentAction', { action: label, name: studentName })}
-            aria-checked={isSelected}
-            onPress={() => onChange(isSelected ? null : mark)}
-            style={[styles.option, isSelected && { backgroundColor: colors[tone] }]}
-          >
-            <Icon name={icon} size={16} tone={contentTone} />
-            <Text variant="chip" tone={contentTone} align="center">
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <Touchable
+      role="radio"
+      aria-label={t('sessions.studentAction', { action: label, name: studentName })}
+      aria-checked={isSelected}
+      onPress={() => onChange(isSelected ? null : mark)}
+      style={[styles.option, isSelected && { backgroundColor: colors[tone] }]}
+    >
+      <Icon name={icon} size={16} tone={contentTone} />
+      <Text variant="chip" tone={contentTone} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function MarkPicker(props: MarkPickerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Inline wrap align="stretch" role="radiogroup" aria-label={props.studentName} style={styles.group}>
+      {MARK_PAIRS.map((marks) => (
+        <Inline key={marks.join()} align="stretch" style={styles.pair}>
+          {marks.map((mark) => (
+            <MarkOption key={mark} mark={mark} {...props} />
+          ))}
+        </Inline>
+      ))}
     </Inline>
   );
 }
 
+const OPTION_GAP = 6;
+
 const useStyles = createStyleHook((colors) => ({
-  group: { gap: 6 },
-  // Options share the row equally, and wrap when large text makes their labels too wide.
+  group: { gap: OPTION_GAP },
+  pair: { flexGrow: 1, gap: OPTION_GAP, minWidth: '48%', maxWidth: '100%' },
   option: {
     flexGrow: 1,
-    minWidth: '23%',
+    flexShrink: 1,
+    minWidth: 56,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
