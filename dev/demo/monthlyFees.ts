@@ -1,9 +1,9 @@
 import { addDays, addMonths, getMonthPart } from '../../src/core/dates';
 import { type DatabaseContext, getToday, runCommand } from '../../src/db/context';
 import { issueInvoice } from '../../src/db/invoices/issueInvoice';
-import { createDraft } from '../../src/db/invoices/drafts';
+import { createDraft, refreshDraftTotal } from '../../src/db/invoices/drafts';
 import { listDueFees } from '../../src/db/monthEnd/dueFees';
-import { billMonthlyFee } from '../../src/db/monthEnd/prepareMonthEnd';
+import { insertFeeLines } from '../../src/db/monthEnd/billFees';
 import { savePayment } from '../../src/db/payments/savePayment';
 import { atDate } from './history';
 import type { DemoRecords } from './records';
@@ -18,7 +18,8 @@ export function seedMonthlyFees(context: DatabaseContext, { classIds }: DemoReco
     const issueDate = `${fee.month}-25`;
     runCommand(atDate(context, issueDate), (transaction) => {
       const invoiceId = createDraft(transaction, fee.studentId).id;
-      billMonthlyFee(transaction, fee, invoiceId);
+      insertFeeLines(transaction, [{ ...fee, invoiceId }]);
+      refreshDraftTotal(transaction, invoiceId);
       issueInvoice(transaction, invoiceId);
       savePayment(transaction, {
         studentId: fee.studentId,

@@ -123,7 +123,7 @@ export function getMonthEndReview(context: DatabaseContext, month: LocalMonth): 
   const isUnmarked = and(
     eq(sessions.status, 'scheduled'),
     lt(sessions.startsAt, getEarlierDate(getNow(context), addMonths(month, 1))),
-    sql`exists ${rosterStudentIds}`,
+    sql`exists (select 1 from ${students} where ${students.id} in ${rosterStudentIds} and ${isVisibleStudent})`,
   );
   const unmarked = context.db
     .select({ count: sql<number>`count(*)` })

@@ -1,64 +1,73 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
+import { groupBy } from '../../core/collections';
 import type { LocalMonth } from '../../core/dates';
-import { sumAmounts } from '../../core/money';
+import { AppError } from '../../core/errors';
+import { getInvoiceTotal, getSubtotal } from '../../core/invoices';
+import { MAX_AMOUNT, sumAmounts } from '../../core/money';
 import { monthSchema, parseInput } from '../../core/validation';
 import { type DatabaseContext, runCommand, type Transaction } from '../context';
-import { appendDraftLine, createDraft, getOrCreateOpenDraft, refreshDraftTotal } from '../invoices/drafts';
-import { invoiceLines, invoices, monthlyFeeCharges } from '../schema';
+import { createDraft } from '../invoices/drafts';
+import { invoiceLines, invoices } from '../schema';
 import { selectNextSequence } from '../sequence';
+import { insertFeeCharges, insertFeeLines } from './billFees';
 import { type DueFee, listFeesOfMonth } from './dueFees';
 import { isDueDraft, listSplitDrafts, type SplitDraft } from './splitDrafts';
 
-function recordFee(
-  { db, createId }: Transaction,
-  { studentId, classId, month }: DueFee,
-  invoiceLineId: string | null,
-): void {
-  db.insert(monthlyFeeCharges).values({ id: createId(), studentId, classId, month, invoiceLineId }).run();
-}
+// Each step works on all drafts at once, because the commands for a single draft reread it for every line.
 
-/** Adds `fee` to the draft `invoiceId`. */
-export function billMonthlyFee(transaction: Transaction, fee: DueFee, invoiceId: string): void {
-  const lineId = appendDraftLine(transaction, {
-    invoiceId,
-    kind: 'monthly_fee',
-    description: fee.className,
-    quantity: 1,
-    unitPrice: fee.amount,
-    classId: fee.classId,
-    serviceDate: `${fee.month}-01`,
-  });
-  recordFee(transaction, fee, lineId);
-}
-
-/** Appends the later lines of `draft` to the draft `targetId`, in their order. */
-function moveLaterLines(transaction: Transaction, draft: SplitDraft, targetId: string): void {
-  const firstPosition = selectNextSequence(invoiceLines.position, eq(invoiceLines.invoiceId, targetId));
-  transaction.db
-    .update(invoiceLines)
-    .set({ invoiceId: targetId, position: sql`${invoiceLines.position} + ${firstPosition}` })
-    .where(
-      inArray(
-        invoiceLines.id,
-        draft.laterLines.map(({ id }) => id),
-      ),
-    )
-    .run();
-  refreshDraftTotal(transaction, draft.id);
-  refreshDraftTotal(transaction, targetId);
-}
-
-function deferLaterLines(transaction: Transaction, drafts: SplitDraft[]): void {
-  const laterDraftIds = new Map(
-    drafts
-      .filter((draft) => draft.number === null && !isDueDraft(draft))
-      .map(({ studentId, id }) => [studentId, id]),
+/** Returns a function that gives a student's oldest unnumbered draft among `drafts`, creating one if needed. */
+function createDraftResolver(transaction: Transaction, drafts: SplitDraft[]): (studentId: string) => string {
+  const openDrafts = groupBy(
+    drafts.filter(({ number }) => number === null),
+    ({ studentId }) => studentId,
   );
-  for (const draft of drafts.filter((item) => isDueDraft(item) && item.laterLines.length > 0)) {
-    const targetId = laterDraftIds.get(draft.studentId) ?? createDraft(transaction, draft.studentId).id;
-    laterDraftIds.set(draft.studentId, targetId);
-    moveLaterLines(transaction, draft, targetId);
+  const draftIds = new Map([...openDrafts].map(([studentId, [oldest]]) => [studentId, oldest?.id]));
+  return (studentId) => {
+    const draftId = draftIds.get(studentId) ?? createDraft(transaction, studentId).id;
+    draftIds.set(studentId, draftId);
+    return draftId;
+  };
+}
+
+function billFees(transaction: Transaction, month: LocalMonth, fees: DueFee[]): void {
+  const resolveDraftId = createDraftResolver(transaction, listSplitDrafts(transaction, month));
+  insertFeeLines(
+    transaction,
+    fees.map((fee) => ({ ...fee, invoiceId: resolveDraftId(fee.studentId) })),
+  );
+}
+
+/** Appends the later lines of each due draft to a draft that is not due, in their order. */
+function deferLaterLines(transaction: Transaction, drafts: SplitDraft[]): void {
+  const resolveDraftId = createDraftResolver(
+    transaction,
+    drafts.filter((draft) => !isDueDraft(draft)),
+  );
+  for (const { studentId, laterLines } of drafts.filter(isDueDraft)) {
+    if (laterLines.length === 0) continue;
+    const invoiceId = resolveDraftId(studentId);
+    const nextPosition = selectNextSequence(invoiceLines.position, eq(invoiceLines.invoiceId, invoiceId));
+    transaction.db
+      .update(invoiceLines)
+      .set({ invoiceId, position: sql`${invoiceLines.position} + ${nextPosition}` })
+      .where(
+        inArray(
+          invoiceLines.id,
+          laterLines.map(({ id }) => id),
+        ),
+      )
+      .run();
+  }
+}
+
+function refreshTotals({ db }: Transaction, drafts: SplitDraft[]): void {
+  for (const draft of drafts) {
+    const lines = [...draft.dueLines, ...draft.laterLines];
+    if (getSubtotal(lines) > MAX_AMOUNT) throw new AppError('totalTooLarge');
+    const totalAmount = getInvoiceTotal(lines, draft.discountAmount);
+    if (totalAmount !== draft.totalAmount)
+      db.update(invoices).set({ totalAmount }).where(eq(invoices.id, draft.id)).run();
   }
 }
 
@@ -69,10 +78,12 @@ function deferLaterLines(transaction: Transaction, drafts: SplitDraft[]): void {
 export function prepareMonthEnd(context: DatabaseContext, input: LocalMonth): void {
   const month = parseInput(monthSchema, input);
   runCommand(context, (transaction) => {
-    for (const fee of listFeesOfMonth(transaction, month))
-      billMonthlyFee(transaction, fee, getOrCreateOpenDraft(transaction, fee.studentId).id);
+    const fees = listFeesOfMonth(transaction, month);
+    if (fees.length > 0) billFees(transaction, month, fees);
+    deferLaterLines(transaction, listSplitDrafts(transaction, month));
+
     const drafts = listSplitDrafts(transaction, month);
-    deferLaterLines(transaction, drafts);
+    refreshTotals(transaction, drafts);
     transaction.db
       .update(invoices)
       .set({ billingMonth: month })
@@ -94,6 +105,6 @@ export function waiveMonthlyFees(context: DatabaseContext, input: LocalMonth): v
     if (fees.length === 0) return;
     const amount = sumAmounts(fees.map((fee) => fee.amount));
     transaction.consequences.push({ code: 'monthlyFeesWaived', values: { count: fees.length, amount } });
-    for (const fee of fees) recordFee(transaction, fee, null);
+    insertFeeCharges(transaction, fees);
   });
 }

@@ -8,7 +8,7 @@ import { type Invoice, type InvoiceLine, invoiceLines, invoices } from '../schem
 
 type DraftLine = Pick<InvoiceLine, 'id' | 'kind' | 'description' | 'quantity' | 'unitPrice' | 'serviceDate'>;
 
-export type SplitDraft = Pick<Invoice, 'id' | 'studentId' | 'number' | 'discountAmount' | 'billingMonth'> &
+export type SplitDraft = Pick<Invoice, 'id' | 'studentId' | 'number' | 'discountAmount' | 'totalAmount'> &
   MonthSplit<DraftLine>;
 
 /** Returns every draft, oldest first, with its lines divided at the end of `month`. */
@@ -22,9 +22,9 @@ export function listSplitDrafts({ db }: DatabaseContext, month: LocalMonth): Spl
     .orderBy(invoiceId, position)
     .all();
   const linesByInvoiceId = groupBy(lines, (line) => line.invoiceId);
-  const { studentId, number, discountAmount, billingMonth } = invoices;
+  const { studentId, number, discountAmount, totalAmount } = invoices;
   return db
-    .select({ id: invoices.id, studentId, number, discountAmount, billingMonth })
+    .select({ id: invoices.id, studentId, number, discountAmount, totalAmount })
     .from(invoices)
     .where(isDraft)
     .orderBy(invoices.sequence)
