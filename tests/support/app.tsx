@@ -11,10 +11,12 @@ export async function renderApp({ device }) {
   return result;
 }
 
-/** A string matches the start of the accessible name. The last match is the topmost. */
+/** A string matches the start of the accessible name, after any icon glyph. The last match is the topmost. */
 export async function tap(name, role = 'button') {
   const pattern =
-    typeof name === 'string' ? new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`) : name;
+    typeof name === 'string'
+      ? new RegExp(`^[\\ue000-\\uf8ff ]*${name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')}`)
+      : name;
   const controls = await screen.findAllByRole(role, { name: pattern });
   await fireEvent.press(controls[controls.length - 1]);
   // Lets the promise chain of a form or command settle.

@@ -105,10 +105,12 @@ function SheetContent({ title, onClose, toolbar, footer, isList, children }: She
  * would cover the lock screen. Its content is therefore outside the navigator: pass callbacks in.
  */
 export function Sheet(props: SheetProps): ReactNode {
+  // The portal host renders its children without keys, so one sheet would inherit another's state.
+  const key = useId();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <SheetContent {...props} />
+      <SheetContent key={key} {...props} />
     </Portal>
   );
 }
