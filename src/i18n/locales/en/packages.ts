@@ -32,7 +32,7 @@ export const packages = {
     edit: 'Edit template',
     editHint: 'Packages already sold keep their terms.',
     emptyTitle: 'No templates yet',
-    emptyHint: 'Set up a bundle of sessions once, then sell it in a tap.',
+    emptyHint: 'Set up the bundles of sessions you sell.',
     deleteTitle: 'Delete {{name}}?',
     deleted: 'Template deleted',
   },
