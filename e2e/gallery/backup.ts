@@ -1,3 +1,95 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
 import type { GalleryEntry } from './entry';
 
-export const backupEntries: GalleryEntry[] = [];
+const FIXTURE_BYTES = fs.readFileSync(path.join(__dirname, '../../tests/fixtures/backup-v1.json'));
+
+const openBackups = (app) => app.openFromMore(app.t('backups.title'));
+
+async function pickBackup(app, buffer) {
+  await app.pickFile(app.t('backups.restore.fromFile'), {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer,
+  });
+}
+
+async function previewFixture(app) {
+  await pickBackup(app, FIXTURE_BYTES);
+  await app.getText(app.t('backups.restore.title')).waitFor();
+}
+
+async function shareNewBackup(app) {
+  await openBackups(app);
+  await app.tap(app.t('backups.backUpAndExport'));
+  await app.closeShareSheet();
+}
+
+async function exportNewBackup(app) {
+  await shareNewBackup(app);
+  await app.tap(app.t('backups.export.confirm'));
+}
+
+export const backupEntries: GalleryEntry[] = [
+  { name: 'backups-empty', route: 'Backups', open: openBackups },
+  { name: 'backups-export-question', route: 'Backups', open: shareNewBackup },
+  {
+    name: 'backups-list',
+    route: 'Backups',
+    async open(app) {
+      await exportNewBackup(app);
+      await app.tap(app.t('backups.backUpOnly'));
+      await app.getText(app.t('backups.created')).waitFor();
+    },
+  },
+  {
+    name: 'backups-actions',
+    route: 'Backups',
+    async open(app) {
+      await exportNewBackup(app);
+      await app.tap(`· ${app.t('backups.list.exported')}`);
+    },
+  },
+  {
+    name: 'backups-restore-preview',
+    route: 'Backups',
+    async open(app) {
+      await openBackups(app);
+      await previewFixture(app);
+    },
+  },
+  {
+    name: 'backups-damaged-file',
+    route: 'Backups',
+    async open(app) {
+      await openBackups(app);
+      await pickBackup(app, FIXTURE_BYTES.subarray(0, 5000));
+      await app.getText(app.t('backups.failure.restore')).waitFor();
+    },
+  },
+  {
+    name: 'backups-undo-restore',
+    route: 'Backups',
+    async open(app) {
+      await openBackups(app);
+      await previewFixture(app);
+      await app.tap(app.t('backups.restore.action'));
+      await app.getText(app.t('backups.restore.done')).waitFor();
+      await openBackups(app);
+      await app.tap(app.t('backups.safetyCopy.undo'));
+    },
+  },
+  {
+    name: 'recovery',
+    route: 'Recovery',
+    parameters: { dataset: 'newer' },
+    open: (app) => app.getText(app.t('backups.recovery.tooNewTitle')).waitFor(),
+  },
+  {
+    name: 'recovery-restore-preview',
+    route: 'Recovery',
+    parameters: { dataset: 'newer' },
+    open: previewFixture,
+  },
+];

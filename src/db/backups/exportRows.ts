@@ -11,8 +11,8 @@ export interface RowBatch {
   lastRowId: number;
 }
 
-const MAX_BATCH_ROW_COUNT = 1000;
-const MAX_BATCH_LENGTH = 1_000_000;
+const MAX_BATCH_ROW_COUNT = 2500;
+const MAX_BATCH_LENGTH = 2_000_000;
 
 export function countBackupRows({ db }: DatabaseContext): number {
   return BACKUP_TABLES.reduce(

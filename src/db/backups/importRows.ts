@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 
 import type { TableSection } from '../../core/backupFormat';
 import { AppError } from '../../core/errors';
@@ -8,46 +8,57 @@ import { getBackupTable } from './checkTableSection';
 
 const IMPORT_CACHE_KIBIBYTES = 32_768;
 
-/**
- * Configures the connection of an empty database for insertRows, and drops the indexes that enforce
- * nothing, because building one afterwards is faster than updating it per row. Returns their definitions.
- */
-export function prepareImport({ db }: DatabaseContext): string[] {
-  // Sections are in no particular order, so references are checked at the end.
-  db.run(sql`pragma foreign_keys = off`);
-  db.run(sql.raw(`pragma cache_size = -${IMPORT_CACHE_KIBIBYTES}`));
-  const indexes = db.values<[string, string]>(
-    sql`select name, sql from sqlite_schema where type = 'index' and sql like 'create index %'`,
-  );
-  for (const [name] of indexes) db.run(sql`drop index ${sql.identifier(name)}`);
-  return indexes.map(([, definition]) => definition);
-}
-
-export function createIndex({ db }: DatabaseContext, definition: string): void {
-  db.run(sql.raw(definition));
-}
-
 /** Returns the message of the error that SQLite raised, which Drizzle and the driver have wrapped. */
 function getRootMessage(error: unknown): string {
   if (!(error instanceof Error)) return '';
   return error.cause instanceof Error ? getRootMessage(error.cause) : error.message;
 }
 
-/** Inserts a section that passed checkTableSection, in one statement with one parameter. */
-export function insertRows({ db }: DatabaseContext, section: TableSection): void {
-  const { table, columnNames } = getBackupTable(section.table);
-  const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
-  const values = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
+/** Reports a violated constraint as a fault of the backup file. */
+function runImportStatement({ db }: DatabaseContext, statement: SQL): void {
   try {
-    db.run(
-      sql`insert into ${table} (${columns}) select ${values} from jsonb_each(${JSON.stringify(section.rows)})`,
-    );
+    db.run(statement);
   } catch (cause) {
     const message = getRootMessage(cause);
     if (message.includes('UNIQUE constraint failed')) throw new AppError('backupDuplicateRecord', { cause });
     if (message.includes('CHECK constraint failed')) throw new AppError('backupCorrupt', { cause });
     throw cause;
   }
+}
+
+/**
+ * Configures the connection of an empty database for bulk insertion, and drops its indexes, because
+ * building one afterwards is much faster than updating it per row. Returns their definitions.
+ */
+export function prepareImport({ db }: DatabaseContext): string[] {
+  // A database whose import fails or is interrupted is deleted, so it needs no journal.
+  db.run(sql`pragma journal_mode = off`);
+  db.run(sql`pragma synchronous = off`);
+  db.run(sql.raw(`pragma cache_size = -${IMPORT_CACHE_KIBIBYTES}`));
+  const indexes = db.values<[string, string]>(
+    sql`select name, sql from sqlite_schema where type = 'index' and sql is not null`,
+  );
+  for (const [name] of indexes) db.run(sql`drop index ${sql.identifier(name)}`);
+  return indexes.map(([, definition]) => definition);
+}
+
+/** Inserts a section that passed checkTableSection, in one statement with one parameter. */
+export function insertRows(context: DatabaseContext, section: TableSection): void {
+  const { table, columnNames } = getBackupTable(section.table);
+  const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
+  const values = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
+  // A row may refer to one in a later section; listForeignKeyViolations checks references at the end.
+  context.db.run(sql`pragma foreign_keys = off`);
+  runImportStatement(
+    context,
+    sql`insert into ${table} (${columns}) select ${values} from jsonb_each(${JSON.stringify(section.rows)})`,
+  );
+}
+
+/** Recreates an index that prepareImport dropped. Its commit also flushes the inserted rows to storage. */
+export function createIndex(context: DatabaseContext, definition: string): void {
+  context.db.run(sql`pragma synchronous = full`);
+  runImportStatement(context, sql.raw(definition));
 }
 
 /** Never lowers the counter, so that a number that was sent to a family is not used again. */

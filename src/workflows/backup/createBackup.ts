@@ -44,9 +44,14 @@ async function writeSnapshot(
   const target = { uri: getBackupUri(device, backup), createdAt: backup.createdAt };
   for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex += 1) {
     const changeCount = getChangeCount(context);
-    await verifyRecords(context, scaleProgress(reportProgress, 0, 0.4)).catch(rejectUnverified);
-    await writeBackupFile(device.files, notebook, target, scaleProgress(reportProgress, 0.4, 1));
-    if (getChangeCount(context) === changeCount) return;
+    await verifyRecords(context, scaleProgress(reportProgress, 0, 0.25)).catch(rejectUnverified);
+    const isComplete = await writeBackupFile(
+      device.files,
+      notebook,
+      { ...target, changeCount },
+      scaleProgress(reportProgress, 0.25, 1),
+    );
+    if (isComplete) return;
   }
   throw new AppError('backupInterrupted');
 }

@@ -21,7 +21,7 @@ import {
   scaleProgress,
 } from './progress';
 import { readBackupFile } from './readBackupFile';
-import { verifyRecords } from './verifyRecords';
+import { verifyRecords, verifyReferences } from './verifyRecords';
 
 export interface RestoreSource {
   uri: string;
@@ -44,19 +44,20 @@ async function fillNotebook(
   reportProgress: ProgressReporter,
 ): Promise<BackupHeader> {
   const indexDefinitions = prepareImport(context);
-  const header = await readBackupFile(files, uri, scaleProgress(reportProgress, 0, 0.65), (section) =>
+  const header = await readBackupFile(files, uri, scaleProgress(reportProgress, 0, 0.55), (section) =>
     'image' in section
       ? files.write(joinUri(imageDirectory, section.image), section.base64, { encoding: 'base64' })
       : insertRows(context, section),
   );
 
-  const reportIndexProgress = scaleProgress(reportProgress, 0.65, 0.85);
+  const reportIndexProgress = scaleProgress(reportProgress, 0.55, 0.85);
   for (const [index, definition] of indexDefinitions.entries()) {
     createIndex(context, definition);
     await reportIndexProgress(index / indexDefinitions.length);
   }
 
-  await verifyRecords(context, scaleProgress(reportProgress, 0.85, 1));
+  await verifyReferences(context, scaleProgress(reportProgress, 0.85, 0.93));
+  await verifyRecords(context, scaleProgress(reportProgress, 0.93, 1));
   const referencedNames = new Set(listReferencedImageNames(context));
   if (files.listNames(imageDirectory).some((name) => !referencedNames.has(name)))
     throw new AppError('backupInvalidImage');

@@ -9,7 +9,7 @@ import {
 import { AppError } from '../../core/errors';
 import { joinUri } from '../../core/filePaths';
 import { BACKUP_TABLES } from '../../db/backups/backupTables';
-import { countBackupRows, readRowBatch } from '../../db/backups/exportRows';
+import { countBackupRows, getChangeCount, readRowBatch } from '../../db/backups/exportRows';
 import type { DatabaseContext } from '../../db/context';
 import { listReferencedImageNames } from '../../db/images';
 import type { FileService } from '../../device/files';
@@ -32,13 +32,16 @@ function* readTableSections(context: DatabaseContext): Generator<{ json: string;
   }
 }
 
-/** Writes the notebook to `uri` section by section. The caller checks that it did not change meanwhile. */
+/**
+ * Writes the notebook to `uri` section by section. Resolves false, leaving the file unfinished, if the
+ * database's change count departs from `changeCount` before the last row is read. Images never change.
+ */
 export async function writeBackupFile(
   files: FileService,
   { context, imageDirectory }: Pick<Notebook, 'context' | 'imageDirectory'>,
-  { uri, createdAt }: { uri: string; createdAt: string },
+  { uri, createdAt, changeCount }: { uri: string; createdAt: string; changeCount: number },
   reportProgress: ProgressReporter,
-): Promise<void> {
+): Promise<boolean> {
   // An image whose file is lost must not prevent a backup of everything else.
   const storedNames = new Set(files.listNames(imageDirectory));
   const imageNames = listReferencedImageNames(context).filter((name) => storedNames.has(name));
@@ -55,12 +58,14 @@ export async function writeBackupFile(
   }
 
   await files.write(uri, formatPrologue({ createdAt, rowCount, imageCount: imageNames.length }));
-  for (const section of readTableSections(context)) await appendSection(section.json, section.rowCount);
+  for (const section of readTableSections(context)) {
+    await appendSection(section.json, section.rowCount);
+    if (getChangeCount(context) !== changeCount) return false;
+  }
   for (const name of imageNames) {
-    await appendSection(
-      formatImageSection(name, await files.readBase64(joinUri(imageDirectory, name))),
-      ROWS_PER_IMAGE,
-    );
+    const base64 = await files.readBase64(joinUri(imageDirectory, name));
+    await appendSection(formatImageSection(name, base64), ROWS_PER_IMAGE);
   }
   await files.write(uri, EPILOGUE, { append: true });
+  return true;
 }
