@@ -14,6 +14,11 @@ const openDaysOff = (app: App, ...labels: string[]) =>
 const openClasses = (app: App, ...labels: string[]) =>
   tapInCalendar(app, app.t('common.moreActions'), app.t('classes.title'), ...labels);
 
+async function addClashingSession(app: App) {
+  await tapInCalendar(app, app.t('calendar.addSession'), `${app.t('common.fields.class')}:`);
+  await app.tap('Chemistry', 'radio');
+}
+
 export const scheduleEntries: GalleryEntry[] = [
   { name: 'calendar', route: 'Calendar', open: (app) => tapInCalendar(app) },
   {
@@ -41,9 +46,14 @@ export const scheduleEntries: GalleryEntry[] = [
   {
     name: 'session-editor-clash',
     route: 'SessionEditor',
+    open: addClashingSession,
+  },
+  {
+    name: 'calendar-overlap',
+    route: 'Calendar',
     async open(app) {
-      await tapInCalendar(app, app.t('calendar.addSession'), `${app.t('common.fields.class')}:`);
-      await app.tap('Chemistry', 'radio');
+      await addClashingSession(app);
+      await app.tap(app.t('common.save'));
     },
   },
   { name: 'days-off', route: 'DaysOff', open: (app) => openDaysOff(app) },

@@ -1,6 +1,6 @@
+import { scheduleMakeup } from '../../src/db/absences/scheduleMakeup';
 import { getClassEditorData } from '../../src/db/classes/getClassEditorData';
 import { saveClass } from '../../src/db/classes/saveClass';
-import { scheduleMakeup } from '../../src/db/absences/scheduleMakeup';
 import { absences } from '../../src/db/schema';
 import { getSession } from '../../src/db/sessions/getSession';
 import { getRoster } from '../../src/db/sessions/roster';

@@ -1,9 +1,9 @@
 import {
+  createClass,
+  createStudent,
   createTemplate,
   listClassSessions,
   markStudent,
-  createClass,
-  createStudent,
 } from '../../../tests/support/records';
 import {
   createClassFixture,

@@ -1,4 +1,4 @@
-import { and, gt, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, gt, inArray, lt, ne, or, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_DURATION_MINUTES } from '../../constants/limits';
 import { addMinutes, type LocalDateTime } from '../../core/dates';
@@ -51,18 +51,20 @@ export function listClashes(
   const duration = durationSchema.safeParse(durationMinutes);
   if (!duration.success || startTimes.length === 0) return [];
   const overlaps = or(...startTimes.map((startsAt) => overlapsInterval(startsAt, duration.data)));
+  // In the ordered outer query, SQLite would scan the whole index instead of each interval.
+  const overlappingIds = context.db.select({ id: sessions.id }).from(sessions).where(overlaps);
   const teacher = listTeacherOptions(context).find(({ id }) => id === teacherId);
 
-  return listSessions(context, { filter: and(overlaps, ne(sessions.status, 'cancelled'), filter) }).flatMap(
-    (session) => {
-      const studentNames = session.roster
-        .filter(({ studentId, mark }) => studentIds.includes(studentId) && mark !== 'absent_excused')
-        .map(({ studentName }) => studentName);
-      const sharesTeacher = session.teacherId === teacherId;
-      if (!sharesTeacher && studentNames.length === 0) return [];
-      return { session, names: sharesTeacher && teacher ? [teacher.name, ...studentNames] : studentNames };
-    },
-  );
+  return listSessions(context, {
+    filter: and(inArray(sessions.id, overlappingIds), ne(sessions.status, 'cancelled'), filter),
+  }).flatMap((session) => {
+    const studentNames = session.roster
+      .filter(({ studentId, mark }) => studentIds.includes(studentId) && mark !== 'absent_excused')
+      .map(({ studentName }) => studentName);
+    const sharesTeacher = session.teacherId === teacherId;
+    if (!sharesTeacher && studentNames.length === 0) return [];
+    return { session, names: sharesTeacher && teacher ? [teacher.name, ...studentNames] : studentNames };
+  });
 }
 
 export function listSessionClashes(context: DatabaseContext, booking: SessionBooking): Clash[] {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Inline, Stack, Text } from '../../../components/ui';
 import { DASHED_OUTLINE } from '../../../constants/theme';
 import { addDays, listDates, type LocalDate } from '../../../core/dates';
 import { type DayOff, findCoveringDayOff } from '../../../core/daysOff';
-import { Inline, Stack, Text } from '../../../components/ui';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
 import { createStyleHook } from '../../../hooks/useTheme';

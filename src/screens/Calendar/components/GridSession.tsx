@@ -5,6 +5,7 @@ import { StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconName, Inline, Text, Touchable } from '../../../components/ui';
 import { DASHED_OUTLINE, getTint, resolveClassColor } from '../../../constants/theme';
 import type { SessionState } from '../../../core/attendance';
+import { containsCjk } from '../../../core/names';
 import type { SessionBlock } from '../../../core/weekLayout';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
 import { useLocalization } from '../../../hooks/useLocalization';
@@ -14,6 +15,7 @@ import { convertMinutesToOffset } from '../gridMetrics';
 
 const GAP = 2;
 const LINE_HEIGHT = 13;
+const NARROW_DAY_WIDTH = 42;
 const ICON_SIZE = 13;
 /** Borders, padding and the row of icons. */
 const RESERVED_HEIGHT = 20;
@@ -40,6 +42,12 @@ function getFrame({ block, dayWidth }: Omit<GridSessionProps, 'state'>): ViewSty
   };
 }
 
+/** Allows no more lines than words, so that a long word is truncated instead of split. */
+function countNameLines(name: string, height: number): number {
+  const fittingCount = Math.max(1, Math.floor((height - RESERVED_HEIGHT) / LINE_HEIGHT));
+  return containsCjk(name) ? fittingCount : Math.min(fittingCount, name.split(' ').length);
+}
+
 export function GridSession({ block, state, dayWidth }: GridSessionProps): ReactNode {
   const navigation = useNavigation();
   const localization = useLocalization();
@@ -49,8 +57,7 @@ export function GridSession({ block, state, dayWidth }: GridSessionProps): React
   const isCancelled = state === 'cancelled';
   const color = isCancelled ? colors.textSecondary : resolveClassColor(session.color, colorScheme);
   const frame = getFrame({ block, dayWidth });
-  const lineCount =
-    columnCount > 1 ? 1 : Math.max(1, Math.floor((frame.height - RESERVED_HEIGHT) / LINE_HEIGHT));
+  const lineCount = columnCount > 1 ? 1 : countNameLines(session.name, frame.height);
   const stateIcon = STATE_ICONS[state];
   const appearance = isCancelled
     ? [styles.cancelled, { borderColor: colors.border }]
@@ -75,7 +82,12 @@ export function GridSession({ block, state, dayWidth }: GridSessionProps): React
         align="center"
         numberOfLines={lineCount}
         allowFontScaling={false}
-        style={[styles.name, { color }, isCancelled && styles.cancelledName]}
+        style={[
+          styles.name,
+          dayWidth < NARROW_DAY_WIDTH && styles.narrowName,
+          { color },
+          isCancelled && styles.cancelledName,
+        ]}
       >
         {session.name}
       </Text>
@@ -102,5 +114,6 @@ const styles = StyleSheet.create({
   regular: { borderTopWidth: 3 },
   cancelled: { borderWidth: 1.5 },
   name: { flexShrink: 0, fontSize: 10.5, lineHeight: LINE_HEIGHT },
+  narrowName: { fontSize: 9 },
   cancelledName: { textDecorationLine: 'line-through' },
 });

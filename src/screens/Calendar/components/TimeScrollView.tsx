@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { type ScrollViewInstance, ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useScrollPadding } from '../../../components/ui';
@@ -9,9 +9,10 @@ import { createStyleHook } from '../../../hooks/useTheme';
 import { convertMinutesToOffset, HOUR_LABEL_WIDTH } from '../gridMetrics';
 import { HourLines } from './HourLines';
 
-const LEAD_MINUTES = 30;
+/** Keeps the label of the first hour clear of the top edge. */
+const LEAD_MINUTES = 20;
 
-/** The 24 hours of the grid. It scrolls to `firstMinute` initially and whenever that changes. */
+/** The 24 hours of the grid. It scrolls to the hour of `firstMinute` initially and whenever that changes. */
 export function TimeScrollView({
   firstMinute,
   children,
@@ -24,7 +25,7 @@ export function TimeScrollView({
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollViewInstance>(null);
   const hasScrolled = useRef(false);
-  const y = convertMinutesToOffset(Math.max(0, firstMinute - LEAD_MINUTES));
+  const y = convertMinutesToOffset(Math.max(0, Math.floor(firstMinute / 60) * 60 - LEAD_MINUTES));
   const [initialOffset] = useState({ x: 0, y });
 
   useEffect(() => {

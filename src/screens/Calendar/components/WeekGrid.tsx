@@ -10,6 +10,7 @@ import { getFirstVisibleMinute } from '../../../core/weekLayout';
 import type { CalendarWeek } from '../../../db/calendar/getCalendarWeek';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useTheme } from '../../../hooks/useTheme';
 import { HOUR_LABEL_WIDTH } from '../gridMetrics';
 import { useWeekPager } from '../useWeekPager';
 import { DayHeadings } from './DayHeadings';
@@ -26,8 +27,9 @@ interface WeekGridProps {
 function EmptyWeekCard(): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalization();
+  const { colors } = useTheme();
   return (
-    <Card style={styles.emptyCard}>
+    <Card style={[styles.emptyCard, { backgroundColor: colors.background }]}>
       <Stack gap="xs">
         <Text variant="rowTitle" align="center">
           {t('calendar.empty.title')}

@@ -48,7 +48,7 @@ export function WeekdaysField({ control }: { control: Control<ClassInput> }): Re
 
 const useStyles = createStyleHook((colors) => ({
   group: { marginHorizontal: -2 },
-  target: { flexGrow: 1, padding: 2 },
+  target: { flexGrow: 1, maxWidth: '25%', padding: 2 },
   day: {
     minHeight: 44,
     alignItems: 'center',
