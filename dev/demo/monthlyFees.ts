@@ -1,9 +1,9 @@
 import { addDays, addMonths, getMonthPart } from '../../src/core/dates';
 import { type DatabaseContext, getToday, runCommand } from '../../src/db/context';
-import { issueInvoice } from '../../src/db/invoices/issueInvoice';
 import { createDraft, refreshDraftTotal } from '../../src/db/invoices/drafts';
-import { listDueFees } from '../../src/db/monthEnd/dueFees';
+import { issueInvoice } from '../../src/db/invoices/issueInvoice';
 import { insertFeeLines } from '../../src/db/monthEnd/billFees';
+import { listDueFees } from '../../src/db/monthEnd/dueFees';
 import { savePayment } from '../../src/db/payments/savePayment';
 import { atDate } from './history';
 import type { DemoRecords } from './records';

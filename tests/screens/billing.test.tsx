@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { linkSiblings } from '../../src/db/families/linkSiblings';
-import { getInvoice } from '../../src/db/invoices/getInvoice';
+import { getInvoice, listInvoiceLines } from '../../src/db/invoices/getInvoice';
 import { fillField, openTab, renderApp, tap } from '../support/app';
 import { createWorkflowContext, readFileText } from '../support/context';
 import { createMonthlyStudent } from '../support/monthlyFees';
@@ -91,6 +91,41 @@ describe('sending a draft', () => {
 });
 
 describe('the invoice editor', () => {
+  test('a single session on a new invoice takes the name and price of its class', async () => {
+    const context = await createWorkflowContext();
+    const studentId = createStudent(context);
+    createClass(context);
+    await renderApp(context);
+    await openTab('Invoices');
+    await tap('New invoice');
+    await tap('Student: Choose');
+    await tap(/Ana Ruiz/, 'radio');
+
+    await tap('Add a line');
+    await tap(/Single session/);
+    await tap('Class: Choose');
+    await tap(/Maths/, 'radio');
+    await tap(/^Add$/);
+    await tap('Save');
+
+    expect(listInvoiceLines(context, listStudentInvoices(context, studentId)[0].id)).toMatchObject([
+      { kind: 'prepaid_session', description: 'Maths', unitPrice: 35_000 },
+    ]);
+  });
+
+  test('removing a line lowers the saved total', async () => {
+    const context = await createWorkflowContext();
+    const invoiceId = createDraftInvoice(context, createStudent(context), 100_000);
+    await openInvoice(context);
+    await tap('Edit');
+
+    await tap(/Tuition/);
+    await tap('Remove line');
+    await tap('Save');
+
+    expect(getInvoice(context, invoiceId).totalAmount).toBe(0);
+  });
+
   test('the live total leaves out the lessons that a new package covers', async () => {
     const context = await createWorkflowContext();
     const studentId = createStudent(context);
@@ -169,6 +204,20 @@ describe('month-end billing', () => {
     await tap('Yes, sent');
 
     expect(listStatuses()).toEqual(['draft', 'issued', 'issued']);
+  });
+
+  test('a draft opened from the review has only the lessons of that month', async () => {
+    const context = await createWorkflowContext();
+    const studentId = createStudent(context);
+    const classId = createClass(context, { studentIds: [studentId], startDate: '2026-12-28' });
+    for (const { id } of listClassSessions(context, classId).slice(0, 3)) markStudent(context, id, studentId);
+    await renderApp(context);
+    await openTab('Invoices');
+    await tap('Send drafts');
+
+    await tap(/Ana Ruiz/);
+
+    expect(await screen.findByText('2 × €35.00 · Dec 28, 30')).toBeOnTheScreen();
   });
 
   test('an unconfirmed share stays on the same family', async () => {

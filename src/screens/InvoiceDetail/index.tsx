@@ -11,5 +11,6 @@ export function InvoiceDetailScreen({ route }: RouteProps<'InvoiceDetail'>): Rea
   const { limit, loadMore } = usePageLimit();
   const query = useQuery(getInvoiceDetail, route.params.invoiceId, limit);
   if (query.status === 'error') return <ErrorScreen query={query} />;
-  return <InvoiceView detail={query.data} onLoadMorePayments={loadMore} />;
+  // The key resets the scroll offset when a correction swaps the invoice for its replacement.
+  return <InvoiceView key={route.params.invoiceId} detail={query.data} onLoadMorePayments={loadMore} />;
 }

@@ -39,6 +39,13 @@ export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): Rea
     else navigation.navigate('StudentDetail', { studentId });
   }
 
+  /** Moves any later lessons first, so that the draft opens with the total under review. */
+  async function prepareAndOpenBill(bill: StudentBill): Promise<void> {
+    // Fees are only ever added by their own button.
+    const needsPreparation = bill.laterLineCount > 0 && review.dueFeeCount === 0;
+    if (!needsPreparation || (await runCommand((context) => prepareMonthEnd(context, month)))) openBill(bill);
+  }
+
   function renderFooter(): ReactNode {
     if (review.dueFeeCount > 0) return <DueFeeButtons month={month} feeCount={review.dueFeeCount} />;
     if (unsent.length === 0) return null;
@@ -67,7 +74,7 @@ export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): Rea
         items={[...unsent, ...sent].flatMap(({ bills }) => bills)}
         getKey={({ studentId, isSent }) => `${studentId}:${isSent}`}
         getSectionTitle={({ isSent }) => (isSent ? t('monthEnd.sent') : t('monthEnd.toSend'))}
-        renderItem={(bill) => <BillRow bill={bill} onPress={() => openBill(bill)} />}
+        renderItem={(bill) => <BillRow bill={bill} onPress={() => void prepareAndOpenBill(bill)} />}
         emptyState={
           <EmptyState
             icon="paper-plane-outline"
