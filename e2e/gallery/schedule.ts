@@ -56,6 +56,18 @@ export const scheduleEntries: GalleryEntry[] = [
       await app.tap(app.t('common.save'));
     },
   },
+  {
+    name: 'session-editor-move',
+    route: 'SessionEditor',
+    open: (app) =>
+      tapInCalendar(
+        app,
+        app.t('calendar.nextWeek'),
+        'Physics',
+        app.t('common.moreActions'),
+        app.t('sessions.menu.edit'),
+      ),
+  },
   { name: 'days-off', route: 'DaysOff', open: (app) => openDaysOff(app) },
   { name: 'days-off-empty', route: 'DaysOff', parameters: BLANK, open: (app) => openDaysOff(app) },
   {
