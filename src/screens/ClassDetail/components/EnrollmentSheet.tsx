@@ -27,7 +27,7 @@ export function EnrollmentSheet({ classRecord, member, onClose }: EnrollmentShee
     defaultValues: {
       classId: classRecord.id,
       studentId: member?.studentId ?? '',
-      date: member ? (member.endDate ?? today) : getLaterDate(today, classRecord.startDate),
+      date: member ? today : getLaterDate(today, classRecord.startDate),
     },
     save: member ? leaveClass : joinClass,
     onSaved() {

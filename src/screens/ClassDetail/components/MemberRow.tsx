@@ -62,7 +62,7 @@ export function MemberRow({ classRecord, member }: { classRecord: Class; member:
         icon: 'arrow-undo-outline',
         onPress: cancelLeaving,
       },
-      {
+      endDate === null && {
         label: t('classes.roster.leave'),
         icon: 'exit-outline',
         isDestructive: true,
