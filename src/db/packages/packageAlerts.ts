@@ -10,7 +10,7 @@ import { hasUnusedSessions } from './packageUsage';
 export interface PackageAlert {
   studentId: string;
   studentName: string;
-  /** The template of the latest sale that can be sold again. */
+  /** The template of the latest package. Null if it had none, or the template has been deleted. */
   templateId: string | null;
   reason: PackageAlertReason;
 }
@@ -25,8 +25,11 @@ export function listPackageAlerts(context: DatabaseContext): PackageAlert[] {
   const lastTemplateId = db
     .select({ id: packageTemplates.id })
     .from(studentPackages)
-    .innerJoin(packageTemplates, eq(packageTemplates.id, studentPackages.templateId))
-    .where(and(isOwnPackage, eq(packageTemplates.isDeleted, false)))
+    .leftJoin(
+      packageTemplates,
+      and(eq(packageTemplates.id, studentPackages.templateId), eq(packageTemplates.isDeleted, false)),
+    )
+    .where(isOwnPackage)
     .orderBy(desc(studentPackages.sequence))
     .limit(1);
   const buyers = db

@@ -33,7 +33,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
     empty: '今日のレッスンはありません。',
   },
   plans: {
-    title: '今日のプラン',
+    title: '今日の計画',
   },
   seeAll: 'すべて見る',
   attention: {

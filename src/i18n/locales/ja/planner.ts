@@ -2,8 +2,8 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/planner';
 
 export const planner: Translation<typeof en.planner> = {
-  title: 'プランナー',
-  add: '新しいプラン',
+  title: '授業計画',
+  add: '新しい計画',
   filters: {
     open: '未完了',
     done: '完了',
@@ -16,23 +16,23 @@ export const planner: Translation<typeof en.planner> = {
   },
   empty: {
     open: {
-      title: 'プランはありません',
+      title: '計画はありません',
       hint: '授業計画やメモをここに残せます。',
     },
     done: {
-      title: '完了したプランはありません',
-      hint: '完了したプランがここに表示されます。',
+      title: '完了した計画はありません',
+      hint: '完了した計画がここに表示されます。',
     },
   },
   doneLabel: '完了：{{title}}',
-  completed: 'プランを完了しました',
+  completed: '計画を完了しました',
   reopened: '未完了に戻しました',
   linked: {
-    title: 'プラン',
-    empty: 'プランはまだありません。',
+    title: '計画',
+    empty: '計画はまだありません。',
   },
   editor: {
-    editTitle: 'プランを編集',
+    editTitle: '計画を編集',
     title: 'タイトル',
     titlePlaceholder: '模擬テストを準備する',
     whenSection: '日時',
@@ -43,10 +43,10 @@ export const planner: Translation<typeof en.planner> = {
     reminderAt: '{{date}} {{time}}',
     reminderPassed: '通知の時刻を過ぎています。',
     reminderNeedsDate: '通知するには日付を選んでください。',
-    delete: 'プランを削除',
-    deleteTitle: 'このプランを削除しますか？',
+    delete: '計画を削除',
+    deleteTitle: 'この計画を削除しますか？',
     deleteMessage: 'メモと通知も削除されます。',
-    deleted: 'プランを削除しました',
+    deleted: '計画を削除しました',
   },
 };
 

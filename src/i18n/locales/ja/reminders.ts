@@ -3,7 +3,7 @@ import type * as en from '../en/reminders';
 
 export const reminders: Translation<typeof en.reminders> = {
   title: 'リマインダー',
-  leadTime: 'レッスンとプランの前に通知',
+  leadTime: 'レッスンと計画の前に通知',
   lead: {
     atStart: '開始時刻',
     minutes_other: '{{count}}分前',
@@ -11,7 +11,7 @@ export const reminders: Translation<typeof en.reminders> = {
   },
   undetermined: {
     title: 'レッスンを忘れずに',
-    message: 'レッスンやプランの前にChalkbookがお知らせします。',
+    message: 'レッスンや計画の前にChalkbookがお知らせします。',
     action: '通知をオンにする',
   },
   denied: {

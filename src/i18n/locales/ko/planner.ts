@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/planner';
 
 export const planner: Translation<typeof en.planner> = {
-  title: '플래너',
+  title: '수업 계획',
   add: '새 계획',
   filters: {
     open: '할 일',

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/planner';
 
 export const planner: Translation<typeof en.planner> = {
-  title: 'Kế hoạch',
+  title: 'Giáo án',
   add: 'Kế hoạch mới',
   filters: {
     open: 'Cần làm',
