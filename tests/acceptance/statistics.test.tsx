@@ -4,6 +4,8 @@ import { fillField, openTab, renderApp, tap } from '../support/app';
 import { createWorkflowContext } from '../support/context';
 import { createPayment, createStudent } from '../support/records';
 
+afterEach(() => jest.useRealTimers());
+
 test('check 12: income of 200 and expenses of 50 in a month show a net of 150', async () => {
   const context = await createWorkflowContext();
   createPayment(context, createStudent(context), 200_000);
@@ -18,6 +20,8 @@ test('check 12: income of 200 and expenses of 50 in a month show a net of 150', 
 
   await tap('Statistics');
   const chart = await screen.findByRole('img', { name: 'Chart of income and expenses' });
+  // BarChart starts a timer on mount and never cancels it, so a real one would outlive the test.
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 280 } } });
 
   expect(chart).toHaveTextContent(/11 Jan/);

@@ -1,22 +1,18 @@
 import type { DateRange, Weekday } from '../../core/dates';
 import type { CategoryTotal } from '../../core/expenseCategories';
-import type { MarkCounts } from '../../core/statistics';
 import type { DatabaseContext } from '../context';
 import { type CashFlowStatistics, getCashFlowStatistics, listCategoryTotals } from './cashFlow';
-import { countMarks, getSessionStatistics, type SessionStatistics } from './teaching';
+import { getTeachingStatistics, type TeachingStatistics } from './teaching';
 
-export interface Statistics {
+export interface Statistics extends TeachingStatistics {
   cashFlow: CashFlowStatistics;
-  sessions: SessionStatistics;
-  markCounts: MarkCounts;
   categoryTotals: CategoryTotal[];
 }
 
 export function getStatistics(context: DatabaseContext, range: DateRange, firstWeekday: Weekday): Statistics {
   return {
+    ...getTeachingStatistics(context, range, firstWeekday),
     cashFlow: getCashFlowStatistics(context, range, firstWeekday),
-    sessions: getSessionStatistics(context, range, firstWeekday),
-    markCounts: countMarks(context, range),
     categoryTotals: listCategoryTotals(context, range),
   };
 }

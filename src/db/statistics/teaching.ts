@@ -1,6 +1,6 @@
-import { and, count, eq, exists, inArray, min, sql } from 'drizzle-orm';
+import { eq, inArray, min, type SQL, sql } from 'drizzle-orm';
 
-import { isAttendedMark, MARKS } from '../../core/attendance';
+import { isAttendedMark, type Mark, MARKS } from '../../core/attendance';
 import {
   type DateRange,
   getDatePart,
@@ -22,71 +22,72 @@ export interface SessionStatistics {
   weeks: (DateRange & { heldCount: number })[];
 }
 
-interface DailyCount {
+export interface TeachingStatistics {
+  sessions: SessionStatistics;
+  markCounts: MarkCounts;
+}
+
+interface DailyCounts extends MarkCounts {
   date: LocalDate;
   heldCount: number;
 }
 
-function sumHeldCounts(days: readonly DailyCount[]): number {
-  return days.reduce((sum, { heldCount }) => sum + heldCount, 0);
+function mapMarks<Value>(getValue: (mark: Mark) => Value): Record<Mark, Value> {
+  return Object.fromEntries(MARKS.map((mark) => [mark, getValue(mark)])) as Record<Mark, Value>;
 }
 
-/** A session is held when someone was present or late. */
-function listDailyHeldCounts({ db }: DatabaseContext, range: DateRange): DailyCount[] {
+function sumCounts(days: readonly DailyCounts[], key: Mark | 'heldCount'): number {
+  return days.reduce((sum, day) => sum + day[key], 0);
+}
+
+/** Counts sessions and marks in one statement, because looking up the marks dominates the time. */
+function listDailyCounts({ db }: DatabaseContext, range: DateRange): DailyCounts[] {
   const date = sql<LocalDate>`substr(${sessions.startsAt}, 1, 10)`;
-  const attendedMarks = db
-    .select({ sessionId: attendances.sessionId })
-    .from(attendances)
-    .where(
-      and(eq(attendances.sessionId, sessions.id), inArray(attendances.mark, MARKS.filter(isAttendedMark))),
-    );
+  const isAttended = inArray(attendances.mark, MARKS.filter(isAttendedMark));
   return db
-    .select({ date, heldCount: count() })
+    .select({
+      date,
+      // A session is held when someone was present or late.
+      heldCount: sql<number>`count(distinct ${sessions}.rowid) filter (where ${isAttended})`,
+      ...mapMarks((mark): SQL<number> => sql`count(*) filter (where ${eq(attendances.mark, mark)})`),
+    })
     .from(sessions)
-    .where(and(isInDateRange(sessions.startsAt, range), exists(attendedMarks)))
+    .innerJoin(attendances, eq(attendances.sessionId, sessions.id))
+    .where(isInDateRange(sessions.startsAt, range))
     .groupBy(date)
     .orderBy(date)
     .all();
 }
 
-export function getSessionStatistics(
-  context: DatabaseContext,
-  range: DateRange,
-  firstWeekday: Weekday,
-): SessionStatistics {
-  const days = listDailyHeldCounts(context, range);
-  const firstStart = context.db
+/** Excludes days before the notebook's first session and days still to come, which would lower the average. */
+function getElapsedRange(context: DatabaseContext, range: DateRange, lastHeldDate: LocalDate): DateRange {
+  const firstSession = context.db
     .select({ startsAt: min(sessions.startsAt) })
     .from(sessions)
-    .get()?.startsAt;
-  const lastDay = days[days.length - 1];
-  if (!lastDay || !firstStart) return { heldCount: 0, weeklyAverage: 0, weeks: [] };
-
-  // Weeks before the notebook's first session and weeks still to come would lower the average.
-  const elapsedRange = {
-    startDate: getLaterDate(range.startDate, getDatePart(firstStart)),
-    endDate: getEarlierDate(range.endDate, getLaterDate(getToday(context), lastDay.date)),
-  };
-  const heldCount = sumHeldCounts(days);
+    .get();
   return {
-    heldCount,
-    weeklyAverage: getWeeklyAverage(heldCount, elapsedRange),
-    weeks: splitRange(elapsedRange, 'week', firstWeekday).map((week) => ({
-      ...week,
-      heldCount: sumHeldCounts(filterByRange(days, week)),
-    })),
+    startDate: getLaterDate(range.startDate, getDatePart(firstSession?.startsAt ?? range.startDate)),
+    endDate: getEarlierDate(range.endDate, getLaterDate(getToday(context), lastHeldDate)),
   };
 }
 
-export function countMarks({ db }: DatabaseContext, range: DateRange): MarkCounts {
-  const rows = db
-    .select({ mark: attendances.mark, markCount: count() })
-    .from(sessions)
-    .innerJoin(attendances, eq(attendances.sessionId, sessions.id))
-    .where(isInDateRange(sessions.startsAt, range))
-    .groupBy(attendances.mark)
-    .all();
-  const markCounts: MarkCounts = { present: 0, late: 0, absent_excused: 0, absent_unexcused: 0 };
-  for (const { mark, markCount } of rows) markCounts[mark] = markCount;
-  return markCounts;
+export function getTeachingStatistics(
+  context: DatabaseContext,
+  range: DateRange,
+  firstWeekday: Weekday,
+): TeachingStatistics {
+  const days = listDailyCounts(context, range);
+  const markCounts = mapMarks((mark) => sumCounts(days, mark));
+  const heldCount = sumCounts(days, 'heldCount');
+  const lastHeldDate = days.filter((day) => day.heldCount > 0).pop()?.date;
+  const elapsedRange = getElapsedRange(context, range, lastHeldDate ?? range.startDate);
+  const weekRanges = heldCount === 0 ? [] : splitRange(elapsedRange, 'week', firstWeekday);
+  const weeks = weekRanges.map((week) => ({
+    ...week,
+    heldCount: sumCounts(filterByRange(days, week), 'heldCount'),
+  }));
+  return {
+    markCounts,
+    sessions: { heldCount, weeklyAverage: getWeeklyAverage(heldCount, elapsedRange), weeks },
+  };
 }
