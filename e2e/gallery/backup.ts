@@ -31,7 +31,27 @@ async function exportNewBackup(app) {
   await app.tap(app.t('backups.export.confirm'));
 }
 
+/** Returns the fixture with enough added rows to take several seconds to check. */
+function createLargeBackup() {
+  const backup = JSON.parse(FIXTURE_BYTES.toString());
+  for (let sectionIndex = 0; sectionIndex < 400; sectionIndex += 1) {
+    const rows = Array.from({ length: 2500 }, (_, rowIndex) => [`${rowIndex}-${sectionIndex}`, 'Ruiz']);
+    backup.sections.push({ table: 'families', columns: ['id', 'name'], rows });
+    backup.rowCount += rows.length;
+  }
+  return Buffer.from(JSON.stringify(backup));
+}
+
 export const backupEntries: GalleryEntry[] = [
+  {
+    name: 'backups-progress',
+    route: 'Backups',
+    async open(app) {
+      await openBackups(app);
+      await pickBackup(app, createLargeBackup());
+      await app.page.locator('[role="progressbar"]:not([aria-valuenow="0"])').last().waitFor();
+    },
+  },
   { name: 'backups-empty', route: 'Backups', open: openBackups },
   { name: 'backups-export-question', route: 'Backups', open: shareNewBackup },
   {

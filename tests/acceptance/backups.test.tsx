@@ -104,7 +104,7 @@ test('"Undo restore" brings back the replaced notebook', async () => {
   await openBackups();
   await tap('Undo restore');
 
-  await tap(/^Undo restore$/);
+  await tap(/Undo restore$/);
 
   await screen.findByText('Your notebook is back');
   expect(await listStudentNames(context)).toEqual(['Ana', 'Ben', 'Chi']);

@@ -12,12 +12,14 @@ export function BackupRow({ backup, onPress }: { backup: Backup; onPress: () => 
   const { isExported } = backup;
   return (
     <Row
-      title={formatTimestamp(localization, backup.createdAt)}
+      title={joinDetails(
+        formatTimestamp(localization, backup.createdAt),
+        isExported && t('backups.list.exported'),
+      )}
       subtitle={joinDetails(
         t('common.studentCount', { count: backup.studentCount }),
         t('backups.invoiceCount', { count: backup.invoiceCount }),
         formatFileSize(localization, backup.byteCount),
-        isExported && t('backups.list.exported'),
       )}
       leading={
         <IconTile

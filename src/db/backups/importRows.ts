@@ -46,7 +46,7 @@ export function prepareImport({ db }: DatabaseContext): string[] {
 export function insertRows(context: DatabaseContext, section: TableSection): void {
   const { table, columnNames } = getBackupTable(section.table);
   const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
-  const values = sql.raw(columnNames.map((_, index) => `value ->> ${index}`).join(', '));
+  const values = sql.raw(columnNames.map((_, index) => `jsonb_extract(value, '$[${index}]')`).join(', '));
   // A row may refer to one in a later section; listForeignKeyViolations checks references at the end.
   context.db.run(sql`pragma foreign_keys = off`);
   runImportStatement(

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, Card, ErrorBanner, IconTile, Inline, Stack, Text } from '../../../components/ui';
-import { getExportStatus, type ExportStatus } from '../../../db/backups/exportReminder';
+import { type ExportStatus, getExportStatus } from '../../../db/backups/exportReminder';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useQuery } from '../../../hooks/useQuery';
 import { useBackupActions } from '../useBackupActions';
