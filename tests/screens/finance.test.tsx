@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listExpenses } from '../../src/db/expenses/listExpenses';
 import { saveExpense } from '../../src/db/expenses/saveExpense';
 import { listStudents } from '../../src/db/students/listStudents';
+import { pickAndStoreImage } from '../../src/workflows/images';
 import { fillField, openTab, pickDateTime, renderApp, tap } from '../support/app';
 import { createWorkflowContext, readFileText } from '../support/context';
 import { createPayment, createStudent } from '../support/records';
@@ -77,6 +78,33 @@ describe('expenses', () => {
     await tap(/^Delete$/);
 
     expect(await screen.findByText('Nothing spent this month')).toBeOnTheScreen();
+  });
+});
+
+describe('launch', () => {
+  test('a receipt picked after Android destroyed the activity reopens its expense', async () => {
+    const context = await createWorkflowContext({ pickedImage: new Uint8Array([1, 2, 3]) });
+    const { images } = context.device;
+    const pendingUri = await images.pickImage();
+    images.getPendingImage = async () => pendingUri;
+    await new Promise((notifyPickerOpened) => {
+      images.pickImage = () => new Promise(() => notifyPickerOpened());
+      void pickAndStoreImage(context, 'receipt', saveExpense(context, RENT));
+    });
+
+    await renderApp(context);
+
+    expect(await screen.findByRole('button', { name: 'View the receipt' })).toBeOnTheScreen();
+    expect(screen.getByText('Edit expense')).toBeOnTheScreen();
+  });
+
+  test('an image that no record refers to is deleted', async () => {
+    const context = await createWorkflowContext({ pickedImage: new Uint8Array([1, 2, 3]) });
+    await pickAndStoreImage(context, 'receipt');
+
+    await renderApp(context);
+
+    expect(listImages(context)).toEqual([]);
   });
 });
 

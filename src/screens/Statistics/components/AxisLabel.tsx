@@ -9,6 +9,7 @@ export const AXIS_LABEL_HEIGHT = 16;
 export function AxisLabel({ text, style }: { text: string; style?: StyleProp<TextStyle> }): ReactNode {
   return (
     <Text
+      aria-hidden
       variant="caption"
       tone="textSecondary"
       allowFontScaling={false}

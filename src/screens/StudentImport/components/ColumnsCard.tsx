@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
-import { Button, Card, Chip, Inline, Text } from '../../../components/ui';
+import { Button, Card, Text } from '../../../components/ui';
 import { type ColumnMapping, listTableColumns, type StudentTable } from '../../../core/csv/studentTable';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { ColumnsSheet } from './ColumnsSheet';
@@ -23,11 +23,11 @@ export function ColumnsCard({ table, mapping, onChange }: ColumnsCardProps): Rea
         {t('studentImport.columns.summary', { used: usedRoles.length, total: columns.length })}
       </Text>
       {usedRoles.length > 0 && (
-        <Inline wrap>
-          {[...new Set(usedRoles)].map((role) => (
-            <Chip key={role} tone="primary" label={t(`studentImport.roles.${role}`)} />
-          ))}
-        </Inline>
+        <Text variant="caption" tone="textSecondary">
+          {[...new Set(usedRoles)]
+            .map((role) => t(`studentImport.roles.${role}`))
+            .join(t('common.listSeparator'))}
+        </Text>
       )}
       <Button
         icon="options-outline"
