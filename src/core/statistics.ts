@@ -1,5 +1,5 @@
 import type { Mark } from './attendance';
-import type { DateRange, LocalDate } from './dates';
+import { DAYS_PER_WEEK, type DateRange, type LocalDate } from './dates';
 import { type Money, subtractAmount, sumAmounts } from './money';
 import { type BucketUnit, countDays, countMonths } from './periods';
 
@@ -9,14 +9,13 @@ export interface CashFlow {
   net: Money;
 }
 
-export interface DailyAmount {
+interface DailyAmount {
   date: LocalDate;
   amount: Money;
 }
 
 export type MarkCounts = Record<Mark, number>;
 
-const DAYS_PER_WEEK = 7;
 const MAX_WEEKLY_DAY_COUNT = 42;
 const MAX_BUCKET_COUNT = 12;
 

@@ -38,7 +38,7 @@ export interface UnreadableRow {
   value: string;
 }
 
-export interface StudentCsv {
+interface StudentCsv {
   students: CsvStudent[];
   unreadableRows: UnreadableRow[];
 }

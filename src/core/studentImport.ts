@@ -13,7 +13,7 @@ export interface Duplicate {
   storedStudentId: string | null;
 }
 
-export interface SiblingGroup {
+interface SiblingGroup {
   newStudents: CsvStudent[];
   storedStudentIds: string[];
 }

@@ -13,7 +13,7 @@ const imageTargetSchema = z.object({
 });
 
 type ImageTarget = z.output<typeof imageTargetSchema>;
-export type ImageKind = ImageTarget['kind'];
+type ImageKind = ImageTarget['kind'];
 
 export interface PendingImage extends ImageTarget {
   /** The picker's temporary copy. */
