@@ -54,3 +54,19 @@ test('the tap that launched the app is reported', () => {
 
   expect(listener.mock.calls).toEqual([[{ planId: 'a' }]]);
 });
+
+test.each([
+  [33, true, 'undetermined'],
+  [33, false, 'denied'],
+  [32, true, 'denied'],
+])('on Android API %d, a denial with canAskAgain %s is %s', async (version, canAskAgain, expected) => {
+  const system = jest.replaceProperty(Platform, 'OS', 'android');
+  const versionGetter = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false, canAskAgain });
+
+  const permission = await notificationService.getPermission();
+  system.restore();
+  versionGetter.mockRestore();
+
+  expect(permission).toBe(expected);
+});

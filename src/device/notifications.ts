@@ -36,6 +36,15 @@ function toPermission({
   return status === Notifications.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
 }
 
+async function getPermission(): Promise<NotificationPermission> {
+  const response = await Notifications.getPermissionsAsync();
+  // From API 33, Android reports a permission that was never requested as denied.
+  const hasRuntimePrompt = Platform.OS === 'android' && Platform.Version >= 33;
+  return hasRuntimePrompt && !response.granted && response.canAskAgain
+    ? 'undetermined'
+    : toPermission(response);
+}
+
 export const notificationService: NotificationService = {
   async configure(channelName) {
     Notifications.setNotificationHandler({
@@ -53,7 +62,7 @@ export const notificationService: NotificationService = {
       importance: Notifications.AndroidImportance.HIGH,
     });
   },
-  getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  getPermission,
   requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
   canScheduleExactly: async () =>
     Platform.OS !== 'android' || (await Notifications.getExactAlarmPermissionsAsync()).granted,
