@@ -34,13 +34,13 @@ function removeCharge(transaction: Transaction, lineId: string): string | null {
     const values = { number: invoice.number ?? '', name: invoice.billedStudentName, amount: line.unitPrice };
     transaction.consequences.push({ code: 'invoiceReplaced', values });
   }
-  const { discountAmount, notes } = invoice;
+  const { discountAmount, notes, issueDate, dueDate } = invoice;
   return replaceInvoice(transaction, invoice, {
     lines,
     discountAmount,
     notes,
-    issueDate: null,
-    dueDate: null,
+    issueDate,
+    dueDate,
     coversChargedLessons: false,
   });
 }

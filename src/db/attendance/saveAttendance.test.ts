@@ -1,8 +1,14 @@
-import { assignInvoiceNumber } from '../invoices/issueInvoice';
-import { attendSessions, createEnrolledStudent, summarizeInvoices } from '../../../tests/support/lessons';
+import { assignInvoiceNumber, issueInvoice } from '../invoices/issueInvoice';
+import {
+  attendSessions,
+  createEnrolledStudent,
+  getInvoiceInput,
+  summarizeInvoices,
+} from '../../../tests/support/lessons';
 import { attendances } from '../schema';
 import { cancelSession } from '../sessions/cancelSession';
 import {
+  createIssuedInvoice,
   createPayment,
   createStudent,
   getBalance,
@@ -16,8 +22,9 @@ import { getRemainingSessionCount, listPackages } from '../packages/packageUsage
 import { getRoster } from '../sessions/roster';
 import { getSession } from '../sessions/getSession';
 import { joinClass } from '../classes/enrollments';
-import { listInvoiceLines } from '../invoices/getInvoice';
+import { getInvoice, listInvoiceLines } from '../invoices/getInvoice';
 import { markAllPresent } from './saveAttendance';
+import { saveInvoice } from '../invoices/saveInvoice';
 import { withConfirmation } from '../context';
 
 let context;
@@ -184,5 +191,34 @@ describe('in a group of two', () => {
     expect(
       Object.fromEntries(getRoster(context, sessionIds[0]).map((entry) => [entry.studentName, entry.mark])),
     ).toEqual({ 'Ana Ruiz': 'late', 'Ben Cole': 'present' });
+  });
+});
+
+describe('the replacement of an issued invoice', () => {
+  function replaceBeforeLaterInvoice(laterIssueDate) {
+    attendSessions(context, lessons, 2);
+    const { id } = findOpenDraft(context, studentId);
+    saveInvoice(context, { ...getInvoiceInput(context, id), issueDate: '2026-12-01', dueDate: '2026-12-10' });
+    issueInvoice(context, id);
+    createIssuedInvoice(context, studentId, 100_000, { issueDate: laterIssueDate });
+    createPayment(context, studentId, 70_000);
+    const [replacementId] = markStudent(
+      withConfirmation(context),
+      sessionIds[0],
+      studentId,
+      'absent_excused',
+    );
+    return getInvoice(context, replacementId);
+  }
+
+  test('it keeps the issue date and the due date', () => {
+    expect(replaceBeforeLaterInvoice('2027-01-05')).toMatchObject({
+      issueDate: '2026-12-01',
+      dueDate: '2026-12-10',
+    });
+  });
+
+  test.each(['2027-01-05', '2026-12-01'])('it is paid before a later invoice dated %s', (laterIssueDate) => {
+    expect(replaceBeforeLaterInvoice(laterIssueDate).status).toBe('paid');
   });
 });

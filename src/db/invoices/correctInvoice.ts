@@ -54,8 +54,9 @@ export function replaceInvoice(
 
   const draft = createDraft(transaction, invoice.studentId);
   const copyIds = transferLines(transaction, invoice.id, draft.id);
+  // `sequence` orders invoices of the same date when payments are allocated.
   db.update(invoices)
-    .set({ replacedInvoiceId: invoice.id, billingMonth: invoice.billingMonth })
+    .set({ replacedInvoiceId: invoice.id, billingMonth: invoice.billingMonth, sequence: invoice.sequence })
     .where(eq(invoices.id, draft.id))
     .run();
   db.update(payments).set({ invoiceId: draft.id }).where(eq(payments.invoiceId, invoice.id)).run();

@@ -36,12 +36,11 @@ function getDefaultValues(edited: EditedInvoice | null, studentId = ''): Default
     coversChargedLessons: true,
   };
   if (edited === null) return blank;
-  const { id, status, discountAmount, issueDate, dueDate, notes } = edited.invoice;
-  // A replacement is dated from the day of the correction.
-  const dates = status === 'draft' ? { issueDate, dueDate } : {};
+  const { id, discountAmount, issueDate, dueDate, notes } = edited.invoice;
   return {
     ...blank,
-    ...dates,
+    issueDate,
+    dueDate,
     id,
     studentId: edited.student.id,
     lines: edited.lines,
