@@ -1,4 +1,4 @@
-import { splitFamilyPayment } from './familyPayment';
+import { getShareOutcome, splitFamilyPayment } from './familyPayment';
 
 const DEBTS = [
   { studentId: 'ana', issueDate: '2027-01-10', amount: 50_000 },
@@ -7,7 +7,8 @@ const DEBTS = [
 ];
 
 function getShares(amount, debts, creditStudentId = 'ana') {
-  return Object.fromEntries(splitFamilyPayment(amount, debts, creditStudentId).amountByStudentId);
+  const { shares } = splitFamilyPayment(amount, { debts, drafts: [] }, creditStudentId);
+  return Object.fromEntries(shares.map((share) => [share.studentId, share.amount]));
 }
 
 test('the oldest debts are paid first, whichever sibling owes them', () => {
@@ -25,11 +26,22 @@ test('an opening debt precedes every invoice', () => {
 });
 
 test('the excess goes to the chosen sibling', () => {
-  expect(splitFamilyPayment(150_000, DEBTS, 'luis')).toEqual({
-    amountByStudentId: new Map([
-      ['ana', 70_000],
-      ['luis', 80_000],
-    ]),
+  expect(splitFamilyPayment(150_000, { debts: DEBTS, drafts: [] }, 'luis')).toEqual({
+    shares: [
+      { studentId: 'ana', invoiceId: null, amount: 70_000 },
+      { studentId: 'luis', invoiceId: null, amount: 80_000 },
+    ],
     excessAmount: 10_000,
+  });
+});
+
+test('the previewed balance includes the draft that a share issues', () => {
+  const drafts = [{ studentId: 'ana', invoiceId: 'draft', totalAmount: 300_000, amount: 300_000 }];
+  const { shares } = splitFamilyPayment(100_000, { debts: [], drafts }, 'ana');
+
+  expect(getShareOutcome({ id: 'ana', balance: 0 }, shares, drafts)).toEqual({
+    amount: 100_000,
+    balance: -200_000,
+    issuesDraft: true,
   });
 });

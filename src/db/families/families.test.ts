@@ -154,3 +154,38 @@ describe('one payment', () => {
     expect(() => payAsFamily(130_000, createStudent(context))).toThrow('recordNotFound');
   });
 });
+
+describe('a family payment with drafts', () => {
+  const listStatuses = (studentId) => listStudentInvoices(context, studentId).map(({ status }) => status);
+
+  beforeEach(() => {
+    sellTestPackage(context, anaId);
+    sellTestPackage(context, luisId);
+  });
+
+  test('it pays the draft of each sibling', () => {
+    payAsFamily(600_000);
+
+    expect([listStatuses(anaId), listStatuses(luisId)]).toEqual([['paid'], ['paid']]);
+  });
+
+  test('it pays an issued invoice first, and leaves a draft that it does not reach', () => {
+    createIssuedInvoice(context, luisId, 50_000);
+
+    payAsFamily(150_000);
+
+    expect([listStatuses(anaId), listStatuses(luisId)]).toEqual([['partially_paid'], ['draft', 'paid']]);
+  });
+
+  test('the suggested amount is the drafts less existing credit', () => {
+    createPayment(context, anaId, 40_000);
+
+    expect(getFamily(context, familyId).suggestedPaymentAmount).toBe(560_000);
+  });
+
+  test('the suggested amount excludes drafts while something is owed', () => {
+    createIssuedInvoice(context, luisId, 50_000);
+
+    expect(getFamily(context, familyId).suggestedPaymentAmount).toBe(50_000);
+  });
+});

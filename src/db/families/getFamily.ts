@@ -1,12 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import type { PaymentMethod } from '../../core/allocation';
+import { getCreditAmount, type PaymentMethod } from '../../core/allocation';
 import { requireRecord } from '../../core/errors';
-import type { Debt } from '../../core/familyPayment';
-import { type Money, sumAmounts } from '../../core/money';
+import type { Debt, PayableDraft } from '../../core/familyPayment';
+import { clampToZero, type Money, subtractAmount, sumAmounts } from '../../core/money';
 import type { DatabaseContext } from '../context';
 import { getLastPaymentMethod } from '../payments/listPayments';
-import { families, students } from '../schema';
+import { families, invoices, students } from '../schema';
 import { type AccountSummary, type StudentAccount, summarizeAccounts } from '../students/accountSummaries';
 
 /** Its figures are the sums of its members' figures. */
@@ -15,9 +15,31 @@ export interface Family extends AccountSummary {
   name: string;
   members: StudentAccount[];
   debts: Debt[];
-  /** Unlike `balance`, it is not offset by a sibling's credit. */
-  debtAmount: Money;
+  drafts: PayableDraft[];
+  /** The sum of `debts`, or of `drafts` if nothing is owed. A sibling's credit does not offset it. */
+  suggestedPaymentAmount: Money;
   lastPaymentMethod: PaymentMethod;
+}
+
+/** Returns the drafts that ask for money, each member's oldest first. */
+function listPayableDrafts({ db }: DatabaseContext, members: StudentAccount[]): PayableDraft[] {
+  const memberIds = members.map(({ id }) => id);
+  const drafts = db
+    .select({ invoiceId: invoices.id, studentId: invoices.studentId, totalAmount: invoices.totalAmount })
+    .from(invoices)
+    .where(and(inArray(invoices.studentId, memberIds), eq(invoices.status, 'draft')))
+    .orderBy(invoices.sequence)
+    .all();
+  return members.flatMap(({ id, balance }) => {
+    let creditAmount = getCreditAmount(balance);
+    return drafts
+      .filter(({ studentId }) => studentId === id)
+      .flatMap((draft) => {
+        const amount = clampToZero(subtractAmount(draft.totalAmount, creditAmount));
+        creditAmount = clampToZero(subtractAmount(creditAmount, draft.totalAmount));
+        return amount > 0 ? [{ ...draft, amount }] : [];
+      });
+  });
 }
 
 export function getFamily(context: DatabaseContext, familyId: string): Family {
@@ -33,11 +55,14 @@ export function getFamily(context: DatabaseContext, familyId: string): Family {
       .all(),
   );
   const debts = members.flatMap((member) => member.debts);
+  const debtAmount = sumAmounts(debts.map(({ amount }) => amount));
+  const drafts = listPayableDrafts(context, members);
   return {
     ...family,
     members,
     debts,
-    debtAmount: sumAmounts(debts.map(({ amount }) => amount)),
+    drafts,
+    suggestedPaymentAmount: debtAmount || sumAmounts(drafts.map(({ amount }) => amount)),
     lastPaymentMethod: getLastPaymentMethod(context),
     balance: sumAmounts(members.map(({ balance }) => balance)),
     uninvoicedAmount: sumAmounts(members.map(({ uninvoicedAmount }) => uninvoicedAmount)),

@@ -11,22 +11,20 @@ export const familyPaymentSchema = paymentSchema
   .pick({ amount: true, date: true, method: true, note: true })
   .extend({
     familyId: idSchema,
-    /** Receives whatever exceeds the family's debts. */
+    /** Receives whatever exceeds the family's debts and drafts. */
     creditStudentId: idSchema,
   });
 
-/** Records one payment for each sibling who receives a share. Returns the payments' ids. */
+/** Records one payment for each share, which issues the drafts that it pays. Returns the payments' ids. */
 export function saveFamilyPayment(
   context: DatabaseContext,
   input: z.input<typeof familyPaymentSchema>,
 ): string[] {
   const { familyId, creditStudentId, ...payment } = parseInput(familyPaymentSchema, input);
   return runCommand(context, (transaction) => {
-    const { members, debts } = getFamily(transaction, familyId);
-    const creditStudent = requireRecord(members.find(({ id }) => id === creditStudentId));
-    const { amountByStudentId } = splitFamilyPayment(payment.amount, debts, creditStudent.id);
-    return [...amountByStudentId].map(([studentId, amount]) =>
-      savePayment(transaction, { ...payment, studentId, amount }),
-    );
+    const family = getFamily(transaction, familyId);
+    const creditStudent = requireRecord(family.members.find(({ id }) => id === creditStudentId));
+    const { shares } = splitFamilyPayment(payment.amount, family, creditStudent.id);
+    return shares.map((share) => savePayment(transaction, { ...payment, ...share }));
   });
 }

@@ -20,6 +20,7 @@ export const families = {
     creditStudent: 'Keep the extra {{amount}} as credit for',
     stillOwes: 'Will still owe {{amount}}',
     willHaveCredit: 'Will have {{amount}} credit',
+    issuesDraft: 'Draft will be marked as sent',
     willBeSettled: 'Will be paid up',
     saved: 'Payment of {{amount}} recorded',
   },

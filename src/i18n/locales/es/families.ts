@@ -23,6 +23,7 @@ export const families: Translation<typeof en.families> = {
     creditStudent: 'Dejar {{amount}} de saldo a favor de',
     stillOwes: 'Seguirá debiendo {{amount}}',
     willHaveCredit: 'Tendrá {{amount}} a favor',
+    issuesDraft: 'El borrador se marcará como enviado',
     willBeSettled: 'Quedará al día',
     saved: 'Pago de {{amount}} registrado',
   },

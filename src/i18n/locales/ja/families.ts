@@ -22,6 +22,7 @@ export const families: Translation<typeof en.families> = {
     creditStudent: '余りの{{amount}}を繰り越す生徒',
     stillOwes: '未納が{{amount}}残ります',
     willHaveCredit: '{{amount}}を繰り越します',
+    issuesDraft: '下書きは送付済みになります',
     willBeSettled: '未納がなくなります',
     saved: '{{amount}}の入金を記録しました',
   },

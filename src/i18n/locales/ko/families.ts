@@ -22,6 +22,7 @@ export const families: Translation<typeof en.families> = {
     creditStudent: '남는 {{amount}}을(를) 이월할 학생',
     stillOwes: '미납 {{amount}} 남음',
     willHaveCredit: '{{amount}} 이월',
+    issuesDraft: '초안이 보냄으로 표시돼요',
     willBeSettled: '완납 처리돼요',
     saved: '{{amount}} 납부를 기록했어요',
   },

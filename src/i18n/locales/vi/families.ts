@@ -22,6 +22,7 @@ export const families: Translation<typeof en.families> = {
     creditStudent: 'Giữ {{amount}} tiền dư cho',
     stillOwes: 'Còn nợ {{amount}}',
     willHaveCredit: 'Sẽ dư {{amount}}',
+    issuesDraft: 'Phiếu nháp sẽ được đánh dấu là đã gửi',
     willBeSettled: 'Sẽ hết nợ',
     saved: 'Đã ghi nhận {{amount}}',
   },

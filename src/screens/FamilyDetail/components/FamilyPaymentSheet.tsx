@@ -17,12 +17,12 @@ export function FamilyPaymentSheet({ family, onClose }: { family: Family; onClos
   const { t, formatter } = useLocalization();
   const showToast = useToast();
   const today = useToday();
-  const { members, debts } = family;
+  const { members } = family;
   const form = useCommandForm({
     schema: familyPaymentSchema,
     defaultValues: {
       familyId: family.id,
-      amount: family.debtAmount || undefined,
+      amount: family.suggestedPaymentAmount || undefined,
       date: today,
       method: family.lastPaymentMethod,
       creditStudentId: (members.find(({ isArchived }) => !isArchived) ?? members[0])?.id,
@@ -37,11 +37,7 @@ export function FamilyPaymentSheet({ family, onClose }: { family: Family; onClos
   });
   const { control } = form;
   const [amount, creditStudentId] = useWatch({ control, name: ['amount', 'creditStudentId'] });
-  const { amountByStudentId, excessAmount } = splitFamilyPayment(
-    toMoney(amount || 0),
-    debts,
-    creditStudentId,
-  );
+  const { shares, excessAmount } = splitFamilyPayment(toMoney(amount || 0), family, creditStudentId);
 
   return (
     <FormSheet form={form} title={t('families.payment.title')} onClose={onClose}>
@@ -63,7 +59,7 @@ export function FamilyPaymentSheet({ family, onClose }: { family: Family; onClos
           />
         )}
       </Card>
-      <PaymentSplit members={members} amountByStudentId={amountByStudentId} />
+      <PaymentSplit family={family} shares={shares} />
     </FormSheet>
   );
 }
