@@ -10,6 +10,7 @@ import { attendances, type Invoice, type InvoiceLine, type Student, studentRates
 import { simulateCommand } from '../simulateCommand';
 import { getStudent } from '../students/getStudent';
 import { correctInvoice } from './correctInvoice';
+import { findOpenDraft } from './drafts';
 import { getInvoice, listInvoiceLines } from './getInvoice';
 import { type invoiceSchema, saveInvoice } from './saveInvoice';
 
@@ -28,13 +29,16 @@ export interface LessonCoverage {
   amount: Money;
 }
 
-/** Returns null for a new invoice, which has no id yet. */
-export function getEditedInvoice(context: DatabaseContext, invoiceId: string | null): EditedInvoice | null {
-  if (invoiceId === null) return null;
-  const invoice = getInvoice(context, invoiceId);
+/** Without `invoiceId`, returns the open draft of `studentId`, or null if a new invoice has to be created. */
+export function getEditedInvoice(
+  context: DatabaseContext,
+  { invoiceId, studentId }: { invoiceId?: string; studentId?: string },
+): EditedInvoice | null {
+  const invoice = invoiceId ? getInvoice(context, invoiceId) : studentId && findOpenDraft(context, studentId);
+  if (!invoice) return null;
   return {
     invoice,
-    lines: listInvoiceLines(context, invoiceId),
+    lines: listInvoiceLines(context, invoice.id),
     student: getStudent(context, invoice.studentId),
   };
 }
@@ -67,7 +71,10 @@ export function previewLessonCoverage(
   context: DatabaseContext,
   input: Pick<InvoiceInput, 'id' | 'studentId' | 'lines'>,
 ): LessonCoverage {
-  if (input.studentId === '' || !input.lines.some(({ kind }) => kind === 'package'))
+  if (
+    input.studentId === '' ||
+    !input.lines.some(({ kind }) => kind === 'package' || kind === 'prepaid_session')
+  )
     return { lessonCount: 0, amount: ZERO_AMOUNT };
   const declined = simulateSave(context, { ...input, discountAmount: null, coversChargedLessons: false });
   const accepted = simulateSave(context, { ...input, discountAmount: null, coversChargedLessons: true });

@@ -15,6 +15,7 @@ import { getRemainingSessionCount } from '../packages/packageUsage';
 import { issueInvoice } from './issueInvoice';
 import { saveInvoice } from './saveInvoice';
 import { withConfirmation } from '../context';
+import { getEditedInvoice, previewLessonCoverage } from './invoiceForm';
 
 let context;
 let lessons;
@@ -189,4 +190,38 @@ test('deleting a draft names the amount that it waives', () => {
   expect(() => deleteDraft(context, findOpenDraft(context, studentId).id)).toThrow(
     expect.objectContaining({ consequences }),
   );
+});
+
+test('creating an invoice for a student opens their draft with charges', () => {
+  attendSessions(context, lessons, 2);
+
+  expect(getEditedInvoice(context, { studentId }).invoice.totalAmount).toBe(70_000);
+});
+
+describe('a single session added after its lesson was charged', () => {
+  function getInputWithPrepaidLine() {
+    attendSessions(context, lessons, 1);
+    const input = getInvoiceInput(context, findOpenDraft(context, studentId).id);
+    const line = {
+      kind: 'prepaid_session',
+      description: 'Maths',
+      quantity: 1,
+      unitPrice: 35_000,
+      classId: lessons.classId,
+    };
+    return { ...input, lines: [...input.lines, line] };
+  }
+
+  test('it covers the lesson', () => {
+    saveInvoice(context, getInputWithPrepaidLine());
+
+    expect(summarizeInvoices(context, studentId)).toEqual([['draft', 35_000]]);
+  });
+
+  test('the preview offers to cover the lesson', () => {
+    expect(previewLessonCoverage(context, getInputWithPrepaidLine())).toEqual({
+      lessonCount: 1,
+      amount: 35_000,
+    });
+  });
 });

@@ -15,6 +15,7 @@ import type { LineValues } from './invoiceInput';
 interface LineChanges {
   /** Marks that lost their package and have to be billed again. */
   displacedMarks: Attendance[];
+  /** A prepaid session counts, as it is a package of one. */
   hasSoldPackage: boolean;
 }
 
@@ -91,7 +92,7 @@ export function writeLines(transaction: Transaction, draft: Invoice, lines: Line
       .get();
     if (line.refId !== null) {
       const packages = listLinePackages(transaction, sourceIds);
-      changes.hasSoldPackage ||= line.kind === 'package' && line.quantity > packages.length;
+      changes.hasSoldPackage ||= line.quantity > packages.length;
       changes.displacedMarks.push(...syncLinePackages(transaction, draft.studentId, line, packages));
     }
     return line.id;

@@ -16,7 +16,7 @@ export function InvoiceEditorScreen({ navigation, route }: RouteProps<'InvoiceEd
   const { confirm } = useDialogs();
   const runCommand = useCommand();
   const showToast = useToast();
-  const query = useQuery(getEditedInvoice, route.params.invoiceId ?? null);
+  const query = useQuery(getEditedInvoice, route.params);
   if (query.status === 'error') return <ErrorScreen query={query} />;
   const edited = query.data;
 
@@ -31,10 +31,10 @@ export function InvoiceEditorScreen({ navigation, route }: RouteProps<'InvoiceEd
   }
 
   function handleSaved(invoiceId: string | null): void {
-    if (invoiceId === null || invoiceId === edited?.invoice.id) {
+    if (invoiceId === null || invoiceId === route.params.invoiceId) {
       showToast({ message: invoiceId === null ? t('invoices.detail.voided') : t('common.saved') });
       navigation.goBack();
-    } else if (edited === null) {
+    } else if (route.params.invoiceId === undefined) {
       showToast({ message: t('common.saved') });
       navigation.replace('InvoiceDetail', { invoiceId });
     } else {
