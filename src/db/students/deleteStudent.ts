@@ -1,12 +1,15 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
 
 import { getDebtAmount } from '../../core/allocation';
+import { getMonthPart } from '../../core/dates';
 import { AppError, type ErrorCode } from '../../core/errors';
+import { type Money, sumAmounts } from '../../core/money';
 import { waiveAbsence } from '../absences/scheduleMakeup';
-import { type DatabaseContext, runCommand, type Transaction } from '../context';
+import { type DatabaseContext, getToday, runCommand, type Transaction } from '../context';
 import { unlinkSibling } from '../families/linkSiblings';
 import { listInvoiceLines } from '../invoices/getInvoice';
 import { setVoidStatus } from '../invoices/voidInvoice';
+import { listDueFees } from '../monthEnd/dueFees';
 import { getRemainingSessionCount } from '../packages/packageUsage';
 import {
   absences,
@@ -35,6 +38,11 @@ function assertDeletable(transaction: Transaction, { name, balance }: Student, d
   if (balance > 0) throw new AppError('studentHasCredit', { values: { name, amount: balance } });
   if (drafts.some(({ id }) => listInvoiceLines(transaction, id).length > 0))
     throw new AppError('studentHasDraft', { values: { name } });
+}
+
+function getUnbilledFeeAmount(context: DatabaseContext, studentId: string): Money {
+  const fees = listDueFees(context, getMonthPart(getToday(context)));
+  return sumAmounts(fees.filter((fee) => fee.studentId === studentId).map(({ amount }) => amount));
 }
 
 function discardEmptyDraft(transaction: Transaction, draft: Invoice): void {
@@ -96,6 +104,8 @@ export function deleteStudent(context: DatabaseContext, studentId: string): void
     consequences.push({ code: 'studentErased', values: { name: student.name } });
     const count = getRemainingSessionCount(transaction, studentId);
     if (count > 0) consequences.push({ code: 'studentSessionsForfeited', values: { count } });
+    const amount = getUnbilledFeeAmount(transaction, studentId);
+    if (amount > 0) consequences.push({ code: 'studentFeesDropped', values: { amount } });
 
     unlinkSibling(transaction, studentId);
     waivePendingAbsences(transaction, studentId);

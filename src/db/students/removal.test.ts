@@ -1,4 +1,5 @@
 import { createTestContext } from '../../../tests/support/context';
+import { createMonthlyStudent } from '../../../tests/support/monthlyFees';
 import {
   createClass,
   createDraftInvoice,
@@ -217,4 +218,15 @@ describe('deletion', () => {
 
     expect(listRows(students)).toMatchObject([{ familyId: null }, { familyId: null }]);
   });
+});
+
+test('deleting a student names their own unbilled monthly fees', () => {
+  const unconfirmedContext = createTestContext();
+  const pablo = createMonthlyStudent(unconfirmedContext, { startDate: '2026-12-07' });
+  createMonthlyStudent(unconfirmedContext, { name: 'Eva' });
+  const consequences = expect.arrayContaining([{ code: 'studentFeesDropped', values: { amount: 160_000 } }]);
+
+  expect(() => deleteStudent(unconfirmedContext, pablo.studentId)).toThrow(
+    expect.objectContaining({ consequences }),
+  );
 });

@@ -107,6 +107,7 @@ export const studentsConsequences = {
     '{{name}} leaves {{count}} classes from today. Their history and balance are kept.',
   studentErased:
     'The contacts and notes of {{name}} are erased for good. Issued invoices, payments and statistics stay.',
+  studentFeesDropped: '{{amount}} in monthly fees has not been invoiced, and will not be charged.',
   studentSessionsForfeited_one: '{{count}} paid session has not been used, and is lost.',
   studentSessionsForfeited_other: '{{count}} paid sessions have not been used, and are lost.',
 } as const;

@@ -110,6 +110,7 @@ export const studentsConsequences: Translation<typeof en.studentsConsequences> =
     '{{name}} deja {{count}} grupos desde hoy. Se conservan su historial y su saldo.',
   studentErased:
     'Los contactos y las notas de {{name}} se borran para siempre. Se conservan las notas de cobro emitidas, los pagos y las estadísticas.',
+  studentFeesDropped: 'Hay {{amount}} en mensualidades sin nota de cobro, que ya no se cobrarán.',
   studentSessionsForfeited_one: 'Se pierde {{count}} clase pagada que no se ha usado.',
   studentSessionsForfeited_other: 'Se pierden {{count}} clases pagadas que no se han usado.',
 };

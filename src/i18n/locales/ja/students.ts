@@ -105,5 +105,6 @@ export const studentsErrors: Translation<typeof en.studentsErrors> = {
 export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
   studentLeavesClasses_other: '{{name}}は今日から{{count}}件のクラスを外れます。履歴と残高は残ります。',
   studentErased: '{{name}}の連絡先とメモは完全に消去されます。発行済みの請求書、入金、統計は残ります。',
+  studentFeesDropped: '未請求の月謝{{amount}}は請求されなくなります。',
   studentSessionsForfeited_other: '支払い済みで未使用の{{count}}回分は失われます。',
 };

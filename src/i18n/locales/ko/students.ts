@@ -105,5 +105,6 @@ export const studentsErrors: Translation<typeof en.studentsErrors> = {
 export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
   studentLeavesClasses_other: '{{name}} 학생이 오늘부터 수업 {{count}}개에서 빠져요. 기록과 잔액은 남아요.',
   studentErased: '{{name}} 학생의 연락처와 메모가 영구히 지워져요. 발행한 청구서, 납부 내역, 통계는 남아요.',
+  studentFeesDropped: '아직 청구하지 않은 월 수강료 {{amount}}도 청구되지 않아요.',
   studentSessionsForfeited_other: '결제했지만 사용하지 않은 {{count}}회가 사라져요.',
 };

@@ -107,5 +107,6 @@ export const studentsConsequences: Translation<typeof en.studentsConsequences> =
   studentLeavesClasses_other: '{{name}} rời {{count}} lớp từ hôm nay. Lịch sử và số dư vẫn được giữ.',
   studentErased:
     'Thông tin liên hệ và ghi chú của {{name}} sẽ bị xoá vĩnh viễn. Phiếu đã gửi, các khoản thu và thống kê vẫn được giữ.',
+  studentFeesDropped: '{{amount}} học phí tháng chưa lập phiếu sẽ không được thu nữa.',
   studentSessionsForfeited_other: '{{count}} buổi đã đóng nhưng chưa dùng sẽ bị mất.',
 };
