@@ -1,7 +1,12 @@
 import { listStudentInvoices, markStudent, sellTestPackage } from '../../../tests/support/records';
 import { createClassFixture, createMakeup } from '../../../tests/support/schedule';
+import { withConfirmation } from '../context';
+import { issueInvoice } from '../invoices/issueInvoice';
+import { saveInvoice } from '../invoices/saveInvoice';
+import { deleteDraft, voidInvoice } from '../invoices/voidInvoice';
+import { prepareMonthEnd } from '../monthEnd/prepareMonthEnd';
 import { getRemainingSessionCounts } from '../packages/packageUsage';
-import { monthlyFeeCharges, studentRates } from '../schema';
+import { studentRates } from '../schema';
 import { getClassDetail } from './getClassDetail';
 import { saveStudentRate } from './saveStudentRate';
 
@@ -94,11 +99,33 @@ test('a price per session is refused for a month with a mark under the fee', () 
 });
 
 test('a price per session is refused for a month whose fee was billed', () => {
-  const { context, classId, studentId, setRate } = createRateFixture();
+  const { context, setRate } = createRateFixture();
   setRate('monthly_fee', 90_000);
-  context.db.insert(monthlyFeeCharges).values({ id: 'fee', classId, studentId, month: '2027-01' }).run();
+  prepareMonthEnd(context, '2027-01');
 
   expect(() => setRate('own_price', 20_000)).toThrow('monthBilledByFee');
+});
+
+test.each([
+  ['line was removed', (context, { id, studentId }) => saveInvoice(context, { id, studentId, lines: [] })],
+  ['draft was deleted', (context, { id }) => deleteDraft(context, id)],
+  [
+    'invoice was voided',
+    (context, { id }) => {
+      issueInvoice(context, id);
+      voidInvoice(context, id);
+    },
+  ],
+])('a month returns to a price per session after its fee %s', (_title, withdrawFee) => {
+  const { context, studentId, setRate, markPresent, listTotals } = createRateFixture();
+  setRate('monthly_fee', 90_000);
+  prepareMonthEnd(context, '2027-01');
+  withdrawFee(withConfirmation(context), listStudentInvoices(context, studentId)[0]);
+
+  setRate('own_price', 20_000);
+  markPresent('2027-01-11');
+
+  expect(listTotals().at(-1)).toBe(20_000);
 });
 
 test('a rate replaces one that was to start later', () => {

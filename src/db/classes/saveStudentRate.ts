@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, max, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, max, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { addMonths, getMonthPart, type LocalMonth } from '../../core/dates';
@@ -6,7 +6,15 @@ import { AppError } from '../../core/errors';
 import { RATE_MODES, requiresAmount, toRateAmounts } from '../../core/studentRates';
 import { amountSchema, idSchema, monthSchema, parseInput, withCode } from '../../core/validation';
 import { type DatabaseContext, runCommand, type Transaction } from '../context';
-import { type Attendance, attendances, monthlyFeeCharges, sessions, studentRates } from '../schema';
+import {
+  type Attendance,
+  attendances,
+  invoiceLines,
+  invoices,
+  monthlyFeeCharges,
+  sessions,
+  studentRates,
+} from '../schema';
 import { getStudent } from '../students/getStudent';
 import { getClass } from './getClass';
 
@@ -48,6 +56,7 @@ function findLastMarkedMonth(
   return startsAt ? getMonthPart(startsAt) : null;
 }
 
+/** A fee that was waived, removed from its invoice or voided does not count. */
 function findLastFeeMonth(
   { db }: Transaction,
   { classId, studentId, startMonth }: RateValues,
@@ -55,11 +64,14 @@ function findLastFeeMonth(
   const row = db
     .select({ month: max(monthlyFeeCharges.month) })
     .from(monthlyFeeCharges)
+    .innerJoin(invoiceLines, eq(invoiceLines.id, monthlyFeeCharges.invoiceLineId))
+    .innerJoin(invoices, eq(invoices.id, invoiceLines.invoiceId))
     .where(
       and(
         eq(monthlyFeeCharges.studentId, studentId),
         eq(monthlyFeeCharges.classId, classId),
         gte(monthlyFeeCharges.month, startMonth),
+        ne(invoices.status, 'void'),
       ),
     )
     .get();
