@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, eq, inArray, not, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { DateRange } from '../../core/dates';
@@ -8,6 +8,9 @@ import { type DatabaseContext, runCommand } from '../context';
 import { dayOffClasses, daysOff, sessions } from '../schema';
 import { cancelMakeups } from '../sessions/cancelMakeups';
 import { isUnmarkedSession, startsWithin } from '../sessions/getSession';
+import { listSessions, type SessionSummary } from '../sessions/listSessions';
+
+const MAX_LISTED_SESSION_COUNT = 3;
 
 export const dayOffSchema = z
   .object({
@@ -19,21 +22,34 @@ export const dayOffSchema = z
   })
   .refine(({ startDate, endDate }) => endDate >= startDate, withCode('endBeforeStart', 'endDate'));
 
-function isAffectedSession(range: DateRange, classIds: string[]): SQL | undefined {
-  return and(
-    eq(sessions.status, 'scheduled'),
-    startsWithin(range),
-    isUnmarkedSession,
-    classIds.length > 0 ? inArray(sessions.classId, classIds) : undefined,
-  );
+export interface DayOffPreview {
+  /** The existing sessions that createDayOff would cancel. */
+  cancelledCount: number;
+  /** The first of the marked sessions, which stay. */
+  keptSessions: SessionSummary[];
+  unlistedKeptCount: number;
 }
 
-/** Counts the existing sessions that createDayOff would cancel. */
-export function countAffectedSessions({ db }: DatabaseContext, range: DateRange, classIds: string[]): number {
-  return (
-    db.select({ sessionCount: count() }).from(sessions).where(isAffectedSession(range, classIds)).get()
-      ?.sessionCount ?? 0
-  );
+function isCoveredSession(range: DateRange, classIds: string[]): SQL | undefined {
+  return and(startsWithin(range), classIds.length > 0 ? inArray(sessions.classId, classIds) : undefined);
+}
+
+function isAffectedSession(range: DateRange, classIds: string[]): SQL | undefined {
+  return and(eq(sessions.status, 'scheduled'), isCoveredSession(range, classIds), isUnmarkedSession);
+}
+
+function countSessions({ db }: DatabaseContext, filter: SQL | undefined): number {
+  return db.select({ sessionCount: count() }).from(sessions).where(filter).get()?.sessionCount ?? 0;
+}
+
+export function previewDayOff(context: DatabaseContext, range: DateRange, classIds: string[]): DayOffPreview {
+  const isKept = and(isCoveredSession(range, classIds), not(isUnmarkedSession));
+  const keptSessions = listSessions(context, { filter: isKept, limit: MAX_LISTED_SESSION_COUNT });
+  return {
+    cancelledCount: countSessions(context, isAffectedSession(range, classIds)),
+    keptSessions,
+    unlistedKeptCount: countSessions(context, isKept) - keptSessions.length,
+  };
 }
 
 /** Cancels the unmarked sessions in the range, now and as they are generated. Returns the day off's id. */

@@ -10,7 +10,7 @@ import { generateSessions } from '../classes/generateSessions';
 import { withConfirmation } from '../context';
 import { cancelSession } from '../sessions/cancelSession';
 import { getSession } from '../sessions/getSession';
-import { countAffectedSessions, createDayOff } from './createDayOff';
+import { createDayOff, previewDayOff } from './createDayOff';
 import { removeDayOff } from './removeDayOff';
 
 const RANGE = { startDate: '2027-01-13', endDate: '2027-01-18' };
@@ -34,7 +34,7 @@ test('a partly marked session is neither counted nor cancelled', () => {
   editClass(context, classId, { studentIds: [studentId, createStudent(context, { name: 'Leo' })] });
   markStudent(context, findSession('2027-01-13').id, studentId);
 
-  expect(countAffectedSessions(context, RANGE, [])).toBe(1);
+  expect(previewDayOff(context, RANGE, []).cancelledCount).toBe(1);
   createDayOff(context, RANGE);
   expect(listCancelledDates(context, classId)).toEqual(['2027-01-18']);
 });
@@ -102,4 +102,21 @@ test('a session stays cancelled until the last day off that covers it is removed
 
   removeDayOff(withConfirmation(context), secondId);
   expect(listCancelledDates(context, classId)).toEqual([]);
+});
+
+test('the preview lists three marked sessions in the range and counts the rest', () => {
+  const { context, classId, studentId } = createClassFixture();
+  const laterSessions = listClassSessions(context, classId).filter(({ startsAt }) => startsAt > '2027-01-11');
+  for (const { id } of laterSessions.slice(0, 5)) markStudent(context, id, studentId);
+
+  const preview = previewDayOff(context, { startDate: '2027-01-13', endDate: '2027-01-31' }, []);
+
+  expect(preview).toMatchObject({
+    keptSessions: [
+      { startsAt: '2027-01-13T17:00' },
+      { startsAt: '2027-01-18T17:00' },
+      { startsAt: '2027-01-20T17:00' },
+    ],
+    unlistedKeptCount: 1,
+  });
 });

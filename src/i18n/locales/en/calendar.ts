@@ -49,6 +49,8 @@ export const calendar = {
     noSessions: 'No session to cancel yet',
     preview_one: '{{count}} session will be cancelled',
     preview_other: '{{count}} sessions will be cancelled',
+    keptSessions: 'Already marked:',
+    moreKeptSessions: 'and {{number}} more',
     previewHint: 'Marked sessions stay. Weekly sessions added to these dates later are cancelled too.',
     cancelled_one: '{{count}} session cancelled',
     cancelled_other: '{{count}} sessions cancelled',

@@ -52,6 +52,8 @@ export const calendar: Translation<typeof en.calendar> = {
     noSessions: 'Aún no hay clases que cancelar',
     preview_one: 'Se cancelará {{count}} clase',
     preview_other: 'Se cancelarán {{count}} clases',
+    keptSessions: 'Con lista pasada:',
+    moreKeptSessions: 'y {{number}} más',
     previewHint:
       'Las clases con lista pasada se mantienen. Las clases semanales que caigan después en estas fechas también se cancelan.',
     cancelled_one: '{{count}} clase cancelada',

@@ -50,6 +50,8 @@ export const calendar: Translation<typeof en.calendar> = {
     allClasses: 'すべてのクラス',
     noSessions: '休講になるレッスンはまだありません',
     preview_other: '{{count}}回が休講になります',
+    keptSessions: '出欠を記録済み：',
+    moreKeptSessions: 'ほか{{number}}回',
     previewHint: '出欠を記録済みの回はそのままです。あとからこの期間に入る毎週のレッスンも休講になります。',
     cancelled_other: '{{count}}回休講',
     remove: '{{name}}を削除',

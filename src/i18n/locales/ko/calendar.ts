@@ -50,6 +50,8 @@ export const calendar: Translation<typeof en.calendar> = {
     allClasses: '모든 수업',
     noSessions: '아직 휴강할 수업이 없어요',
     preview_other: '수업 {{count}}회가 휴강돼요',
+    keptSessions: '이미 출석을 체크한 수업:',
+    moreKeptSessions: '외 {{number}}회',
     previewHint: '출석을 체크한 수업은 그대로예요. 나중에 이 기간에 생기는 정기 수업도 휴강돼요.',
     cancelled_other: '{{count}}회 휴강',
     remove: '{{name}} 제거',

@@ -50,6 +50,8 @@ export const calendar: Translation<typeof en.calendar> = {
     allClasses: 'Tất cả các lớp',
     noSessions: 'Chưa có buổi nào cần huỷ',
     preview_other: '{{count}} buổi sẽ bị huỷ',
+    keptSessions: 'Đã điểm danh:',
+    moreKeptSessions: 'và {{number}} buổi khác',
     previewHint:
       'Buổi đã điểm danh được giữ nguyên. Các buổi hằng tuần thêm sau vào những ngày này cũng sẽ bị huỷ.',
     cancelled_other: 'Đã huỷ {{count}} buổi',
