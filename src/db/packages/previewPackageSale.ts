@@ -1,10 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { type Money, subtractAmount, sumAmounts } from '../../core/money';
 import type { DatabaseContext } from '../context';
 import { getInvoice } from '../invoices/getInvoice';
 import { invoiceLines, invoices } from '../schema';
+import { simulateCommand } from '../simulateCommand';
 import { getRemainingSessionCount } from './packageUsage';
 import { type packageSaleSchema, sellPackage } from './sellPackage';
 
@@ -36,20 +37,15 @@ function listChargePrices({ db }: DatabaseContext, studentId: string): Money[] {
     .map(({ unitPrice }) => unitPrice);
 }
 
-/** Runs the real command and rolls it back, so that the preview cannot differ from the sale. */
 function simulateSale(context: DatabaseContext, sale: PackageSale): SaleOutcome {
-  const transaction = { ...context, consequences: [] };
-  context.db.run(sql`begin`);
-  try {
+  return simulateCommand(context, (transaction) => {
     const draftId = sellPackage(transaction, sale);
     return {
       remainingSessionCount: getRemainingSessionCount(transaction, sale.studentId),
       draftTotal: getInvoice(transaction, draftId).totalAmount,
       chargePrices: listChargePrices(transaction, sale.studentId),
     };
-  } finally {
-    context.db.run(sql`rollback`);
-  }
+  });
 }
 
 /** Returns what sellPackage would do. Changes nothing. */
