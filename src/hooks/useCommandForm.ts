@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -15,6 +15,7 @@ import type { AppError, ErrorCode } from '../core/errors';
 import { translateError } from '../i18n';
 import type { WorkflowContext } from '../workflows/context';
 import { type CommandOptions, useCommand } from './useCommand';
+import { useLatestDefaults } from './useLatestDefaults';
 import { useLocalization } from './useLocalization';
 
 interface CommandFormOptions<Values extends FieldValues, Result> {
@@ -51,6 +52,25 @@ export function useCommandForm<Values extends FieldValues, Result>(
   const isSubmitting = useRef(false);
 
   const isJustSaved = (): boolean => savedJson.current === JSON.stringify(form.getValues());
+
+  useLatestDefaults(form, defaultValues, isJustSaved);
+
+  // The double-tap guard ends with the first change, even if a later one restores the saved values.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          if (savedJson.current !== JSON.stringify(values)) savedJson.current = null;
+        },
+      }),
+    [form],
+  );
+
+  const reset: typeof form.reset = (values, keepStateOptions) => {
+    savedJson.current = null;
+    form.reset(values, keepStateOptions);
+  };
 
   function showFieldError(error: AppError): boolean {
     if (error.field === undefined || get(form.getValues(), error.field) === undefined) return false;
@@ -89,5 +109,5 @@ export function useCommandForm<Values extends FieldValues, Result>(
     return isJustSaved();
   }
 
-  return { ...form, submit, isJustSaved, isDirty: form.formState.isDirty };
+  return { ...form, reset, submit, isJustSaved, isDirty: form.formState.isDirty };
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listAbsences } from '../../src/db/absences/listAbsences';
 import { issueInvoice } from '../../src/db/invoices/issueInvoice';
@@ -117,6 +117,40 @@ describe('session detail', () => {
     await tap('Share text');
 
     expect(context.phone.sharedTexts).toEqual([expect.stringContaining('Topic: Fractions')]);
+  });
+
+  test('a second copy of the screen does not revert the saved topic', async () => {
+    const { context, sessionId } = await createLesson();
+    await openLesson(context);
+    await fillField('Homework', 'Page 12');
+    await act(() =>
+      context.phone.notificationTapListeners.forEach((listener) =>
+        listener({ kind: 'session', id: sessionId }),
+      ),
+    );
+    await fillField('Topic', 'Fractions');
+    await tap('Save');
+
+    await tap('Save');
+
+    expect(getSession(context, sessionId)).toMatchObject({ topic: 'Fractions', homework: 'Page 12' });
+  });
+
+  test('the same mark is saved again after a cancellation cleared it', async () => {
+    const { context, sessionId } = await createLesson();
+    await openLesson(context);
+    await tap('Present: Ana Ruiz', 'radio');
+    await tap('Share summary');
+    await tap('Close');
+    await tap('More actions');
+    await tap(/Cancel session/);
+    await tap(/Cancel session/);
+    await tap('Reinstate session');
+
+    await tap('Present: Ana Ruiz', 'radio');
+    await tap('Save');
+
+    expect(getSavedMarks(context, sessionId)['Ana Ruiz']).toBe('present');
   });
 
   test('a cancellation can be undone', async () => {
