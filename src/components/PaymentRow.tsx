@@ -7,8 +7,13 @@ import { useLocalization } from '../hooks/useLocalization';
 import { joinDetails } from '../i18n/phrases';
 import { DateTile, Row, Text } from './ui';
 
-/** Opens the payment or refund. */
-export function PaymentRow({ payment }: { payment: PaymentListItem }): ReactNode {
+interface PaymentRowProps {
+  payment: PaymentListItem;
+  isReadOnly?: boolean;
+}
+
+/** Opens the payment or refund, unless `isReadOnly`. */
+export function PaymentRow({ payment, isReadOnly }: PaymentRowProps): ReactNode {
   const navigation = useNavigation();
   const { t, formatter } = useLocalization();
   const tone = payment.kind === 'refund' ? 'accent' : 'success';
@@ -26,7 +31,7 @@ export function PaymentRow({ payment }: { payment: PaymentListItem }): ReactNode
           {formatter.formatAmount(getSignedAmount(payment))}
         </Text>
       }
-      onPress={() => navigation.navigate('PaymentEditor', { paymentId: payment.id })}
+      onPress={isReadOnly ? undefined : () => navigation.navigate('PaymentEditor', { paymentId: payment.id })}
     />
   );
 }

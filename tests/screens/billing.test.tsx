@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { withConfirmation } from '../../src/db/context';
 import { linkSiblings } from '../../src/db/families/linkSiblings';
 import { getInvoice, listInvoiceLines } from '../../src/db/invoices/getInvoice';
+import { deleteStudent } from '../../src/db/students/deleteStudent';
 import { fillField, openTab, renderApp, tap } from '../support/app';
 import { createWorkflowContext, readFileText } from '../support/context';
 import { createMonthlyStudent } from '../support/monthlyFees';
@@ -146,6 +148,20 @@ describe('the invoice editor', () => {
     expect(await screen.findByText('€405.00')).toBeOnTheScreen();
   });
 
+  test('a correction keeps the dates of the original', async () => {
+    const context = await createWorkflowContext();
+    const studentId = createStudent(context);
+    const dates = { issueDate: '2027-01-02', dueDate: '2027-01-05' };
+    createIssuedInvoice(context, studentId, 300_000, dates);
+    await openInvoice(context);
+    await chooseAction('Correct invoice');
+    await fillField('Discount', '20');
+
+    await tap('Save');
+
+    expect(listStudentInvoices(context, studentId)[1]).toMatchObject(dates);
+  });
+
   test('a correction offers to share the replacement', async () => {
     const context = await createWorkflowContext();
     createIssuedInvoice(context, createStudent(context), 300_000);
@@ -161,6 +177,31 @@ describe('the invoice editor', () => {
       'This invoice replaces INV-0001.',
     );
   });
+});
+
+test('a payment asks for its student before its amount', async () => {
+  const context = await createWorkflowContext();
+  createClass(context, { studentIds: [createStudent(context)] });
+  await renderApp(context);
+
+  await tap(/^Add$/);
+  await tap(/payment/i);
+
+  expect(await screen.findByRole('button', { name: /^Student/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Amount')).toBeNull();
+});
+
+test("a payment on a deleted student's invoice cannot be opened", async () => {
+  const context = await createWorkflowContext();
+  const studentId = createStudent(context);
+  const invoiceId = createIssuedInvoice(context, studentId, 100_000);
+  createPayment(context, studentId, 100_000, { invoiceId });
+  deleteStudent(withConfirmation(context), studentId);
+
+  await openInvoice(context);
+
+  expect(screen.getByText(/Cash/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Cash/ })).toBeNull();
 });
 
 test('deleting a payment makes its amount owed again', async () => {

@@ -67,7 +67,7 @@ export function InvoiceView({
         >
           <RowGroup>
             {payments.items.map((payment) => (
-              <PaymentRow key={payment.id} payment={payment} />
+              <PaymentRow key={payment.id} payment={payment} isReadOnly={detail.isStudentDeleted} />
             ))}
           </RowGroup>
         </Section>

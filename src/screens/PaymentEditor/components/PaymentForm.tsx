@@ -39,6 +39,23 @@ export function PaymentForm({
   const { control } = form;
   const { id: paymentId, kind } = values;
   const isNew = paymentId === undefined;
+  const title = isNew ? t(`payments.${kind}.createTitle`) : t(`payments.kinds.${kind}`);
+
+  // Choosing the student restarts the form, so no other field is offered before it.
+  if (!student) {
+    return (
+      <FormScreen form={form} title={title}>
+        <Card>
+          <StudentField
+            control={control}
+            name="studentId"
+            label={t('common.fields.student')}
+            onSelect={onSelectStudent}
+          />
+        </Card>
+      </FormScreen>
+    );
+  }
 
   function prefillAmount(invoiceId: string): void {
     if (student && !form.getFieldState('amount').isTouched)
@@ -48,28 +65,18 @@ export function PaymentForm({
   return (
     <FormScreen
       form={form}
-      title={isNew ? t(`payments.${kind}.createTitle`) : t(`payments.kinds.${kind}`)}
+      title={title}
       subtitle={isNew ? undefined : (invoices.find(({ id }) => id === values.invoiceId)?.number ?? undefined)}
-      summary={
-        student && (isNew || form.isDirty) && <PaymentEffect control={control} studentName={student.name} />
-      }
+      summary={(isNew || form.isDirty) && <PaymentEffect control={control} studentName={student.name} />}
     >
-      {student && <StudentSummary student={student} />}
+      <StudentSummary student={student} />
       <Card>
-        {!student && (
-          <StudentField
-            control={control}
-            name="studentId"
-            label={t('common.fields.student')}
-            onSelect={onSelectStudent}
-          />
-        )}
         <FieldRow>
           <AmountField
             control={control}
             name="amount"
             label={t('common.fields.amount')}
-            autoFocus={student !== null && values.amount === undefined}
+            autoFocus={values.amount === undefined}
           />
           <DateField control={control} name="date" label={t('common.fields.date')} />
         </FieldRow>
