@@ -9,7 +9,6 @@ const TRANSFORMED_PACKAGES = [
   'gifted-charts-core',
   '@noble',
   'uqr',
-  '@streamparser',
 ];
 
 const shared = {

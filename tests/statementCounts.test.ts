@@ -1,8 +1,8 @@
-import { createTestContext } from './support/context';
-import { listLedgerViolations } from '../src/db/backups/verifyLedger';
 import { SCREEN_QUERIES } from '../bench/queries';
 import { selectSample } from '../bench/sample';
 import { seedSynthetic } from '../dev/demo/synthetic';
+import { listLedgerViolations } from '../src/db/backups/verifyLedger';
+import { createTestContext } from './support/context';
 
 let smallContext;
 let largeContext;

@@ -1,8 +1,8 @@
-import { createPasscodeRecord } from '../../src/core/lock';
-import { enableLock } from '../../src/workflows/lockStorage';
 import { parseLocalDateTime } from '../../src/core/dates';
+import { createPasscodeRecord } from '../../src/core/lock';
 import type { DeviceServices } from '../../src/device';
 import { SETTINGS_KEYS } from '../../src/state/settingsStore';
+import { enableLock } from '../../src/workflows/lockStorage';
 import { type DatasetName, DATASETS, seedIfEmpty } from '../demo';
 import { createStandInDevice } from '../standIns/device';
 import { readFileBytes } from '../standIns/files';

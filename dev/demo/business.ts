@@ -1,14 +1,14 @@
 import { CLASS_COLORS } from '../../src/constants/theme';
-import { type DatabaseContext, getToday } from '../../src/db/context';
-import { type Weekday, addDays, getMonthPart, getWeekday } from '../../src/core/dates';
-import { createProfile } from '../../src/db/profile/profile';
+import { addDays, getMonthPart, getWeekday, type Weekday } from '../../src/core/dates';
 import { fromUnits } from '../../src/core/money';
 import { saveClass } from '../../src/db/classes/saveClass';
+import { saveStudentRate } from '../../src/db/classes/saveStudentRate';
+import { type DatabaseContext, getToday } from '../../src/db/context';
+import { linkSiblings } from '../../src/db/families/linkSiblings';
 import { savePackageTemplate } from '../../src/db/packages/packageTemplates';
+import { createProfile } from '../../src/db/profile/profile';
 import { saveStudent } from '../../src/db/students/saveStudent';
 import { saveTeacher } from '../../src/db/teachers/saveTeacher';
-import { eq } from 'drizzle-orm';
-import { families, studentRates, students } from '../../src/db/schema';
 import type { DemoRecords } from './records';
 
 function createStudents(context: DatabaseContext): DemoRecords['studentIds'] {
@@ -134,19 +134,14 @@ export function seedBusiness(context: DatabaseContext): DemoRecords {
       studentIds: [emma],
     }),
   };
-  context.db.insert(families).values({ id: 'ortega', name: 'Ortega' }).run();
-  for (const id of [lucia, pablo])
-    context.db.update(students).set({ familyId: 'ortega' }).where(eq(students.id, id)).run();
-  context.db
-    .insert(studentRates)
-    .values({
-      id: 'rate',
-      classId: classIds.piano,
-      studentId: pablo,
-      startDate: `${getMonthPart(startDate)}-01`,
-      monthlyFee: fromUnits(80),
-    })
-    .run();
+  linkSiblings(context, [lucia, pablo], 'Ortega');
+  saveStudentRate(context, {
+    classId: classIds.piano,
+    studentId: pablo,
+    mode: 'monthly_fee',
+    amount: fromUnits(80),
+    startMonth: getMonthPart(startDate),
+  });
 
   const templateIds = {
     tenSessions: savePackageTemplate(context, {

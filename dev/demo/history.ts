@@ -1,27 +1,27 @@
-import { type DatabaseContext, getToday } from '../../src/db/context';
+import type { Mark } from '../../src/core/attendance';
 import {
-  type LocalDate,
-  type LocalTime,
   addDays,
   getTimePart,
   joinDateTime,
+  type LocalDate,
+  type LocalTime,
   parseLocalDateTime,
 } from '../../src/core/dates';
-import type { Mark } from '../../src/core/attendance';
-import { findOpenDraft } from '../../src/db/invoices/drafts';
-import { fromUnits } from '../../src/core/money';
-import { generateSessions } from '../../src/db/classes/generateSessions';
-import { getRemainingSessionCount } from '../../src/db/packages/packageUsage';
-import { issueInvoice } from '../../src/db/invoices/issueInvoice';
-import { listSessions } from '../../src/db/sessions/listSessions';
 import { requireRecord } from '../../src/core/errors';
-import { saveAttendance } from '../../src/db/attendance/saveAttendance';
-import { saveInvoice } from '../../src/db/invoices/saveInvoice';
-import { savePayment } from '../../src/db/payments/savePayment';
+import { fromUnits } from '../../src/core/money';
 import { scheduleMakeup } from '../../src/db/absences/scheduleMakeup';
+import { saveAttendance } from '../../src/db/attendance/saveAttendance';
+import { generateSessions } from '../../src/db/classes/generateSessions';
+import { type DatabaseContext, getToday } from '../../src/db/context';
+import { findOpenDraft } from '../../src/db/invoices/drafts';
+import { issueInvoice } from '../../src/db/invoices/issueInvoice';
+import { saveInvoice } from '../../src/db/invoices/saveInvoice';
+import { getRemainingSessionCount } from '../../src/db/packages/packageUsage';
 import { sellPackage } from '../../src/db/packages/sellPackage';
-import { startsWithin } from '../../src/db/sessions/getSession';
+import { savePayment } from '../../src/db/payments/savePayment';
 import { absences } from '../../src/db/schema';
+import { startsWithin } from '../../src/db/sessions/getSession';
+import { listSessions } from '../../src/db/sessions/listSessions';
 import type { DemoRecords } from './records';
 
 /** Whole weeks, so that the classes of the first day also meet today. */

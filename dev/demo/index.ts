@@ -1,9 +1,10 @@
-import { type DatabaseContext, getToday, runCommand, withConfirmation } from '../../src/db/context';
-import type { DeviceServices } from '../../src/device';
-import { addDays } from '../../src/core/dates';
-import { createProfile } from '../../src/db/profile/profile';
-import { openActiveNotebook } from '../../src/workflows/notebook';
 import { sql } from 'drizzle-orm';
+
+import { addDays } from '../../src/core/dates';
+import { type DatabaseContext, getToday, runCommand, withConfirmation } from '../../src/db/context';
+import { createProfile } from '../../src/db/profile/profile';
+import type { DeviceServices } from '../../src/device';
+import { openActiveNotebook } from '../../src/workflows/notebook';
 import { seedBranding } from './branding';
 import { seedBusiness } from './business';
 import { seedExpenses } from './expenses';

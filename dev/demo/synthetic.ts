@@ -1,19 +1,19 @@
+import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { groupBy, splitIntoBatches } from '../../src/core/collections';
+import { addDays, getMonthPart, getMonthRange } from '../../src/core/dates';
+import { requireRecord } from '../../src/core/errors';
+import { formatInvoiceNumber } from '../../src/core/invoices';
+import { fromUnits, multiplyAmount } from '../../src/core/money';
+import { settleAccount } from '../../src/db/accounts/settleAccount';
 import {
   type DatabaseContext,
-  type Transaction,
   getTimestamp,
   getToday,
   runCommand,
+  type Transaction,
 } from '../../src/db/context';
-import { addDays, getMonthPart, getMonthRange } from '../../src/core/dates';
 import { createProfile } from '../../src/db/profile/profile';
-import { formatInvoiceNumber } from '../../src/core/invoices';
-import { fromUnits, multiplyAmount } from '../../src/core/money';
-import { groupBy, splitIntoBatches } from '../../src/core/collections';
-import { refreshSessionStatuses } from '../../src/db/sessions/roster';
-import { requireRecord } from '../../src/core/errors';
-import { settleAccount } from '../../src/db/accounts/settleAccount';
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import {
   absences,
   attendances,
@@ -25,7 +25,8 @@ import {
   profiles,
   studentPackages,
 } from '../../src/db/schema';
-import { type Lesson, type Random, createRandom, seedRoster } from './syntheticRoster';
+import { refreshSessionStatuses } from '../../src/db/sessions/roster';
+import { createRandom, type Lesson, type Random, seedRoster } from './syntheticRoster';
 
 /** `typical` has about 6,000 sessions, 10,000 marks and 1,400 invoices; `large` has ten times as many. */
 export const DATASET_SIZES = {

@@ -1,16 +1,18 @@
 import { CLASS_COLORS } from '../../src/constants/theme';
-import { type LocalDate, type Weekday, addDays, getDatePart, toLocalTime } from '../../src/core/dates';
-import { type Money, multiplyAmount } from '../../src/core/money';
-import { type Transaction, getToday } from '../../src/db/context';
 import { groupBy, splitIntoBatches } from '../../src/core/collections';
-import { linkSiblings } from '../../src/db/families/linkSiblings';
-import { listSessions } from '../../src/db/sessions/listSessions';
+import { addMonths, getMonthPart } from '../../src/core/dates';
+import { addDays, getDatePart, type LocalDate, toLocalTime, type Weekday } from '../../src/core/dates';
 import { requireRecord } from '../../src/core/errors';
+import { type Money, multiplyAmount } from '../../src/core/money';
 import { saveClass } from '../../src/db/classes/saveClass';
+import { saveStudentRate } from '../../src/db/classes/saveStudentRate';
+import { getToday, type Transaction } from '../../src/db/context';
+import { linkSiblings } from '../../src/db/families/linkSiblings';
 import { savePackageTemplate } from '../../src/db/packages/packageTemplates';
+import { startsWithin } from '../../src/db/sessions/getSession';
+import { listSessions } from '../../src/db/sessions/listSessions';
 import { saveStudent } from '../../src/db/students/saveStudent';
 import { saveTeacher } from '../../src/db/teachers/saveTeacher';
-import { startsWithin } from '../../src/db/sessions/getSession';
 
 export type Random = () => number;
 

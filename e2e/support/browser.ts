@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 function findChromium() {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = String(process.env.PATH).split(path.delimiter);
   const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(
     (name) => directories.map((directory) => path.join(directory, name)),
   );

@@ -1,8 +1,9 @@
-import type { Localization } from '../i18n';
-import { type Option, OptionSheet } from './ui';
 import type { ReactNode } from 'react';
+
 import { listCurrencies } from '../core/currencies';
 import { useLocalization } from '../hooks/useLocalization';
+import type { Localization } from '../i18n';
+import { type Option, OptionSheet } from './ui';
 
 const TRANSLATED_CODES = [
   'EUR',

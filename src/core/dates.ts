@@ -21,6 +21,7 @@ export interface DateRange {
 }
 
 export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
 
 function padNumber(value: number, length = 2): string {
   return String(value).padStart(length, '0');

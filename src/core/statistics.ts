@@ -1,5 +1,5 @@
 import type { Mark } from './attendance';
-import { DAYS_PER_WEEK, type DateRange, type LocalDate } from './dates';
+import { type DateRange, DAYS_PER_WEEK, type LocalDate } from './dates';
 import { type Money, subtractAmount, sumAmounts } from './money';
 import { type BucketUnit, countDays, countMonths } from './periods';
 

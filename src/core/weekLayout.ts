@@ -1,6 +1,7 @@
 import {
   addDays,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getMinuteOfDay,
   getTimePart,
   getWeekRange,
@@ -10,7 +11,6 @@ import {
   type Weekday,
 } from './dates';
 
-export const DAYS_PER_WEEK = 7;
 const SLOT_MINUTES = 30;
 /** A shorter session is drawn this long, so that it can be read and tapped. */
 const MIN_BLOCK_MINUTES = 20;

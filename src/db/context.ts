@@ -1,6 +1,6 @@
 import { type LocalDate, type LocalDateTime, toLocalDate, toLocalDateTime } from '../core/dates';
 import { ConfirmationRequiredError, type Consequence } from '../core/errors';
-import type { Database } from './database';
+import { type Database, withStorageErrors } from './database';
 import { unexportedChanges } from './schema';
 
 export interface DatabaseContext {
@@ -45,14 +45,16 @@ export function withConfirmation(context: DatabaseContext): DatabaseContext {
  */
 export function runTransaction<Result>(context: DatabaseContext, body: SynchronousBody<Result>): Result {
   if (isTransaction(context)) return body(context);
-  return context.db.transaction(() => {
-    const transaction: Transaction = { ...context, consequences: [] };
-    const result = body(transaction);
-    if (transaction.consequences.length > 0 && !context.isConfirmed) {
-      throw new ConfirmationRequiredError(transaction.consequences);
-    }
-    return result;
-  });
+  return withStorageErrors(() =>
+    context.db.transaction(() => {
+      const transaction: Transaction = { ...context, consequences: [] };
+      const result = body(transaction);
+      if (transaction.consequences.length > 0 && !context.isConfirmed) {
+        throw new ConfirmationRequiredError(transaction.consequences);
+      }
+      return result;
+    }),
+  );
 }
 
 /** Runs a change made by the user: a transaction that also counts towards the backup reminder. */

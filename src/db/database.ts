@@ -1,3 +1,4 @@
+import { DrizzleError } from 'drizzle-orm';
 import { drizzle, type ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver';
 
 import { AppError } from '../core/errors';
@@ -7,6 +8,15 @@ export type Database = ExpoSQLiteDatabase;
 
 function toRowObjects({ columnNames, rows }: SqlResult): Record<string, SqlValue | undefined>[] {
   return rows.map((row) => Object.fromEntries(columnNames.map((name, index) => [name, row[index]])));
+}
+
+/** Drizzle wraps the failure of a raw statement, such as a commit on a full disk. This rethrows the AppError inside. */
+export function withStorageErrors<Result>(operation: () => Result): Result {
+  try {
+    return operation();
+  } catch (error) {
+    throw error instanceof DrizzleError && error.cause instanceof AppError ? error.cause : error;
+  }
 }
 
 /**

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
+
 import { useRuntime } from './useRuntime';
-import { useSyncExternalStore } from 'react';
 
 const POLL_INTERVAL_MS = 250;
 

@@ -1,5 +1,4 @@
-import { createI18n } from '.';
-import { CATALOGUES } from '.';
+import { CATALOGUES, createI18n } from '.';
 
 function flattenMessages(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>

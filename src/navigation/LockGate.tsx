@@ -1,9 +1,10 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { LockScreen } from '../screens/Lock';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useRuntime } from '../hooks/useRuntime';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { useRuntime } from '../hooks/useRuntime';
 import { useTheme } from '../hooks/useTheme';
+import { LockScreen } from '../screens/Lock';
 
 /**
  * Covers `children` while the app is locked. They stay mounted, so that a half-filled form survives,

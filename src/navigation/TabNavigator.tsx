@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { usePendingImageRecovery } from '../hooks/usePendingImageRecovery';
 import { CalendarScreen } from '../screens/Calendar';
 import { DashboardScreen } from '../screens/Dashboard';
 import { InvoicesScreen } from '../screens/Invoices';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   useReminderTaps();
+  usePendingImageRecovery();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Dashboard" component={DashboardScreen} />

@@ -1,5 +1,5 @@
-import { createLockStore } from './lockStore';
 import { createTestDevice } from '../../tests/support/context';
+import { createLockStore } from './lockStore';
 
 let phone;
 let device;

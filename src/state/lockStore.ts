@@ -1,24 +1,25 @@
-import type { AppStatus } from '../device/appState';
+import { createStore, type StoreApi } from 'zustand';
+
 import {
   BLOCK_DURATION_MS,
   type ClockReading,
-  MAX_FAILED_ATTEMPT_COUNT,
-  type PasscodeRecord,
   createPasscodeRecord,
   getRemainingBlockMs,
   hasBackgroundTimedOut,
   matchesPasscode,
+  MAX_FAILED_ATTEMPT_COUNT,
+  type PasscodeRecord,
 } from '../core/lock';
 import type { DeviceServices } from '../device';
+import type { AppStatus } from '../device/appState';
 import {
-  type LockAttempts,
-  NO_ATTEMPTS,
   disableLock,
   enableLock,
   loadLock,
+  type LockAttempts,
+  NO_ATTEMPTS,
   saveAttempts,
 } from '../workflows/lockStorage';
-import { createStore, type StoreApi } from 'zustand';
 
 export interface LockState {
   isLoaded: boolean;

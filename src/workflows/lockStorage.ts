@@ -1,5 +1,5 @@
-import type { DeviceServices } from '../device';
 import type { PasscodeRecord } from '../core/lock';
+import type { DeviceServices } from '../device';
 
 const ENABLED_KEY = 'lockEnabled';
 const ATTEMPTS_KEY = 'lockAttempts';

@@ -1,9 +1,10 @@
+import { act, screen } from '@testing-library/react-native';
+
 import { createPasscodeRecord } from '../../src/core/lock';
-import { createWorkflowContext } from '../support/context';
+import { listStudents } from '../../src/db/students/listStudents';
 import { enableLock } from '../../src/workflows/lockStorage';
 import { fillField, openTab, renderApp, spendTimeInBackground, tap } from '../support/app';
-import { listStudents } from '../../src/db/students/listStudents';
-import { act, screen } from '@testing-library/react-native';
+import { createWorkflowContext } from '../support/context';
 
 async function enterDigits(digits) {
   for (const digit of digits) await tap(digit);

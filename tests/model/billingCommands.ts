@@ -1,4 +1,14 @@
+import { deleteExpense, saveExpense } from '../../src/db/expenses/saveExpense';
+import { linkSiblings, unlinkSibling } from '../../src/db/families/linkSiblings';
+import { saveFamilyPayment } from '../../src/db/families/saveFamilyPayment';
+import { correctInvoice } from '../../src/db/invoices/correctInvoice';
 import { assignInvoiceNumber, issueInvoice } from '../../src/db/invoices/issueInvoice';
+import { saveInvoice, updateIssuedInvoice } from '../../src/db/invoices/saveInvoice';
+import { deleteDraft, voidInvoice } from '../../src/db/invoices/voidInvoice';
+import { prepareMonthEnd, waiveMonthlyFees } from '../../src/db/monthEnd/prepareMonthEnd';
+import { deletePackageTemplate } from '../../src/db/packages/packageTemplates';
+import { savePackageExpiry } from '../../src/db/packages/savePackageExpiry';
+import { deletePayment, savePayment } from '../../src/db/payments/savePayment';
 import { changeCurrency } from '../../src/db/profile/settings';
 import {
   classes,
@@ -10,20 +20,10 @@ import {
   students,
   teachers,
 } from '../../src/db/schema';
-import { correctInvoice } from '../../src/db/invoices/correctInvoice';
-import { createTemplate, sellTestPackage } from '../support/records';
-import { deleteDraft, voidInvoice } from '../../src/db/invoices/voidInvoice';
-import { deleteExpense, saveExpense } from '../../src/db/expenses/saveExpense';
-import { deletePackageTemplate } from '../../src/db/packages/packageTemplates';
-import { deletePayment, savePayment } from '../../src/db/payments/savePayment';
-import { getInvoiceInput } from '../support/lessons';
-import { linkSiblings, unlinkSibling } from '../../src/db/families/linkSiblings';
-import { prepareMonthEnd, waiveMonthlyFees } from '../../src/db/monthEnd/prepareMonthEnd';
-import { recordTeacherPay } from '../../src/db/teachers/teacherPay';
-import { saveFamilyPayment } from '../../src/db/families/saveFamilyPayment';
-import { saveInvoice, updateIssuedInvoice } from '../../src/db/invoices/saveInvoice';
 import { saveOpeningPosition } from '../../src/db/students/openingPosition';
-import { savePackageExpiry } from '../../src/db/packages/savePackageExpiry';
+import { recordTeacherPay } from '../../src/db/teachers/teacherPay';
+import { getInvoiceInput } from '../support/lessons';
+import { createTemplate, sellTestPackage } from '../support/records';
 
 function chooseNewLine(chooser) {
   const line = {

@@ -1,6 +1,6 @@
 import { addDays, getMonthPart } from '../../src/core/dates';
-import { getToday } from '../../src/db/context';
 import { requireRecord } from '../../src/core/errors';
+import { getToday } from '../../src/db/context';
 import { sessions } from '../../src/db/schema';
 import { startsWithin } from '../../src/db/sessions/getSession';
 

@@ -1,5 +1,22 @@
 import { MARKS } from '../../src/core/attendance';
+import { addDays } from '../../src/core/dates';
 import { RATE_MODES } from '../../src/core/studentRates';
+import {
+  joinMakeup,
+  reopenAbsence,
+  scheduleMakeup,
+  waiveAbsence,
+} from '../../src/db/absences/scheduleMakeup';
+import { markAllPresent, saveAttendance } from '../../src/db/attendance/saveAttendance';
+import { archiveClass, restoreClass } from '../../src/db/classes/archiveClass';
+import { deleteClass } from '../../src/db/classes/deleteClass';
+import { joinClass, leaveClass } from '../../src/db/classes/enrollments';
+import { generateSessions } from '../../src/db/classes/generateSessions';
+import { saveClass } from '../../src/db/classes/saveClass';
+import { saveStudentRate } from '../../src/db/classes/saveStudentRate';
+import { createDayOff } from '../../src/db/daysOff/createDayOff';
+import { removeDayOff } from '../../src/db/daysOff/removeDayOff';
+import { deletePlan, savePlan, setPlanDone } from '../../src/db/plans/savePlan';
 import {
   absences,
   attendances,
@@ -10,32 +27,15 @@ import {
   students,
   teachers,
 } from '../../src/db/schema';
-import { addDays } from '../../src/core/dates';
-import { archiveClass, restoreClass } from '../../src/db/classes/archiveClass';
-import { archiveStudent, unarchiveStudent } from '../../src/db/students/archiveStudent';
 import { cancelSession, reinstateSession } from '../../src/db/sessions/cancelSession';
-import { createClass, createStudent, markStudent } from '../support/records';
-import { createDayOff } from '../../src/db/daysOff/createDayOff';
-import { deleteClass } from '../../src/db/classes/deleteClass';
+import { getSession } from '../../src/db/sessions/getSession';
+import { getRoster } from '../../src/db/sessions/roster';
 import { deleteOneOffSession, saveSession } from '../../src/db/sessions/saveSession';
-import { deletePlan, savePlan, setPlanDone } from '../../src/db/plans/savePlan';
+import { archiveStudent, unarchiveStudent } from '../../src/db/students/archiveStudent';
 import { deleteStudent } from '../../src/db/students/deleteStudent';
 import { deleteTeacher, setTeacherArchived } from '../../src/db/teachers/removeTeacher';
-import { generateSessions } from '../../src/db/classes/generateSessions';
-import { getRoster } from '../../src/db/sessions/roster';
-import { getSession } from '../../src/db/sessions/getSession';
-import { joinClass, leaveClass } from '../../src/db/classes/enrollments';
-import {
-  joinMakeup,
-  reopenAbsence,
-  scheduleMakeup,
-  waiveAbsence,
-} from '../../src/db/absences/scheduleMakeup';
-import { markAllPresent, saveAttendance } from '../../src/db/attendance/saveAttendance';
-import { removeDayOff } from '../../src/db/daysOff/removeDayOff';
-import { saveClass } from '../../src/db/classes/saveClass';
-import { saveStudentRate } from '../../src/db/classes/saveStudentRate';
 import { saveTeacher } from '../../src/db/teachers/saveTeacher';
+import { createClass, createStudent, markStudent } from '../support/records';
 
 function chooseClassFields(chooser) {
   return {

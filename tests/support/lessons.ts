@@ -1,5 +1,5 @@
-import { createClass, createStudent, listClassSessions, listStudentInvoices, markStudent } from './records';
 import { getInvoice, listInvoiceLines } from '../../src/db/invoices/getInvoice';
+import { createClass, createStudent, listClassSessions, listStudentInvoices, markStudent } from './records';
 
 /** A student in a Mon/Wed class at 35, with the ids of its sessions in time order. */
 export function createEnrolledStudent(context, classFields = {}) {

@@ -1,10 +1,11 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
 import { MIN_PASSCODE_LENGTH } from '../../core/lock';
-import { PasscodePad } from './PasscodePad';
 import { useBlockSeconds } from '../../hooks/useBlockSeconds';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useStore } from 'zustand';
+import { PasscodePad } from './PasscodePad';
 
 interface PasscodeEntryProps extends Pick<ComponentProps<typeof PasscodePad>, 'cornerKey'> {
   prompt: string;

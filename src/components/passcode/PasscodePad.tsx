@@ -1,11 +1,12 @@
-import { Icon, type IconName, Inline, Stack, Text, Touchable } from '../ui';
-import { MAX_PASSCODE_LENGTH } from '../../core/lock';
-import { RADIUS, SPACING } from '../../constants/theme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyleHook } from '../../hooks/useTheme';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { MAX_PASSCODE_LENGTH } from '../../core/lock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
+import { createStyleHook } from '../../hooks/useTheme';
+import { Icon, type IconName, Inline, Stack, Text, Touchable } from '../ui';
 
 interface PasscodePadProps {
   message: string;

@@ -1,9 +1,10 @@
-import { Button, Stack } from '../ui';
-import { MIN_PASSCODE_LENGTH } from '../../core/lock';
-import { PasscodePad } from './PasscodePad';
 import { type ReactNode, useState } from 'react';
+
+import { MIN_PASSCODE_LENGTH } from '../../core/lock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
+import { Button, Stack } from '../ui';
+import { PasscodePad } from './PasscodePad';
 
 interface PasscodeSetupProps {
   onSaved: () => void;

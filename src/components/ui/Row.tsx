@@ -3,7 +3,6 @@ import { type PressableProps, StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '../../constants/theme';
 import { Icon } from './Icon';
-import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -32,17 +31,19 @@ export function Row({
   const content = (
     <>
       {leading}
-      <Stack gap="none" fill>
-        <Text variant="rowTitle" tone={titleTone} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone="textSecondary" numberOfLines={3}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Text variant="rowTitle" tone={titleTone} numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
-      </Stack>
-      {trailingContent ? <View style={styles.trailing}>{trailingContent}</View> : null}
+          {subtitle ? (
+            <Text variant="caption" tone="textSecondary" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailingContent ? <View style={styles.trailing}>{trailingContent}</View> : null}
+      </View>
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -61,5 +62,15 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: SPACING.md,
   },
-  trailing: { alignItems: 'flex-end', gap: SPACING.xs, maxWidth: '48%' },
+  // The trailing content moves below the text when large type leaves too little room beside it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  trailing: { alignItems: 'flex-end', gap: SPACING.xs, maxWidth: '100%' },
 });

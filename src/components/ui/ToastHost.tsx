@@ -16,10 +16,11 @@ const LONG_DURATION_MS = 7000;
 
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const { toastStore, lockStore } = useRuntime();
+  const { top, bottom } = useSafeAreaInsets();
+  const { toastStore, lockStore, overlayStore } = useRuntime();
   const { toast, hideToast } = useStore(toastStore);
   const isLocked = useStore(lockStore, (state) => state.isLocked);
+  const isSheetOpen = useStore(overlayStore, ({ sheetIds }) => sheetIds.length > 0);
 
   useEffect(() => {
     if (toast === null || isLocked) return;
@@ -33,6 +34,7 @@ export function ToastHost(): ReactNode {
 
   if (toast === null) return null;
   const { message, isError, action } = toast;
+  const position = isSheetOpen ? { top: top + SPACING.sm } : { bottom: bottom + TAB_BAR_HEIGHT + SPACING.lg };
 
   function runAction(): void {
     hideToast();
@@ -40,7 +42,7 @@ export function ToastHost(): ReactNode {
   }
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom: bottom + TAB_BAR_HEIGHT + SPACING.lg }]}>
+    <KeyboardStickyView enabled={!isSheetOpen} style={[styles.container, position]}>
       <View style={[styles.toast, isError && styles.errorToast]}>
         <View role="alert" accessible style={styles.content}>
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone="onPrimary" />

@@ -25,7 +25,7 @@ export { Row } from './Row';
 export { Screen } from './Screen';
 export { ScreenFrame, useScrollPadding } from './ScreenFrame';
 export { SearchField } from './SearchField';
-export { Section, SectionHeader } from './Section';
+export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Inline, Stack } from './Stack';
 export { SwitchRow } from './SwitchRow';

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { AbsenceState } from '../../core/attendance';
@@ -65,6 +65,17 @@ function selectAbsences(
     .all();
 }
 
+/** Sorting years of history by lesson date would join every row, so a page holds the most recently recorded. */
+function isRecentlyRecorded({ db }: DatabaseContext, condition: SQL | undefined, limit: number): SQL {
+  const isVisible = exists(
+    db
+      .select({ id: students.id })
+      .from(students)
+      .where(and(eq(students.id, absences.studentId), isVisibleStudent)),
+  );
+  return sql`${absences.id} in (select id from ${absences} not indexed where ${and(condition, isVisible)} order by rowid desc limit ${limit})`;
+}
+
 /** Scheduled absences are ordered by the soonest make-up, and the others by the latest missed session. */
 export function listAbsences(
   context: DatabaseContext,
@@ -72,7 +83,11 @@ export function listAbsences(
 ): Page<AbsenceListItem> {
   const { condition, order } = FILTER_CLAUSES[filter];
   const studentCondition = studentId === undefined ? undefined : eq(absences.studentId, studentId);
-  return toPage(selectAbsences(context, and(condition, studentCondition), order, limit + 1), limit);
+  const isWholeHistory = filter === 'history' && studentId === undefined;
+  const rowFilter = isWholeHistory
+    ? isRecentlyRecorded(context, condition, limit + 1)
+    : and(condition, studentCondition);
+  return toPage(selectAbsences(context, rowFilter, order, limit + 1), limit);
 }
 
 /** Throws recordNotFound if the absence or its student has been deleted. */

@@ -1,12 +1,10 @@
-import { assignInvoiceNumber, issueInvoice } from '../invoices/issueInvoice';
+import { createTestContext } from '../../../tests/support/context';
 import {
   attendSessions,
   createEnrolledStudent,
   getInvoiceInput,
   summarizeInvoices,
 } from '../../../tests/support/lessons';
-import { attendances } from '../schema';
-import { cancelSession } from '../sessions/cancelSession';
 import {
   createIssuedInvoice,
   createPayment,
@@ -16,16 +14,18 @@ import {
   markStudent,
   sellTestPackage,
 } from '../../../tests/support/records';
-import { createTestContext } from '../../../tests/support/context';
-import { findOpenDraft } from '../invoices/drafts';
-import { getRemainingSessionCount, listPackages } from '../packages/packageUsage';
-import { getRoster } from '../sessions/roster';
-import { getSession } from '../sessions/getSession';
 import { joinClass } from '../classes/enrollments';
-import { getInvoice, listInvoiceLines } from '../invoices/getInvoice';
-import { markAllPresent } from './saveAttendance';
-import { saveInvoice } from '../invoices/saveInvoice';
 import { withConfirmation } from '../context';
+import { findOpenDraft } from '../invoices/drafts';
+import { getInvoice, listInvoiceLines } from '../invoices/getInvoice';
+import { assignInvoiceNumber, issueInvoice } from '../invoices/issueInvoice';
+import { saveInvoice } from '../invoices/saveInvoice';
+import { getRemainingSessionCount, listPackages } from '../packages/packageUsage';
+import { attendances } from '../schema';
+import { cancelSession } from '../sessions/cancelSession';
+import { getSession } from '../sessions/getSession';
+import { getRoster } from '../sessions/roster';
+import { markAllPresent } from './saveAttendance';
 
 let context;
 let lessons;

@@ -4,7 +4,7 @@ import type { LocalDateTime } from '../../core/dates';
 import type { DatabaseContext } from '../context';
 import { absences, attendances, classes, sessions, students } from '../schema';
 import { sessionName } from '../sessions/getSession';
-import { rosterStudentIds } from '../sessions/roster';
+import { hasRoster } from '../sessions/roster';
 import { isVisibleStudent } from '../students/getStudent';
 
 export interface UnmarkedSession {
@@ -36,7 +36,6 @@ export function listUnmarkedSessions(
 ): UnmarkedSession[] {
   const { id, isMakeup, startsAt, durationMinutes } = sessions;
   const hasEnded = sql`strftime('%Y-%m-%dT%H:%M', ${startsAt}, ${durationMinutes} || ' minutes') <= ${now}`;
-  const hasRoster = sql`exists (select 1 from ${students} where ${students.id} in ${rosterStudentIds} and ${isVisibleStudent})`;
   return db
     .select({ id, isMakeup, startsAt, durationMinutes, totalCount, name: sessionName })
     .from(sessions)

@@ -1,12 +1,12 @@
-import { createDraftInvoice, createIssuedInvoice, createStudent } from '../../../tests/support/records';
 import { createTestContext } from '../../../tests/support/context';
-import { deleteDraft } from './voidInvoice';
-import { getInvoice } from './getInvoice';
+import { createDraftInvoice, createIssuedInvoice, createStudent } from '../../../tests/support/records';
 import { isOverdue } from '../../core/invoices';
+import { withConfirmation } from '../context';
+import { saveStudent } from '../students/saveStudent';
+import { getInvoice } from './getInvoice';
 import { issueInvoice } from './issueInvoice';
 import { saveInvoice } from './saveInvoice';
-import { saveStudent } from '../students/saveStudent';
-import { withConfirmation } from '../context';
+import { deleteDraft } from './voidInvoice';
 
 let context;
 let studentId;

@@ -1,21 +1,21 @@
-import { MAX_AMOUNT } from '../../core/money';
+import { createTestContext } from '../../../tests/support/context';
 import {
   attendSessions,
   createEnrolledStudent,
   getInvoiceInput,
   summarizeInvoices,
 } from '../../../tests/support/lessons';
+import { createDraftInvoice, createTemplate, sellTestPackage } from '../../../tests/support/records';
+import { MAX_AMOUNT } from '../../core/money';
+import { withConfirmation } from '../context';
+import { getRemainingSessionCount } from '../packages/packageUsage';
 import { attendances } from '../schema';
 import { correctInvoice } from './correctInvoice';
-import { createDraftInvoice, createTemplate, sellTestPackage } from '../../../tests/support/records';
-import { createTestContext } from '../../../tests/support/context';
-import { deleteDraft } from './voidInvoice';
 import { findOpenDraft } from './drafts';
-import { getRemainingSessionCount } from '../packages/packageUsage';
+import { getEditedInvoice, previewLessonCoverage } from './invoiceForm';
 import { issueInvoice } from './issueInvoice';
 import { saveInvoice } from './saveInvoice';
-import { withConfirmation } from '../context';
-import { getEditedInvoice, previewLessonCoverage } from './invoiceForm';
+import { deleteDraft } from './voidInvoice';
 
 let context;
 let lessons;

@@ -37,6 +37,7 @@ CREATE TABLE `attendances` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `attendances_session_student` ON `attendances` (`session_id`,`student_id`);--> statement-breakpoint
+CREATE INDEX `attendances_session_mark` ON `attendances` (`session_id`,`mark`);--> statement-breakpoint
 CREATE INDEX `attendances_student` ON `attendances` (`student_id`);--> statement-breakpoint
 CREATE INDEX `attendances_package` ON `attendances` (`student_package_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `attendances_invoice_line` ON `attendances` (`invoice_line_id`);--> statement-breakpoint
@@ -122,7 +123,7 @@ CREATE TABLE `expenses` (
 	CONSTRAINT "expenses_amount" CHECK("expenses"."amount" between 0 and 9999999999000)
 );
 --> statement-breakpoint
-CREATE INDEX `expenses_date` ON `expenses` (`date`);--> statement-breakpoint
+CREATE INDEX `expenses_date` ON `expenses` (`date`,`amount`);--> statement-breakpoint
 CREATE TABLE `teacher_payouts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`teacher_id` text NOT NULL,
@@ -187,6 +188,7 @@ CREATE UNIQUE INDEX `invoices_number` ON `invoices` (`number`);--> statement-bre
 CREATE INDEX `invoices_student` ON `invoices` (`student_id`,`sequence`);--> statement-breakpoint
 CREATE INDEX `invoices_issue_date` ON `invoices` (`issue_date`,`number`);--> statement-breakpoint
 CREATE INDEX `invoices_status_issue_date` ON `invoices` (`status`,`issue_date`,`number`);--> statement-breakpoint
+CREATE INDEX `invoices_billing_month` ON `invoices` (`billing_month`,`status`);--> statement-breakpoint
 CREATE INDEX `invoices_replaced` ON `invoices` (`replaced_invoice_id`);--> statement-breakpoint
 CREATE TABLE `monthly_fee_charges` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -338,6 +340,7 @@ CREATE TABLE `plans` (
 );
 --> statement-breakpoint
 CREATE INDEX `plans_due` ON `plans` (`is_done`,`due_date`);--> statement-breakpoint
+CREATE INDEX `plans_created` ON `plans` (`is_done`,`created_at`);--> statement-breakpoint
 CREATE INDEX `plans_class` ON `plans` (`class_id`);--> statement-breakpoint
 CREATE INDEX `plans_student` ON `plans` (`student_id`);--> statement-breakpoint
 CREATE TABLE `profiles` (
@@ -406,8 +409,8 @@ CREATE TABLE `sessions` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `sessions_occurrence` ON `sessions` (`class_id`,`occurrence_date`);--> statement-breakpoint
-CREATE INDEX `sessions_start` ON `sessions` (`starts_at`);--> statement-breakpoint
+CREATE INDEX `sessions_start` ON `sessions` (`starts_at`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_class_start` ON `sessions` (`class_id`,`starts_at`);--> statement-breakpoint
 CREATE INDEX `sessions_status_start` ON `sessions` (`status`,`starts_at`);--> statement-breakpoint
-CREATE INDEX `sessions_teacher_start` ON `sessions` (`teacher_id`,`starts_at`);--> statement-breakpoint
+CREATE INDEX `sessions_teacher_start` ON `sessions` (`teacher_id`,`starts_at`,`id`,`duration_minutes`);--> statement-breakpoint
 CREATE INDEX `sessions_day_off` ON `sessions` (`day_off_id`);

@@ -7,7 +7,7 @@ import { type Money, sumAmounts, ZERO_AMOUNT } from '../../core/money';
 import { type DatabaseContext, getNow, getToday } from '../context';
 import { families, invoices, sessions, students } from '../schema';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
-import { rosterStudentIds } from '../sessions/roster';
+import { hasRoster } from '../sessions/roster';
 import { isVisibleStudent } from '../students/getStudent';
 import { type DueFee, listDueFees, listFeesOfMonth } from './dueFees';
 import { isDueDraft, listSplitDrafts, type SplitDraft } from './splitDrafts';
@@ -80,8 +80,7 @@ function listBills(context: DatabaseContext, month: LocalMonth, fees: DueFee[]):
   const sentInvoices = db
     .select({ id: invoices.id, studentId: invoices.studentId, totalAmount: invoices.totalAmount })
     .from(invoices)
-    // The unary plus makes SQLite scan the table, which is faster than the status index for nearly all rows.
-    .where(and(eq(invoices.billingMonth, month), inArray(sql`+${invoices.status}`, [...ISSUED_STATUSES])))
+    .where(and(eq(invoices.billingMonth, month), inArray(invoices.status, ISSUED_STATUSES)))
     .all();
   const sentByStudentId = groupBy(sentInvoices, getStudentId);
 
@@ -123,7 +122,7 @@ export function getMonthEndReview(context: DatabaseContext, month: LocalMonth): 
   const isUnmarked = and(
     eq(sessions.status, 'scheduled'),
     lt(sessions.startsAt, getEarlierDate(getNow(context), addMonths(month, 1))),
-    sql`exists (select 1 from ${students} where ${students.id} in ${rosterStudentIds} and ${isVisibleStudent})`,
+    hasRoster,
   );
   const unmarked = context.db
     .select({ count: sql<number>`count(*)` })

@@ -1,16 +1,16 @@
+import { createTestContext } from '../../../tests/support/context';
+import { summarizeInvoices } from '../../../tests/support/lessons';
 import {
   createIssuedInvoice,
   createPayment,
   createStudent,
   getBalance,
 } from '../../../tests/support/records';
-import { createTestContext } from '../../../tests/support/context';
-import { deletePayment, getPayment } from './savePayment';
+import { withConfirmation } from '../context';
 import { getInvoice } from '../invoices/getInvoice';
 import { saveInvoice } from '../invoices/saveInvoice';
-import { summarizeInvoices } from '../../../tests/support/lessons';
 import { voidInvoice } from '../invoices/voidInvoice';
-import { withConfirmation } from '../context';
+import { deletePayment, getPayment } from './savePayment';
 
 let context;
 let studentId;

@@ -35,7 +35,7 @@ const SOONEST_FIRST = [
   sql`${plans.dueTime} nulls last`,
   desc(plans.createdAt),
 ];
-const LATEST_FIRST = [desc(sql`coalesce(${plans.dueDate}, ${plans.createdAt})`)];
+const LATEST_FIRST = [desc(plans.createdAt)];
 
 function selectPlans(
   { db }: DatabaseContext,

@@ -28,6 +28,7 @@ export const attendances = sqliteTable(
   },
   (table) => [
     uniqueIndex('attendances_session_student').on(table.sessionId, table.studentId),
+    index('attendances_session_mark').on(table.sessionId, table.mark),
     index('attendances_student').on(table.studentId),
     index('attendances_package').on(table.studentPackageId),
     uniqueIndex('attendances_invoice_line').on(table.invoiceLineId),

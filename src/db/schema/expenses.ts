@@ -14,7 +14,10 @@ export const expenses = sqliteTable(
     receiptFileName: text(),
     createdAt: text().notNull(),
   },
-  (table) => [index('expenses_date').on(table.date), checkAmount('expenses_amount', table.amount)],
+  (table) => [
+    index('expenses_date').on(table.date, table.amount),
+    checkAmount('expenses_amount', table.amount),
+  ],
 );
 
 /** Records that a teacher's pay for a month became an expense. Deleting the expense allows it again. */

@@ -50,6 +50,7 @@ export const invoices = sqliteTable(
     index('invoices_student').on(table.studentId, table.sequence),
     index('invoices_issue_date').on(table.issueDate, table.number),
     index('invoices_status_issue_date').on(table.status, table.issueDate, table.number),
+    index('invoices_billing_month').on(table.billingMonth, table.status),
     index('invoices_replaced').on(table.replacedInvoiceId),
     checkEnum('invoices_status', table.status),
     check('invoices_dates', sql`${table.dueDate} >= ${table.issueDate}`),

@@ -23,6 +23,7 @@ export const plans = sqliteTable(
   },
   (table) => [
     index('plans_due').on(table.isDone, table.dueDate),
+    index('plans_created').on(table.isDone, table.createdAt),
     index('plans_class').on(table.classId),
     index('plans_student').on(table.studentId),
     check('plans_due_time', sql`${table.dueTime} is null or ${table.dueDate} is not null`),

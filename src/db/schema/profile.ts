@@ -37,7 +37,7 @@ export const profiles = sqliteTable(
   ],
 );
 
-/** Holds one row from the first change after an exported backup until the next export. Not backed up. */
+/** Changes that no exported backup holds: id 1 for those since the last backup, id -N for those in backup N. Not backed up. */
 export const unexportedChanges = sqliteTable('unexported_changes', {
   id: integer().primaryKey(),
   firstChangeDate: text().notNull(),

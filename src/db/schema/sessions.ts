@@ -39,10 +39,11 @@ export const sessions = sqliteTable(
   },
   (table) => [
     uniqueIndex('sessions_occurrence').on(table.classId, table.occurrenceDate),
-    index('sessions_start').on(table.startsAt),
+    // The trailing columns let statistics and teacher pay read the index alone.
+    index('sessions_start').on(table.startsAt, table.id),
     index('sessions_class_start').on(table.classId, table.startsAt),
     index('sessions_status_start').on(table.status, table.startsAt),
-    index('sessions_teacher_start').on(table.teacherId, table.startsAt),
+    index('sessions_teacher_start').on(table.teacherId, table.startsAt, table.id, table.durationMinutes),
     index('sessions_day_off').on(table.dayOffId),
     checkEnum('sessions_status', table.status),
     checkRange('sessions_duration', table.durationMinutes, MIN_DURATION_MINUTES, MAX_DURATION_MINUTES),

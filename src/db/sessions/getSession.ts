@@ -1,8 +1,10 @@
-import { and, eq, gte, lte, notExists, type SQL, sql } from 'drizzle-orm';
+import { eq, notExists, type SQL, sql } from 'drizzle-orm';
 
-import { type DateRange, joinDateTime } from '../../core/dates';
+import { isAttendedMark, MARKS } from '../../core/attendance';
+import type { DateRange } from '../../core/dates';
 import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
+import { isInDateRange } from '../rangeConditions';
 import { attendances, classes, type Session, sessions } from '../schema';
 
 /** The class's name, or the title of a session without a class. Requires a left join with classes. */
@@ -12,8 +14,13 @@ export const isUnmarkedSession = notExists(
   sql`(select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id})`,
 );
 
-export function startsWithin({ startDate, endDate }: DateRange): SQL {
-  return sql`${and(gte(sessions.startsAt, startDate), lte(sessions.startsAt, joinDateTime(endDate, '23:59')))}`;
+/** A session is held, or taught, once someone is marked present or late. */
+export const isHeldSession = sql`exists (
+  select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id} and ${attendances.mark} in ${MARKS.filter(isAttendedMark)}
+)`;
+
+export function startsWithin(range: DateRange): SQL {
+  return isInDateRange(sessions.startsAt, range);
 }
 
 export function getSession({ db }: DatabaseContext, sessionId: string): Session {

@@ -2,16 +2,12 @@ import { and, gt, sql } from 'drizzle-orm';
 
 import type { LocalDateTime } from '../../core/dates';
 import type { DatabaseContext } from '../context';
-import { attendances, sessions } from '../schema';
+import { sessions } from '../schema';
+import { isHeldSession } from './getSession';
 import { listSessions, type SessionSummary } from './listSessions';
 
 // A future session is `done` once its whole roster is marked, which usually means that everyone gave notice.
-const isTakingPlace = sql`case ${sessions.status}
-  when 'done' then exists (
-    select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id} and ${attendances.mark} in ('present', 'late')
-  )
-  else ${sessions.status} = 'scheduled'
-end`;
+const isTakingPlace = sql`case ${sessions.status} when 'done' then ${isHeldSession} else ${sessions.status} = 'scheduled' end`;
 
 /** Returns the first sessions that start after `dateTime`, except those cancelled or with every student absent. */
 export function listUpcomingSessions(

@@ -27,6 +27,8 @@ export const rosterStudentIds = sql`(
   union all select ${attendances.studentId} from ${attendances} where ${attendances.sessionId} = ${sessions.id}
 )`;
 
+export const hasRoster = sql`exists (select 1 from ${students} where ${students.id} in ${rosterStudentIds} and not ${students.isDeleted})`;
+
 /** Returns the rosters of the sessions that match `sessionFilter`, by session id, in one statement. */
 export function getRosters(
   { db }: DatabaseContext,

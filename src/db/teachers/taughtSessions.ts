@@ -1,15 +1,12 @@
-import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
 
 import { getMonthPart, type LocalMonth } from '../../core/dates';
 import type { DatabaseContext } from '../context';
-import { attendances, sessions } from '../schema';
+import { sessions } from '../schema';
+import { isHeldSession } from '../sessions/getSession';
 
-/** A session is taught once someone is marked present or late. */
 export function isTaughtBy(teacherId: string): SQL | undefined {
-  return and(
-    eq(sessions.teacherId, teacherId),
-    sql`exists (select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id} and ${attendances.mark} in ('present', 'late'))`,
-  );
+  return and(eq(sessions.teacherId, teacherId), isHeldSession);
 }
 
 /** Returns the month of the teacher's first or last taught session, or null if they have taught none. */

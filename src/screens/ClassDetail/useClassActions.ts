@@ -17,7 +17,7 @@ interface ClassActions {
 export function useClassActions(classId: string): ClassActions {
   const navigation = useNavigation();
   const { t } = useLocalization();
-  const { showActions } = useDialogs();
+  const { confirm, showActions } = useDialogs();
   const runCommand = useCommand();
   const showToast = useToast();
 
@@ -42,7 +42,11 @@ export function useClassActions(classId: string): ClassActions {
 
   function offerArchiving({ code }: AppError): boolean {
     if (code !== 'classHasHistory') return false;
-    showActions(t('classes.detail.archiveInstead'), [archiveAction], t('errors.classHasHistory'));
+    void confirm({
+      title: t('classes.detail.archiveInstead'),
+      message: t('errors.classHasHistory'),
+      confirmLabel: t('common.archive'),
+    }).then((isConfirmed) => isConfirmed && confirmArchive());
     return true;
   }
 

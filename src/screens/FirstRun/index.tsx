@@ -1,13 +1,14 @@
-import { Button, ButtonRow, Card, Screen, SelectField, TextField } from '../../components/ui';
-import { LanguageStep } from './components/LanguageStep';
 import { type ReactNode, useEffect, useState } from 'react';
-import { createProfile, newProfileSchema } from '../../db/profile/profile';
-import { isCurrencyCode } from '../../core/currencies';
+
 import { listCurrencyOptions } from '../../components/CurrencySheet';
+import { Button, ButtonRow, Card, Screen, SelectField, TextField } from '../../components/ui';
+import { isCurrencyCode } from '../../core/currencies';
+import { createProfile, newProfileSchema } from '../../db/profile/profile';
 import { useCommandForm } from '../../hooks/useCommandForm';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { Introduction } from './components/Introduction';
+import { LanguageStep } from './components/LanguageStep';
 
 export function FirstRunScreen(): ReactNode {
   const localization = useLocalization();

@@ -1,14 +1,15 @@
-import { Button, EmptyState, Screen, Stack, Text } from '../../components/ui';
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
-import { PasscodeEntry } from '../../components/passcode/PasscodeEntry';
-import { PasscodeSetup } from '../../components/passcode/PasscodeSetup';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { PasscodeEntry } from '../../components/passcode/PasscodeEntry';
+import { PasscodeSetup } from '../../components/passcode/PasscodeSetup';
+import { Button, EmptyState, Screen, Stack, Text } from '../../components/ui';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useBlockSeconds } from '../../hooks/useBlockSeconds';
-import { useDeviceAuthentication } from './useDeviceAuthentication';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useStore } from 'zustand';
+import { useDeviceAuthentication } from './useDeviceAuthentication';
 
 export function LockScreen(): ReactNode {
   const { t } = useLocalization();

@@ -1,5 +1,6 @@
-import type { EnrolledCredential } from '../../device/biometrics';
 import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { EnrolledCredential } from '../../device/biometrics';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
 

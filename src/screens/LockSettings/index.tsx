@@ -1,13 +1,14 @@
-import { Banner, Button, IconTile, Row, RowGroup, Screen, Stack, SwitchRow } from '../../components/ui';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
 import { PasscodeEntry } from '../../components/passcode/PasscodeEntry';
 import { PasscodeSetup } from '../../components/passcode/PasscodeSetup';
-import { type ReactNode, useState } from 'react';
-import { runDeviceOperation } from '../../workflows/context';
+import { Banner, Button, IconTile, Row, RowGroup, Screen, Stack, SwitchRow } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useStore } from 'zustand';
 import { useToast } from '../../hooks/useToast';
+import { runDeviceOperation } from '../../workflows/context';
 
 type Step = 'overview' | 'verifyToDisable' | 'verifyToChange' | 'enable' | 'change';
 

@@ -1,11 +1,12 @@
-import { IconTile, Row, RowGroup, Screen, Section } from '../../components/ui';
-import type { ReactNode } from 'react';
-import { useLocalization } from '../../hooks/useLocalization';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { IconTile, Row, RowGroup, Screen, Section } from '../../components/ui';
+import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useNotebook';
 
 const TEACHING_LINKS = [
-  { route: 'Classes', icon: 'school-outline', tone: 'primary' },
+  { route: 'Classes', icon: 'book-outline', tone: 'primary' },
   { route: 'Absences', icon: 'repeat', tone: 'secondary' },
   { route: 'Planner', icon: 'reader-outline', tone: 'success' },
   { route: 'Teachers', icon: 'person-outline', tone: 'primary' },

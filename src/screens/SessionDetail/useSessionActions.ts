@@ -87,7 +87,7 @@ export function useSessionActions(session: SessionDetail, onDeleted: () => void)
       },
       classId !== null && {
         label: t('sessions.menu.openClass'),
-        icon: 'school-outline',
+        icon: 'book-outline',
         onPress: () => navigation.navigate('ClassDetail', { classId }),
       },
       isCancelled &&

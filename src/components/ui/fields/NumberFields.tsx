@@ -28,6 +28,8 @@ function NumberField<Values extends FieldValues>({
 }: NumberFieldProps<Values> & { codec: NumberCodec }): ReactNode {
   const { value, error, setValue, markTouched, registerInput } = useField<number, Values>({ control, name });
   const [isFocused, setIsFocused] = useState(false);
+  // Focusing replaces the displayed text, which would undo selectTextOnFocus and make typing append.
+  const [isAllSelected, setIsAllSelected] = useState(false);
   const [typed, setTyped] = useState<{ text: string; value: number | null } | null>(null);
 
   function getText(): string {
@@ -38,11 +40,18 @@ function NumberField<Values extends FieldValues>({
 
   function handleChangeText(text: string): void {
     const parsedValue = text.trim() === '' ? null : (codec.parse(text) ?? NaN);
+    setIsAllSelected(false);
     setTyped({ text, value: parsedValue });
     setValue(parsedValue);
   }
 
+  function handleFocus(): void {
+    setIsFocused(true);
+    setIsAllSelected(true);
+  }
+
   function handleBlur(): void {
+    setIsAllSelected(false);
     setIsFocused(false);
     markTouched();
   }
@@ -59,7 +68,9 @@ function NumberField<Values extends FieldValues>({
           selectTextOnFocus
           value={getText()}
           onChangeText={handleChangeText}
-          onFocus={() => setIsFocused(true)}
+          selection={isAllSelected ? { start: 0, end: getText().length } : undefined}
+          onSelectionChange={() => setIsAllSelected(false)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
         />
       </FieldBox>

@@ -63,9 +63,9 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1, fontSize: 16 },
-  clear: { marginRight: -SPACING.md },
+  clear: { marginLeft: -SPACING.sm, marginRight: -SPACING.md },
 });

@@ -51,7 +51,3 @@ export const absences = {
     scheduled: 'Make-up scheduled for {{date}}',
   },
 } as const;
-
-export const absencesErrors = {} as const;
-
-export const absencesConsequences = {} as const;

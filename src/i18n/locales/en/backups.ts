@@ -85,26 +85,3 @@ export const backups = {
     retryFailed: 'It still could not be opened.',
   },
 } as const;
-
-export const backupsErrors = {
-  backupEmpty: 'That file is empty. Export the backup again and choose the new file.',
-  backupForeign: 'That file is not a Chalkbook backup. Choose the file that “Back up and export” made.',
-  backupTooNew: 'That backup was made by a newer version of Chalkbook. Update the app to restore it.',
-  backupIncomplete: 'Part of that backup is missing. It may not have finished copying or downloading.',
-  backupCorrupt: 'That backup is damaged and cannot be read. Try another one.',
-  backupDuplicateRecord: 'That backup is damaged: it holds the same record twice. Try another one.',
-  backupMissingRecord:
-    'That backup is damaged: it refers to a student or another record that it does not hold. Try another one.',
-  backupInconsistent:
-    'That backup is damaged: its attendance, invoices and payments do not add up. Try another one.',
-  backupInvalidImage: 'That backup is damaged: one of its images is not valid. Try another one.',
-  backupTooLarge: 'That file is over 2 GB, which is more than any Chalkbook backup.',
-  backupSizeExceeded: 'The backup would be over 2 GB. Remove some old receipt photos and try again.',
-  backupNotVerified:
-    'The new backup failed its check, so it was not kept. Your earlier backups are unchanged.',
-  backupInterrupted: 'Your notebook kept changing during the backup. Try again.',
-  backupUnreadable: 'That file could not be opened. Save it on this phone first, then choose it again.',
-  backupFileMissing: 'That backup’s file is no longer on this phone.',
-} as const;
-
-export const backupsConsequences = {} as const;

@@ -59,21 +59,3 @@ export const calendar = {
     removed: 'Days off removed',
   },
 } as const;
-
-export const calendarErrors = {
-  sessionNeedsStudent: 'Choose at least one student.',
-  markedSessionMoved: 'A marked session cannot move to another day. Clear its marks first.',
-  markedSessionRepriced: 'The price of a marked session cannot change. Clear its marks first.',
-  markedStudentRemoved: '{{name}} has been marked. Clear that mark first.',
-  markedSessionDeleted: 'A marked session cannot be deleted. Cancel it first.',
-  recurringSessionDeleted: 'A weekly session can be cancelled, but not deleted.',
-} as const;
-
-export const calendarConsequences = {
-  movedSessionReinstated: 'This session is cancelled. Moving it to {{date}} puts it back on the calendar.',
-  scheduledMakeupsCancelled_one: '{{count}} make-up is cancelled and will need a new date.',
-  scheduledMakeupsCancelled_other: '{{count}} make-ups are cancelled and will need new dates.',
-  dayOffSessionsReinstated_one: '{{count}} cancelled session goes back on the calendar.',
-  dayOffSessionsReinstated_other: '{{count}} cancelled sessions go back on the calendar.',
-  dayOffRemoved: 'Weekly sessions will no longer be cancelled for these days off.',
-} as const;

@@ -113,17 +113,3 @@ export const classes = {
     scheduled: 'From {{month}}: {{rate}}',
   },
 } as const;
-
-export const classesErrors = {
-  classHasHistory: 'This class has attendance, fees or packages, so it cannot be deleted.',
-  monthBilledPerSession:
-    'Sessions have already been billed one by one. A monthly fee can start on {{date}} or later.',
-  monthBilledByFee: 'The monthly fee already covers that month. This can start on {{date}} or later.',
-} as const;
-
-export const classesConsequences = {
-  classArchived: 'The class keeps its history, and you can restore it at any time.',
-  classSessionsRemoved_one: '{{count}} upcoming session comes off the calendar.',
-  classSessionsRemoved_other: '{{count}} upcoming sessions come off the calendar.',
-  classDeleted: '{{name}} is deleted with all its sessions and their notes. This cannot be undone.',
-} as const;

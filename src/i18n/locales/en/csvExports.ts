@@ -49,7 +49,3 @@ export const csvExports = {
   },
   activeStatus: 'Active',
 } as const;
-
-export const csvExportsErrors = {} as const;
-
-export const csvExportsConsequences = {} as const;

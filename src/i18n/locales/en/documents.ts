@@ -101,12 +101,3 @@ export const documents = {
     itemName: 'Workbook',
   },
 } as const;
-
-export const documentsErrors = {
-  receiptNeedsPaidInvoice: 'This invoice is not fully paid yet. Each payment has its own receipt.',
-  reminderNeedsAmountDue: 'Nothing is due on this invoice.',
-  brandingImageUnreadable:
-    'Your logo or QR image could not be read. Choose it again in Settings, under Branding.',
-} as const;
-
-export const documentsConsequences = {} as const;

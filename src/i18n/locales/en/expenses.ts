@@ -41,11 +41,3 @@ export const expenses = {
     utilities: 'Utilities',
   },
 } as const;
-
-export const expensesErrors = {
-  photoAccessDenied:
-    'Chalkbook is not allowed to see your photos. Allow it in the phone’s settings to add an image.',
-  imagePickFailed: 'That image could not be added. Try another one, and check that the phone has free space.',
-} as const;
-
-export const expensesConsequences = {} as const;

@@ -25,9 +25,3 @@ export const families = {
     saved: 'Payment of {{amount}} recorded',
   },
 } as const;
-
-export const familiesErrors = {
-  siblingRequired: 'Choose another student as the sibling.',
-} as const;
-
-export const familiesConsequences = {} as const;

@@ -75,7 +75,3 @@ export const firstRun = {
     },
   },
 } as const;
-
-export const firstRunErrors = {} as const;
-
-export const firstRunConsequences = {} as const;

@@ -92,7 +92,3 @@ export const invoices = {
     },
   },
 } as const;
-
-export const invoicesErrors = {} as const;
-
-export const invoicesConsequences = {} as const;

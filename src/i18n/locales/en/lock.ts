@@ -26,7 +26,3 @@ export const lock = {
   changed: 'Passcode changed',
   saveFailed: 'The phone could not store this. Try again.',
 } as const;
-
-export const lockErrors = {} as const;
-
-export const lockConsequences = {} as const;

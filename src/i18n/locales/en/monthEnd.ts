@@ -36,10 +36,3 @@ export const monthEnd = {
     hint: 'There are no drafts or monthly fees for this month.',
   },
 } as const;
-
-export const monthEndErrors = {} as const;
-
-export const monthEndConsequences = {
-  monthlyFeesWaived_one: '{{count}} monthly fee of {{amount}} will never be billed.',
-  monthlyFeesWaived_other: '{{count}} monthly fees worth {{amount}} will never be billed.',
-} as const;

@@ -52,9 +52,3 @@ export const packages = {
     noLessons: 'No lesson has used it yet.',
   },
 } as const;
-
-export const packagesErrors = {
-  expiryTooEarly: 'Choose {{date}} or later. The package was bought or last used that day.',
-} as const;
-
-export const packagesConsequences = {} as const;

@@ -31,7 +31,3 @@ export const payments = {
     credit: '{{name}} will have {{amount}} credit.',
   },
 } as const;
-
-export const paymentsErrors = {} as const;
-
-export const paymentsConsequences = {} as const;

@@ -46,9 +46,3 @@ export const planner = {
     deleted: 'Plan deleted',
   },
 } as const;
-
-export const plannerErrors = {
-  planDateRequired: 'A time or a reminder needs a date.',
-} as const;
-
-export const plannerConsequences = {} as const;

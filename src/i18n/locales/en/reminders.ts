@@ -28,9 +28,3 @@ export const reminders = {
     body: 'Your next reminders are set when you open the app.',
   },
 } as const;
-
-export const remindersErrors = {
-  notificationsFailed: 'The phone’s notification settings could not be opened.',
-} as const;
-
-export const remindersConsequences = {} as const;

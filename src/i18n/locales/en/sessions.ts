@@ -72,7 +72,3 @@ export const sessions = {
     line: '{{label}}: {{value}}',
   },
 } as const;
-
-export const sessionsErrors = {} as const;
-
-export const sessionsConsequences = {} as const;

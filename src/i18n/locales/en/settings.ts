@@ -118,18 +118,3 @@ export const settings = {
     },
   },
 } as const;
-
-export const settingsErrors = {
-  invalidPaymentTerm: 'Enter 0 to 365 days.',
-  invalidInvoiceNumber: 'Enter a number from 1 to 99,999,999, in digits only.',
-  invoiceNumberTooLow: 'The number can only go up. Enter {{number}} or more.',
-  invalidIban: 'This is not a valid IBAN. Check it for a typing mistake.',
-  ibanOutsideSepa: 'This IBAN is from a country outside SEPA. Use your own QR image instead.',
-  invalidBic: 'Enter a BIC of 8 or 11 characters, or leave it empty.',
-  invalidBankAccountNumber: 'Enter the account number: 4 to 19 digits or letters.',
-  accountHolderTooLong: 'Use 70 characters or fewer.',
-} as const;
-
-export const settingsConsequences = {
-  invoiceNumberRaised: 'Your next invoice will be {{number}}. You cannot go back to a lower number.',
-} as const;

@@ -54,7 +54,3 @@ export const statistics = {
   quarterLabel: 'Q{{quarter}} ’{{year}}',
   figuresTitle: 'Income, expenses and net',
 } as const;
-
-export const statisticsErrors = {} as const;
-
-export const statisticsConsequences = {} as const;

@@ -65,14 +65,3 @@ export const studentImport = {
   imported_one: '{{count}} student imported',
   imported_other: '{{count}} students imported',
 } as const;
-
-export const studentImportErrors = {
-  csvFileTooLarge: 'This file is larger than 5 MB. Split the list into smaller files.',
-  csvTooManyRows: 'This file has more than 5,000 rows. Split the list into smaller files.',
-  csvNotUtf8:
-    'This is not a UTF-8 CSV file. In Excel, choose File, Save As, then “CSV UTF-8”, and pick that file.',
-  csvEmpty: 'This file has no students in it.',
-  csvReadFailed: 'That file could not be opened. Save a copy on the phone and try again.',
-} as const;
-
-export const studentImportConsequences = {} as const;

@@ -94,20 +94,3 @@ export const students = {
     },
   },
 } as const;
-
-export const studentsErrors = {
-  studentHasDebt: '{{name}} still owes {{amount}}, so cannot be deleted.',
-  studentHasCredit: '{{name}} has {{amount}} of credit, so cannot be deleted until it is refunded.',
-  studentHasDraft: '{{name}} has a draft invoice, so cannot be deleted until it is settled or removed.',
-} as const;
-
-export const studentsConsequences = {
-  studentLeavesClasses_one: '{{name}} leaves {{count}} class from today. Their history and balance are kept.',
-  studentLeavesClasses_other:
-    '{{name}} leaves {{count}} classes from today. Their history and balance are kept.',
-  studentErased:
-    'The contacts and notes of {{name}} are erased for good. Issued invoices, payments and statistics stay.',
-  studentFeesDropped: '{{amount}} in monthly fees has not been invoiced, and will not be charged.',
-  studentSessionsForfeited_one: '{{count}} paid session has not been used, and is lost.',
-  studentSessionsForfeited_other: '{{count}} paid sessions have not been used, and are lost.',
-} as const;

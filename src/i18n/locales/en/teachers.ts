@@ -51,13 +51,3 @@ export const teachers = {
   deleteTitle: 'Delete this teacher?',
   archiveInsteadTitle: 'Archive instead?',
 } as const;
-
-export const teachersErrors = {
-  teacherHasTaught: '{{name}} has taught sessions, so the record can be archived but not deleted.',
-  teacherPayIsZero: 'There is no pay to record for this month.',
-} as const;
-
-export const teachersConsequences = {
-  teacherDeleted:
-    'The contacts and notes of {{name}} are erased. Their classes and sessions stay, without a teacher.',
-} as const;

@@ -54,7 +54,3 @@ export const absences: Translation<typeof en.absences> = {
     scheduled: 'Recuperación programada el {{date}}',
   },
 };
-
-export const absencesErrors: Translation<typeof en.absencesErrors> = {};
-
-export const absencesConsequences: Translation<typeof en.absencesConsequences> = {};

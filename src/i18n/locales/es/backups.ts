@@ -88,27 +88,3 @@ export const backups: Translation<typeof en.backups> = {
     retryFailed: 'Sigue sin poder abrirse.',
   },
 };
-
-export const backupsErrors: Translation<typeof en.backupsErrors> = {
-  backupEmpty: 'Ese archivo está vacío. Exporta la copia de nuevo y elige el archivo nuevo.',
-  backupForeign:
-    'Ese archivo no es una copia de Chalkbook. Elige el que se creó con «Crear copia y exportar».',
-  backupTooNew:
-    'Esa copia se creó con una versión más reciente de Chalkbook. Actualiza la app para restaurarla.',
-  backupIncomplete: 'Falta una parte de esa copia. Puede que no terminara de copiarse o descargarse.',
-  backupCorrupt: 'Esa copia está dañada y no se puede leer. Prueba con otra.',
-  backupDuplicateRecord: 'Esa copia está dañada: contiene un registro repetido. Prueba con otra.',
-  backupMissingRecord:
-    'Esa copia está dañada: menciona un alumno u otro registro que no contiene. Prueba con otra.',
-  backupInconsistent:
-    'Esa copia está dañada: la asistencia, las notas de cobro y los pagos no cuadran. Prueba con otra.',
-  backupInvalidImage: 'Esa copia está dañada: una de sus imágenes no es válida. Prueba con otra.',
-  backupTooLarge: 'Ese archivo supera los 2 GB, más que cualquier copia de Chalkbook.',
-  backupSizeExceeded: 'La copia superaría los 2 GB. Quita algunas fotos de recibos antiguos y reinténtalo.',
-  backupNotVerified: 'La copia nueva no superó la comprobación y no se guardó. Las anteriores siguen igual.',
-  backupInterrupted: 'Tu cuaderno cambió mientras se creaba la copia. Reinténtalo.',
-  backupUnreadable: 'No se pudo abrir ese archivo. Guárdalo primero en este teléfono y vuelve a elegirlo.',
-  backupFileMissing: 'El archivo de esa copia ya no está en este teléfono.',
-};
-
-export const backupsConsequences: Translation<typeof en.backupsConsequences> = {};

@@ -63,22 +63,3 @@ export const calendar: Translation<typeof en.calendar> = {
     removed: 'Días libres quitados',
   },
 };
-
-export const calendarErrors: Translation<typeof en.calendarErrors> = {
-  sessionNeedsStudent: 'Elige al menos un alumno.',
-  markedSessionMoved: 'Una clase con lista pasada no puede cambiar de día. Borra antes la asistencia.',
-  markedSessionRepriced:
-    'El precio de una clase con lista pasada no se puede cambiar. Borra antes la asistencia.',
-  markedStudentRemoved: '{{name}} ya tiene la asistencia marcada. Bórrala antes.',
-  markedSessionDeleted: 'Una clase con lista pasada no se puede eliminar. Cancélala antes.',
-  recurringSessionDeleted: 'Una clase semanal se puede cancelar, pero no eliminar.',
-};
-
-export const calendarConsequences: Translation<typeof en.calendarConsequences> = {
-  movedSessionReinstated: 'Esta clase está cancelada. Al moverla al {{date}} vuelve al calendario.',
-  scheduledMakeupsCancelled_one: 'Se cancela {{count}} recuperación, que necesitará otra fecha.',
-  scheduledMakeupsCancelled_other: 'Se cancelan {{count}} recuperaciones, que necesitarán otra fecha.',
-  dayOffSessionsReinstated_one: '{{count}} clase cancelada vuelve al calendario.',
-  dayOffSessionsReinstated_other: '{{count}} clases canceladas vuelven al calendario.',
-  dayOffRemoved: 'Estos días libres dejarán de cancelar clases semanales.',
-};

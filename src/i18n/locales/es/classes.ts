@@ -116,17 +116,3 @@ export const classes: Translation<typeof en.classes> = {
     scheduled: 'Desde {{month}}: {{rate}}',
   },
 };
-
-export const classesErrors: Translation<typeof en.classesErrors> = {
-  classHasHistory: 'Este grupo tiene asistencia, cuotas o bonos, así que no se puede eliminar.',
-  monthBilledPerSession:
-    'Ya hay clases cobradas una a una. La mensualidad puede empezar el {{date}} o después.',
-  monthBilledByFee: 'La mensualidad ya cubre ese mes. El cambio puede empezar el {{date}} o después.',
-};
-
-export const classesConsequences: Translation<typeof en.classesConsequences> = {
-  classArchived: 'El grupo conserva su historial y puedes desarchivarlo cuando quieras.',
-  classSessionsRemoved_one: 'Se quita del calendario {{count}} clase próxima.',
-  classSessionsRemoved_other: 'Se quitan del calendario {{count}} clases próximas.',
-  classDeleted: 'Se elimina {{name}} con todas sus clases y sus notas. No se puede deshacer.',
-};

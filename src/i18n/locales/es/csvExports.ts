@@ -52,7 +52,3 @@ export const csvExports: Translation<typeof en.csvExports> = {
   },
   activeStatus: 'Activo',
 };
-
-export const csvExportsErrors: Translation<typeof en.csvExportsErrors> = {};
-
-export const csvExportsConsequences: Translation<typeof en.csvExportsConsequences> = {};

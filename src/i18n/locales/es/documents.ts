@@ -104,12 +104,3 @@ export const documents: Translation<typeof en.documents> = {
     itemName: 'Cuaderno de ejercicios',
   },
 };
-
-export const documentsErrors: Translation<typeof en.documentsErrors> = {
-  receiptNeedsPaidInvoice: 'Esta nota aún no está pagada del todo. Cada pago tiene su propio recibo.',
-  reminderNeedsAmountDue: 'Esta nota no tiene nada pendiente.',
-  brandingImageUnreadable:
-    'No se pudo leer tu logotipo o tu imagen QR. Vuelve a elegirlos en Ajustes, en Tu marca.',
-};
-
-export const documentsConsequences: Translation<typeof en.documentsConsequences> = {};

@@ -40,4 +40,78 @@ export const errors: Translation<typeof en.errors> = {
   makeupAlreadyMarked: 'Ya se pasó lista en su recuperación. Borra antes esa marca.',
   makeupUnavailable: 'Esa recuperación se ha cancelado.',
   studentAlreadyInMakeup: 'Este alumno ya está en esa recuperación.',
+
+  backupEmpty: 'Ese archivo está vacío. Exporta la copia de nuevo y elige el archivo nuevo.',
+  backupForeign:
+    'Ese archivo no es una copia de Chalkbook. Elige el que se creó con «Crear copia y exportar».',
+  backupTooNew:
+    'Esa copia se creó con una versión más reciente de Chalkbook. Actualiza la app para restaurarla.',
+  backupIncomplete: 'Falta una parte de esa copia. Puede que no terminara de copiarse o descargarse.',
+  backupCorrupt: 'Esa copia está dañada y no se puede leer. Prueba con otra.',
+  backupDuplicateRecord: 'Esa copia está dañada: contiene un registro repetido. Prueba con otra.',
+  backupMissingRecord:
+    'Esa copia está dañada: menciona un alumno u otro registro que no contiene. Prueba con otra.',
+  backupInconsistent:
+    'Esa copia está dañada: la asistencia, las notas de cobro y los pagos no cuadran. Prueba con otra.',
+  backupInvalidImage: 'Esa copia está dañada: una de sus imágenes no es válida. Prueba con otra.',
+  backupTooLarge: 'Ese archivo supera los 2 GB, más que cualquier copia de Chalkbook.',
+  backupSizeExceeded: 'La copia superaría los 2 GB. Quita algunas fotos de recibos antiguos y reinténtalo.',
+  backupNotVerified: 'La copia nueva no superó la comprobación y no se guardó. Las anteriores siguen igual.',
+  backupInterrupted: 'Tu cuaderno cambió mientras se creaba la copia. Reinténtalo.',
+  backupUnreadable: 'No se pudo abrir ese archivo. Guárdalo primero en este teléfono y vuelve a elegirlo.',
+  backupFileMissing: 'El archivo de esa copia ya no está en este teléfono.',
+
+  sessionNeedsStudent: 'Elige al menos un alumno.',
+  markedSessionMoved: 'Una clase con lista pasada no puede cambiar de día. Borra antes la asistencia.',
+  markedSessionRepriced:
+    'El precio de una clase con lista pasada no se puede cambiar. Borra antes la asistencia.',
+  markedStudentRemoved: '{{name}} ya tiene la asistencia marcada. Bórrala antes.',
+  markedSessionDeleted: 'Una clase con lista pasada no se puede eliminar. Cancélala antes.',
+  recurringSessionDeleted: 'Una clase semanal se puede cancelar, pero no eliminar.',
+
+  classHasHistory: 'Este grupo tiene asistencia, cuotas o bonos, así que no se puede eliminar.',
+  monthBilledPerSession:
+    'Ya hay clases cobradas una a una. La mensualidad puede empezar el {{date}} o después.',
+  monthBilledByFee: 'La mensualidad ya cubre ese mes. El cambio puede empezar el {{date}} o después.',
+
+  receiptNeedsPaidInvoice: 'Esta nota aún no está pagada del todo. Cada pago tiene su propio recibo.',
+  reminderNeedsAmountDue: 'Esta nota no tiene nada pendiente.',
+  brandingImageUnreadable:
+    'No se pudo leer tu logotipo o tu imagen QR. Vuelve a elegirlos en Ajustes, en Tu marca.',
+
+  photoAccessDenied:
+    'Chalkbook no tiene acceso a tus fotos. Permítelo en los ajustes del teléfono para añadir una imagen.',
+  imagePickFailed:
+    'No se ha podido añadir la imagen. Prueba con otra y comprueba que queda espacio en el teléfono.',
+
+  siblingRequired: 'Elige a otro alumno como hermano.',
+
+  expiryTooEarly: 'Elige el {{date}} o después. Ese día se compró el bono o se usó por última vez.',
+
+  planDateRequired: 'La hora y el aviso necesitan una fecha.',
+
+  notificationsFailed: 'No se han podido abrir los ajustes de notificaciones.',
+
+  invalidPaymentTerm: 'Escribe de 0 a 365 días.',
+  invalidInvoiceNumber: 'Escribe un número del 1 al 99.999.999, solo con cifras.',
+  invoiceNumberTooLow: 'El número solo puede subir. Escribe {{number}} o más.',
+  invalidIban: 'Este IBAN no es válido. Comprueba que esté bien escrito.',
+  ibanOutsideSepa: 'Este IBAN es de un país fuera de la zona SEPA. Usa tu propia imagen QR.',
+  invalidBic: 'Escribe un BIC de 8 u 11 caracteres o déjalo vacío.',
+  invalidBankAccountNumber: 'Escribe el número de cuenta: de 4 a 19 cifras o letras.',
+  accountHolderTooLong: 'Usa 70 caracteres como máximo.',
+
+  csvFileTooLarge: 'El archivo supera los 5 MB. Divide la lista en archivos más pequeños.',
+  csvTooManyRows: 'El archivo tiene más de 5000 filas. Divide la lista en archivos más pequeños.',
+  csvNotUtf8:
+    'No es un archivo CSV en UTF-8. En Excel, elige Archivo, Guardar como y «CSV UTF-8», y selecciona ese archivo.',
+  csvEmpty: 'El archivo no contiene alumnos.',
+  csvReadFailed: 'No se ha podido abrir el archivo. Guarda una copia en el teléfono y vuelve a intentarlo.',
+
+  studentHasDebt: '{{name}} aún debe {{amount}}, así que no se puede eliminar.',
+  studentHasCredit: '{{name}} tiene {{amount}} a favor. No se puede eliminar hasta devolverlo.',
+  studentHasDraft: '{{name}} tiene un borrador de cobro. No se puede eliminar hasta cobrarlo o quitarlo.',
+
+  teacherHasTaught: '{{name}} ha impartido clases, así que su ficha se puede archivar pero no eliminar.',
+  teacherPayIsZero: 'No hay nada que pagar este mes.',
 };

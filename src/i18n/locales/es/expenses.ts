@@ -45,12 +45,3 @@ export const expenses: Translation<typeof en.expenses> = {
     utilities: 'Suministros',
   },
 };
-
-export const expensesErrors: Translation<typeof en.expensesErrors> = {
-  photoAccessDenied:
-    'Chalkbook no tiene acceso a tus fotos. Permítelo en los ajustes del teléfono para añadir una imagen.',
-  imagePickFailed:
-    'No se ha podido añadir la imagen. Prueba con otra y comprueba que queda espacio en el teléfono.',
-};
-
-export const expensesConsequences: Translation<typeof en.expensesConsequences> = {};

@@ -28,9 +28,3 @@ export const families: Translation<typeof en.families> = {
     saved: 'Pago de {{amount}} registrado',
   },
 };
-
-export const familiesErrors: Translation<typeof en.familiesErrors> = {
-  siblingRequired: 'Elige a otro alumno como hermano.',
-};
-
-export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};

@@ -78,7 +78,3 @@ export const firstRun: Translation<typeof en.firstRun> = {
     },
   },
 };
-
-export const firstRunErrors: Translation<typeof en.firstRunErrors> = {};
-
-export const firstRunConsequences: Translation<typeof en.firstRunConsequences> = {};

@@ -1,40 +1,42 @@
-import { absences, absencesConsequences, absencesErrors } from './absences';
-import { backups, backupsConsequences, backupsErrors } from './backups';
-import { calendar, calendarConsequences, calendarErrors } from './calendar';
-import { classes, classesConsequences, classesErrors } from './classes';
+import { absences } from './absences';
+import { backups } from './backups';
+import { calendar } from './calendar';
+import { classes } from './classes';
 import { common } from './common';
 import { consequences } from './consequences';
-import { csvExports, csvExportsConsequences, csvExportsErrors } from './csvExports';
-import { dashboard, dashboardConsequences, dashboardErrors } from './dashboard';
-import { documents, documentsConsequences, documentsErrors } from './documents';
+import { csvExports } from './csvExports';
+import { dashboard } from './dashboard';
+import { documents } from './documents';
 import { errors } from './errors';
-import { expenses, expensesConsequences, expensesErrors } from './expenses';
-import { families, familiesConsequences, familiesErrors } from './families';
-import { firstRun, firstRunConsequences, firstRunErrors } from './firstRun';
-import { invoices, invoicesConsequences, invoicesErrors } from './invoices';
-import { lock, lockConsequences, lockErrors } from './lock';
-import { monthEnd, monthEndConsequences, monthEndErrors } from './monthEnd';
-import { packages, packagesConsequences, packagesErrors } from './packages';
-import { payments, paymentsConsequences, paymentsErrors } from './payments';
-import { planner, plannerConsequences, plannerErrors } from './planner';
-import { reminders, remindersConsequences, remindersErrors } from './reminders';
-import { sessions, sessionsConsequences, sessionsErrors } from './sessions';
-import { settings, settingsConsequences, settingsErrors } from './settings';
-import { statistics, statisticsConsequences, statisticsErrors } from './statistics';
-import { studentImport, studentImportConsequences, studentImportErrors } from './studentImport';
-import { students, studentsConsequences, studentsErrors } from './students';
-import { teachers, teachersConsequences, teachersErrors } from './teachers';
+import { expenses } from './expenses';
+import { families } from './families';
+import { firstRun } from './firstRun';
+import { invoices } from './invoices';
+import { lock } from './lock';
+import { monthEnd } from './monthEnd';
+import { packages } from './packages';
+import { payments } from './payments';
+import { planner } from './planner';
+import { reminders } from './reminders';
+import { sessions } from './sessions';
+import { settings } from './settings';
+import { statistics } from './statistics';
+import { studentImport } from './studentImport';
+import { students } from './students';
+import { teachers } from './teachers';
 
 export const es = {
-  common,
   absences,
   backups,
   calendar,
   classes,
+  common,
+  consequences,
+  csvExports,
   dashboard,
   documents,
+  errors,
   expenses,
-  csvExports,
   families,
   firstRun,
   invoices,
@@ -50,56 +52,4 @@ export const es = {
   studentImport,
   students,
   teachers,
-  errors: {
-    ...errors,
-    ...absencesErrors,
-    ...backupsErrors,
-    ...calendarErrors,
-    ...classesErrors,
-    ...dashboardErrors,
-    ...documentsErrors,
-    ...expensesErrors,
-    ...csvExportsErrors,
-    ...familiesErrors,
-    ...firstRunErrors,
-    ...invoicesErrors,
-    ...lockErrors,
-    ...monthEndErrors,
-    ...packagesErrors,
-    ...paymentsErrors,
-    ...plannerErrors,
-    ...remindersErrors,
-    ...sessionsErrors,
-    ...settingsErrors,
-    ...statisticsErrors,
-    ...studentImportErrors,
-    ...studentsErrors,
-    ...teachersErrors,
-  },
-  consequences: {
-    ...consequences,
-    ...absencesConsequences,
-    ...backupsConsequences,
-    ...calendarConsequences,
-    ...classesConsequences,
-    ...dashboardConsequences,
-    ...documentsConsequences,
-    ...expensesConsequences,
-    ...csvExportsConsequences,
-    ...familiesConsequences,
-    ...firstRunConsequences,
-    ...invoicesConsequences,
-    ...lockConsequences,
-    ...monthEndConsequences,
-    ...packagesConsequences,
-    ...paymentsConsequences,
-    ...plannerConsequences,
-    ...remindersConsequences,
-    ...sessionsConsequences,
-    ...settingsConsequences,
-    ...statisticsConsequences,
-    ...studentImportConsequences,
-    ...studentsConsequences,
-    ...teachersConsequences,
-  },
 };

@@ -29,7 +29,3 @@ export const lock: Translation<typeof en.lock> = {
   changed: 'Código cambiado',
   saveFailed: 'El teléfono no ha podido guardarlo. Reinténtalo.',
 };
-
-export const lockErrors: Translation<typeof en.lockErrors> = {};
-
-export const lockConsequences: Translation<typeof en.lockConsequences> = {};

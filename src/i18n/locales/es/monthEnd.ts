@@ -39,10 +39,3 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
     hint: 'No hay borradores ni mensualidades de este mes.',
   },
 };
-
-export const monthEndErrors: Translation<typeof en.monthEndErrors> = {};
-
-export const monthEndConsequences: Translation<typeof en.monthEndConsequences> = {
-  monthlyFeesWaived_one: '{{count}} mensualidad de {{amount}} no se cobrará nunca.',
-  monthlyFeesWaived_other: '{{count}} mensualidades por {{amount}} no se cobrarán nunca.',
-};

@@ -55,9 +55,3 @@ export const packages: Translation<typeof en.packages> = {
     noLessons: 'Aún no se ha descontado ninguna clase.',
   },
 };
-
-export const packagesErrors: Translation<typeof en.packagesErrors> = {
-  expiryTooEarly: 'Elige el {{date}} o después. Ese día se compró el bono o se usó por última vez.',
-};
-
-export const packagesConsequences: Translation<typeof en.packagesConsequences> = {};

@@ -49,9 +49,3 @@ export const planner: Translation<typeof en.planner> = {
     deleted: 'Plan eliminado',
   },
 };
-
-export const plannerErrors: Translation<typeof en.plannerErrors> = {
-  planDateRequired: 'La hora y el aviso necesitan una fecha.',
-};
-
-export const plannerConsequences: Translation<typeof en.plannerConsequences> = {};

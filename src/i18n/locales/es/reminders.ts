@@ -32,9 +32,3 @@ export const reminders: Translation<typeof en.reminders> = {
     body: 'Los próximos avisos se programan al abrir la app.',
   },
 };
-
-export const remindersErrors: Translation<typeof en.remindersErrors> = {
-  notificationsFailed: 'No se han podido abrir los ajustes de notificaciones.',
-};
-
-export const remindersConsequences: Translation<typeof en.remindersConsequences> = {};

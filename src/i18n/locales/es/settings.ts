@@ -121,18 +121,3 @@ export const settings: Translation<typeof en.settings> = {
     },
   },
 };
-
-export const settingsErrors: Translation<typeof en.settingsErrors> = {
-  invalidPaymentTerm: 'Escribe de 0 a 365 días.',
-  invalidInvoiceNumber: 'Escribe un número del 1 al 99.999.999, solo con cifras.',
-  invoiceNumberTooLow: 'El número solo puede subir. Escribe {{number}} o más.',
-  invalidIban: 'Este IBAN no es válido. Comprueba que esté bien escrito.',
-  ibanOutsideSepa: 'Este IBAN es de un país fuera de la zona SEPA. Usa tu propia imagen QR.',
-  invalidBic: 'Escribe un BIC de 8 u 11 caracteres o déjalo vacío.',
-  invalidBankAccountNumber: 'Escribe el número de cuenta: de 4 a 19 cifras o letras.',
-  accountHolderTooLong: 'Usa 70 caracteres como máximo.',
-};
-
-export const settingsConsequences: Translation<typeof en.settingsConsequences> = {
-  invoiceNumberRaised: 'Tu próxima nota será {{number}}. No podrás volver a un número menor.',
-};

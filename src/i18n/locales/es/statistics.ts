@@ -57,7 +57,3 @@ export const statistics: Translation<typeof en.statistics> = {
   quarterLabel: 'T{{quarter}} {{year}}',
   figuresTitle: 'Ingresos, gastos y neto',
 };
-
-export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};
-
-export const statisticsConsequences: Translation<typeof en.statisticsConsequences> = {};

@@ -68,14 +68,3 @@ export const studentImport: Translation<typeof en.studentImport> = {
   imported_one: '{{count}} alumno importado',
   imported_other: '{{count}} alumnos importados',
 };
-
-export const studentImportErrors: Translation<typeof en.studentImportErrors> = {
-  csvFileTooLarge: 'El archivo supera los 5 MB. Divide la lista en archivos más pequeños.',
-  csvTooManyRows: 'El archivo tiene más de 5000 filas. Divide la lista en archivos más pequeños.',
-  csvNotUtf8:
-    'No es un archivo CSV en UTF-8. En Excel, elige Archivo, Guardar como y «CSV UTF-8», y selecciona ese archivo.',
-  csvEmpty: 'El archivo no contiene alumnos.',
-  csvReadFailed: 'No se ha podido abrir el archivo. Guarda una copia en el teléfono y vuelve a intentarlo.',
-};
-
-export const studentImportConsequences: Translation<typeof en.studentImportConsequences> = {};

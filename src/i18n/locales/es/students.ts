@@ -97,20 +97,3 @@ export const students: Translation<typeof en.students> = {
     },
   },
 };
-
-export const studentsErrors: Translation<typeof en.studentsErrors> = {
-  studentHasDebt: '{{name}} aún debe {{amount}}, así que no se puede eliminar.',
-  studentHasCredit: '{{name}} tiene {{amount}} a favor. No se puede eliminar hasta devolverlo.',
-  studentHasDraft: '{{name}} tiene un borrador de cobro. No se puede eliminar hasta cobrarlo o quitarlo.',
-};
-
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
-  studentLeavesClasses_one: '{{name}} deja {{count}} grupo desde hoy. Se conservan su historial y su saldo.',
-  studentLeavesClasses_other:
-    '{{name}} deja {{count}} grupos desde hoy. Se conservan su historial y su saldo.',
-  studentErased:
-    'Los contactos y las notas de {{name}} se borran para siempre. Se conservan las notas de cobro emitidas, los pagos y las estadísticas.',
-  studentFeesDropped: 'Hay {{amount}} en mensualidades sin nota de cobro, que ya no se cobrarán.',
-  studentSessionsForfeited_one: 'Se pierde {{count}} clase pagada que no se ha usado.',
-  studentSessionsForfeited_other: 'Se pierden {{count}} clases pagadas que no se han usado.',
-};

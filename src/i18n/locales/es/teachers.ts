@@ -54,12 +54,3 @@ export const teachers: Translation<typeof en.teachers> = {
   deleteTitle: '¿Eliminar a este profesor?',
   archiveInsteadTitle: '¿Prefieres archivar?',
 };
-
-export const teachersErrors: Translation<typeof en.teachersErrors> = {
-  teacherHasTaught: '{{name}} ha impartido clases, así que su ficha se puede archivar pero no eliminar.',
-  teacherPayIsZero: 'No hay nada que pagar este mes.',
-};
-
-export const teachersConsequences: Translation<typeof en.teachersConsequences> = {
-  teacherDeleted: 'Se borran los contactos y notas de {{name}}. Sus grupos y clases se quedan sin profesor.',
-};

@@ -54,7 +54,3 @@ export const absences: Translation<typeof en.absences> = {
     scheduled: '{{date}}に振替を設定しました',
   },
 };
-
-export const absencesErrors: Translation<typeof en.absencesErrors> = {};
-
-export const absencesConsequences: Translation<typeof en.absencesConsequences> = {};

@@ -86,30 +86,3 @@ export const backups: Translation<typeof en.backups> = {
     retryFailed: 'まだ開けません。',
   },
 };
-
-export const backupsErrors: Translation<typeof en.backupsErrors> = {
-  backupEmpty: 'ファイルが空です。バックアップを書き出し直して、新しいファイルを選んでください。',
-  backupForeign:
-    'Chalkbookのバックアップではありません。「バックアップして書き出す」で作ったファイルを選んでください。',
-  backupTooNew:
-    '新しいバージョンのChalkbookで作られたバックアップです。アプリを更新してから復元してください。',
-  backupIncomplete:
-    'バックアップの一部が欠けています。コピーやダウンロードが途中で終わった可能性があります。',
-  backupCorrupt: 'バックアップが壊れていて読み取れません。別のものをお試しください。',
-  backupDuplicateRecord: 'バックアップが壊れています。同じ記録が重複しています。別のものをお試しください。',
-  backupMissingRecord:
-    'バックアップが壊れています。必要な生徒などの記録がありません。別のものをお試しください。',
-  backupInconsistent:
-    'バックアップが壊れています。出欠・請求書・入金の内容が一致しません。別のものをお試しください。',
-  backupInvalidImage:
-    'バックアップが壊れています。正しくない画像が含まれています。別のものをお試しください。',
-  backupTooLarge: '2 GBを超えるファイルはChalkbookのバックアップではありません。',
-  backupSizeExceeded: 'バックアップが2 GBを超えます。古い領収書の写真を減らしてから再試行してください。',
-  backupNotVerified:
-    '新しいバックアップは検証に通らなかったため保存しませんでした。以前のものはそのままです。',
-  backupInterrupted: 'バックアップ中にデータが変更されました。もう一度お試しください。',
-  backupUnreadable: 'ファイルを開けませんでした。端末に保存してから選び直してください。',
-  backupFileMissing: 'このバックアップのファイルは端末にありません。',
-};
-
-export const backupsConsequences: Translation<typeof en.backupsConsequences> = {};

@@ -59,19 +59,3 @@ export const calendar: Translation<typeof en.calendar> = {
     removed: 'お休みを削除しました',
   },
 };
-
-export const calendarErrors: Translation<typeof en.calendarErrors> = {
-  sessionNeedsStudent: '生徒を1人以上選んでください。',
-  markedSessionMoved: '出欠を記録したレッスンは別の日に移せません。先に出欠を取り消してください。',
-  markedSessionRepriced: '出欠を記録したレッスンの料金は変更できません。先に出欠を取り消してください。',
-  markedStudentRemoved: '{{name}}さんは出欠が記録済みです。先に取り消してください。',
-  markedSessionDeleted: '出欠を記録したレッスンは削除できません。先に休講にしてください。',
-  recurringSessionDeleted: '毎週のレッスンは休講にできますが、削除はできません。',
-};
-
-export const calendarConsequences: Translation<typeof en.calendarConsequences> = {
-  movedSessionReinstated: 'このレッスンは休講中です。{{date}}に移すと休講が取り消されます。',
-  scheduledMakeupsCancelled_other: '振替レッスン{{count}}回が休講になり、日程の再調整が必要になります。',
-  dayOffSessionsReinstated_other: '休講にした{{count}}回が予定に戻ります。',
-  dayOffRemoved: 'このお休みによる休講はなくなります。',
-};

@@ -113,15 +113,3 @@ export const classes: Translation<typeof en.classes> = {
     scheduled: '{{month}}から：{{rate}}',
   },
 };
-
-export const classesErrors: Translation<typeof en.classesErrors> = {
-  classHasHistory: '出欠・月謝・回数券の記録があるため、このクラスは削除できません。',
-  monthBilledPerSession: 'すでに1回ごとに精算したレッスンがあります。月謝は{{date}}以降に開始できます。',
-  monthBilledByFee: 'その月はすでに月謝の対象です。{{date}}以降に変更できます。',
-};
-
-export const classesConsequences: Translation<typeof en.classesConsequences> = {
-  classArchived: '記録は残り、いつでも元に戻せます。',
-  classSessionsRemoved_other: '今後の{{count}}回が予定から外れます。',
-  classDeleted: '{{name}}と、そのすべてのレッスンとメモが削除されます。元に戻せません。',
-};

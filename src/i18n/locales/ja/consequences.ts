@@ -12,4 +12,24 @@ export const consequences: Translation<typeof en.consequences> = {
   invoiceReplaced:
     '{{name}}さんにはこのレッスン（{{amount}}）を請求済みです。{{number}}を無効にし、このレッスンを除いた請求書を発行します。',
   makeupKept: '{{name}}さんの振替は出欠記録済みです。追加レッスンとして残ります。',
+
+  movedSessionReinstated: 'このレッスンは休講中です。{{date}}に移すと休講が取り消されます。',
+  scheduledMakeupsCancelled_other: '振替レッスン{{count}}回が休講になり、日程の再調整が必要になります。',
+  dayOffSessionsReinstated_other: '休講にした{{count}}回が予定に戻ります。',
+  dayOffRemoved: 'このお休みによる休講はなくなります。',
+
+  classArchived: '記録は残り、いつでも元に戻せます。',
+  classSessionsRemoved_other: '今後の{{count}}回が予定から外れます。',
+  classDeleted: '{{name}}と、そのすべてのレッスンとメモが削除されます。元に戻せません。',
+
+  monthlyFeesWaived_other: '月謝{{count}}件（{{amount}}）は今後も請求されません。',
+
+  invoiceNumberRaised: '次の請求書は{{number}}になります。小さい番号には戻せません。',
+
+  studentLeavesClasses_other: '{{name}}は今日から{{count}}件のクラスを外れます。履歴と残高は残ります。',
+  studentErased: '{{name}}の連絡先とメモは完全に消去されます。発行済みの請求書、入金、統計は残ります。',
+  studentFeesDropped: '未請求の月謝{{amount}}は請求されなくなります。',
+  studentSessionsForfeited_other: '支払い済みで未使用の{{count}}回分は失われます。',
+
+  teacherDeleted: '{{name}}さんの連絡先とメモを削除します。クラスとレッスンは講師なしで残ります。',
 };

@@ -51,7 +51,3 @@ export const csvExports: Translation<typeof en.csvExports> = {
   },
   activeStatus: '在籍',
 };
-
-export const csvExportsErrors: Translation<typeof en.csvExportsErrors> = {};
-
-export const csvExportsConsequences: Translation<typeof en.csvExportsConsequences> = {};

@@ -103,12 +103,3 @@ export const documents: Translation<typeof en.documents> = {
     itemName: '問題集',
   },
 };
-
-export const documentsErrors: Translation<typeof en.documentsErrors> = {
-  receiptNeedsPaidInvoice: 'この請求書はまだ全額入金されていません。領収書は入金ごとに発行できます。',
-  reminderNeedsAmountDue: 'この請求書に未納額はありません。',
-  brandingImageUnreadable:
-    'ロゴまたはQR画像を読み込めませんでした。設定の「書類のデザイン」で選び直してください。',
-};
-
-export const documentsConsequences: Translation<typeof en.documentsConsequences> = {};

@@ -43,11 +43,3 @@ export const expenses: Translation<typeof en.expenses> = {
     utilities: '光熱費',
   },
 };
-
-export const expensesErrors: Translation<typeof en.expensesErrors> = {
-  photoAccessDenied:
-    '写真へのアクセスが許可されていません。画像を追加するには、端末の設定で許可してください。',
-  imagePickFailed: '画像を追加できませんでした。別の画像を試すか、空き容量を確認してください。',
-};
-
-export const expensesConsequences: Translation<typeof en.expensesConsequences> = {};

@@ -27,9 +27,3 @@ export const families: Translation<typeof en.families> = {
     saved: '{{amount}}の入金を記録しました',
   },
 };
-
-export const familiesErrors: Translation<typeof en.familiesErrors> = {
-  siblingRequired: '別の生徒を選んでください。',
-};
-
-export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};

@@ -29,7 +29,3 @@ export const lock: Translation<typeof en.lock> = {
   changed: 'パスコードを変更しました',
   saveFailed: '端末に保存できませんでした。再試行してください。',
 };
-
-export const lockErrors: Translation<typeof en.lockErrors> = {};
-
-export const lockConsequences: Translation<typeof en.lockConsequences> = {};

@@ -34,9 +34,3 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
     hint: 'この月の下書きや月謝はありません。',
   },
 };
-
-export const monthEndErrors: Translation<typeof en.monthEndErrors> = {};
-
-export const monthEndConsequences: Translation<typeof en.monthEndConsequences> = {
-  monthlyFeesWaived_other: '月謝{{count}}件（{{amount}}）は今後も請求されません。',
-};

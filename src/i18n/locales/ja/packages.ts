@@ -53,9 +53,3 @@ export const packages: Translation<typeof en.packages> = {
     noLessons: 'まだ使用していません。',
   },
 };
-
-export const packagesErrors: Translation<typeof en.packagesErrors> = {
-  expiryTooEarly: '購入日または最終使用日の{{date}}以降を選んでください。',
-};
-
-export const packagesConsequences: Translation<typeof en.packagesConsequences> = {};

@@ -34,7 +34,3 @@ export const payments: Translation<typeof en.payments> = {
     credit: '{{name}}さんの繰越金は{{amount}}になります。',
   },
 };
-
-export const paymentsErrors: Translation<typeof en.paymentsErrors> = {};
-
-export const paymentsConsequences: Translation<typeof en.paymentsConsequences> = {};

@@ -49,9 +49,3 @@ export const planner: Translation<typeof en.planner> = {
     deleted: '計画を削除しました',
   },
 };
-
-export const plannerErrors: Translation<typeof en.plannerErrors> = {
-  planDateRequired: '時刻や通知には日付が必要です。',
-};
-
-export const plannerConsequences: Translation<typeof en.plannerConsequences> = {};

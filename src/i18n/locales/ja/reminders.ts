@@ -29,9 +29,3 @@ export const reminders: Translation<typeof en.reminders> = {
     body: 'アプリを開くと次の通知が設定されます。',
   },
 };
-
-export const remindersErrors: Translation<typeof en.remindersErrors> = {
-  notificationsFailed: '通知の設定を開けませんでした。',
-};
-
-export const remindersConsequences: Translation<typeof en.remindersConsequences> = {};

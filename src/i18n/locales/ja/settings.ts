@@ -119,18 +119,3 @@ export const settings: Translation<typeof en.settings> = {
     },
   },
 };
-
-export const settingsErrors: Translation<typeof en.settingsErrors> = {
-  invalidPaymentTerm: '0〜365日で入力してください。',
-  invalidInvoiceNumber: '1〜99,999,999の数字だけで入力してください。',
-  invoiceNumberTooLow: '番号は減らせません。{{number}}以上を入力してください。',
-  invalidIban: 'IBANが正しくありません。入力内容を確認してください。',
-  ibanOutsideSepa: 'SEPA圏外のIBANです。自分のQR画像を使ってください。',
-  invalidBic: '8文字または11文字のBICを入力するか、空欄にしてください。',
-  invalidBankAccountNumber: '4〜19桁の英数字で口座番号を入力してください。',
-  accountHolderTooLong: '70文字以内で入力してください。',
-};
-
-export const settingsConsequences: Translation<typeof en.settingsConsequences> = {
-  invoiceNumberRaised: '次の請求書は{{number}}になります。小さい番号には戻せません。',
-};

@@ -56,7 +56,3 @@ export const statistics: Translation<typeof en.statistics> = {
   quarterLabel: '{{year}}年Q{{quarter}}',
   figuresTitle: '収入・経費・収支',
 };
-
-export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};
-
-export const statisticsConsequences: Translation<typeof en.statisticsConsequences> = {};

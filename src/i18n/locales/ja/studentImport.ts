@@ -65,14 +65,3 @@ export const studentImport: Translation<typeof en.studentImport> = {
   submit_other: '{{count}}人を取り込む',
   imported_other: '{{count}}人を取り込みました',
 };
-
-export const studentImportErrors: Translation<typeof en.studentImportErrors> = {
-  csvFileTooLarge: 'ファイルが5 MBを超えています。名簿を分けて保存してください。',
-  csvTooManyRows: 'ファイルが5,000行を超えています。名簿を分けて保存してください。',
-  csvNotUtf8:
-    'UTF-8 の CSV ファイルではありません。Excel の「名前を付けて保存」で「CSV UTF-8」を選び、そのファイルを選択してください。',
-  csvEmpty: 'このファイルには生徒が入っていません。',
-  csvReadFailed: 'ファイルを開けませんでした。端末にコピーを保存して、もう一度お試しください。',
-};
-
-export const studentImportConsequences: Translation<typeof en.studentImportConsequences> = {};

@@ -95,16 +95,3 @@ export const students: Translation<typeof en.students> = {
     },
   },
 };
-
-export const studentsErrors: Translation<typeof en.studentsErrors> = {
-  studentHasDebt: '{{name}}には{{amount}}の未納があるため、削除できません。',
-  studentHasCredit: '{{name}}には{{amount}}の繰越金があるため、返金するまで削除できません。',
-  studentHasDraft: '{{name}}には請求書の下書きがあるため、精算するか取り消すまで削除できません。',
-};
-
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
-  studentLeavesClasses_other: '{{name}}は今日から{{count}}件のクラスを外れます。履歴と残高は残ります。',
-  studentErased: '{{name}}の連絡先とメモは完全に消去されます。発行済みの請求書、入金、統計は残ります。',
-  studentFeesDropped: '未請求の月謝{{amount}}は請求されなくなります。',
-  studentSessionsForfeited_other: '支払い済みで未使用の{{count}}回分は失われます。',
-};

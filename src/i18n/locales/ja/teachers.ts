@@ -53,12 +53,3 @@ export const teachers: Translation<typeof en.teachers> = {
   deleteTitle: 'この講師を削除しますか？',
   archiveInsteadTitle: 'アーカイブしますか？',
 };
-
-export const teachersErrors: Translation<typeof en.teachersErrors> = {
-  teacherHasTaught: '{{name}}さんには担当したレッスンがあるため、削除できません。アーカイブはできます。',
-  teacherPayIsZero: 'この月に記録できる報酬はありません。',
-};
-
-export const teachersConsequences: Translation<typeof en.teachersConsequences> = {
-  teacherDeleted: '{{name}}さんの連絡先とメモを削除します。クラスとレッスンは講師なしで残ります。',
-};

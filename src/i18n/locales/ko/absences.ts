@@ -54,7 +54,3 @@ export const absences: Translation<typeof en.absences> = {
     scheduled: '{{date}}에 보강을 잡았어요',
   },
 };
-
-export const absencesErrors: Translation<typeof en.absencesErrors> = {};
-
-export const absencesConsequences: Translation<typeof en.absencesConsequences> = {};

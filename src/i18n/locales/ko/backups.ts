@@ -86,24 +86,3 @@ export const backups: Translation<typeof en.backups> = {
     retryFailed: '아직 열 수 없어요.',
   },
 };
-
-export const backupsErrors: Translation<typeof en.backupsErrors> = {
-  backupEmpty: '빈 파일이에요. 백업을 다시 내보낸 뒤 새 파일을 선택하세요.',
-  backupForeign: 'Chalkbook 백업 파일이 아니에요. ‘백업하고 내보내기’로 만든 파일을 선택하세요.',
-  backupTooNew: '더 새로운 버전의 Chalkbook에서 만든 백업이에요. 앱을 업데이트한 뒤 복원하세요.',
-  backupIncomplete: '백업의 일부가 빠져 있어요. 복사나 다운로드가 끝나지 않았을 수 있어요.',
-  backupCorrupt: '백업이 손상되어 읽을 수 없어요. 다른 백업을 사용해 보세요.',
-  backupDuplicateRecord: '백업이 손상되었어요. 같은 기록이 두 번 들어 있어요. 다른 백업을 사용해 보세요.',
-  backupMissingRecord: '백업이 손상되었어요. 필요한 학생 등의 기록이 없어요. 다른 백업을 사용해 보세요.',
-  backupInconsistent:
-    '백업이 손상되었어요. 출석, 청구서, 납부 내역이 맞지 않아요. 다른 백업을 사용해 보세요.',
-  backupInvalidImage: '백업이 손상되었어요. 올바르지 않은 이미지가 있어요. 다른 백업을 사용해 보세요.',
-  backupTooLarge: '2GB가 넘는 파일은 Chalkbook 백업이 아니에요.',
-  backupSizeExceeded: '백업이 2GB를 넘어요. 오래된 영수증 사진을 지운 뒤 다시 시도하세요.',
-  backupNotVerified: '새 백업이 검사를 통과하지 못해 보관하지 않았어요. 이전 백업은 그대로예요.',
-  backupInterrupted: '백업하는 동안 데이터가 계속 바뀌었어요. 다시 시도하세요.',
-  backupUnreadable: '파일을 열지 못했어요. 휴대폰에 먼저 저장한 뒤 다시 선택하세요.',
-  backupFileMissing: '이 백업 파일이 휴대폰에 없어요.',
-};
-
-export const backupsConsequences: Translation<typeof en.backupsConsequences> = {};

@@ -59,19 +59,3 @@ export const calendar: Translation<typeof en.calendar> = {
     removed: '휴무일을 제거했어요',
   },
 };
-
-export const calendarErrors: Translation<typeof en.calendarErrors> = {
-  sessionNeedsStudent: '학생을 한 명 이상 선택하세요.',
-  markedSessionMoved: '출석을 체크한 수업은 날짜를 바꿀 수 없어요. 먼저 출석 체크를 지우세요.',
-  markedSessionRepriced: '출석을 체크한 수업은 금액을 바꿀 수 없어요. 먼저 출석 체크를 지우세요.',
-  markedStudentRemoved: '{{name}} 학생은 출석이 체크되어 있어요. 먼저 지우세요.',
-  markedSessionDeleted: '출석을 체크한 수업은 삭제할 수 없어요. 먼저 휴강하세요.',
-  recurringSessionDeleted: '정기 수업은 휴강할 수 있지만 삭제할 수는 없어요.',
-};
-
-export const calendarConsequences: Translation<typeof en.calendarConsequences> = {
-  movedSessionReinstated: '휴강한 수업이에요. {{date}}(으)로 옮기면 휴강이 취소돼요.',
-  scheduledMakeupsCancelled_other: '보강 {{count}}회가 취소되어 날짜를 다시 잡아야 해요.',
-  dayOffSessionsReinstated_other: '휴강했던 수업 {{count}}회가 일정에 다시 들어가요.',
-  dayOffRemoved: '이 휴무일로 인한 휴강이 더 이상 적용되지 않아요.',
-};

@@ -113,15 +113,3 @@ export const classes: Translation<typeof en.classes> = {
     scheduled: '{{month}}부터: {{rate}}',
   },
 };
-
-export const classesErrors: Translation<typeof en.classesErrors> = {
-  classHasHistory: '출석, 수강료 또는 수강권 기록이 있어 삭제할 수 없어요.',
-  monthBilledPerSession: '이미 회당으로 정산한 수업이 있어요. 월 수강료는 {{date}}부터 적용할 수 있어요.',
-  monthBilledByFee: '그달은 이미 월 수강료가 적용됐어요. {{date}}부터 바꿀 수 있어요.',
-};
-
-export const classesConsequences: Translation<typeof en.classesConsequences> = {
-  classArchived: '기록은 남고 언제든 보관을 해제할 수 있어요.',
-  classSessionsRemoved_other: '예정된 수업 {{count}}회가 일정에서 빠져요.',
-  classDeleted: '{{name}} 수업과 모든 회차, 메모가 삭제돼요. 되돌릴 수 없어요.',
-};

@@ -102,11 +102,3 @@ export const documents: Translation<typeof en.documents> = {
     itemName: '교재',
   },
 };
-
-export const documentsErrors: Translation<typeof en.documentsErrors> = {
-  receiptNeedsPaidInvoice: '아직 완납되지 않은 청구서예요. 영수증은 납부 건별로 발행할 수 있어요.',
-  reminderNeedsAmountDue: '이 청구서에는 미납액이 없어요.',
-  brandingImageUnreadable: '로고나 QR 이미지를 읽을 수 없어요. 설정의 브랜딩에서 다시 선택해 주세요.',
-};
-
-export const documentsConsequences: Translation<typeof en.documentsConsequences> = {};

@@ -39,4 +39,70 @@ export const errors: Translation<typeof en.errors> = {
   makeupAlreadyMarked: '보강 출석이 이미 기록됐어요. 그 기록을 먼저 지워 주세요.',
   makeupUnavailable: '그 보강은 취소됐어요.',
   studentAlreadyInMakeup: '이 학생은 이미 그 보강에 들어 있어요.',
+
+  backupEmpty: '빈 파일이에요. 백업을 다시 내보낸 뒤 새 파일을 선택하세요.',
+  backupForeign: 'Chalkbook 백업 파일이 아니에요. ‘백업하고 내보내기’로 만든 파일을 선택하세요.',
+  backupTooNew: '더 새로운 버전의 Chalkbook에서 만든 백업이에요. 앱을 업데이트한 뒤 복원하세요.',
+  backupIncomplete: '백업의 일부가 빠져 있어요. 복사나 다운로드가 끝나지 않았을 수 있어요.',
+  backupCorrupt: '백업이 손상되어 읽을 수 없어요. 다른 백업을 사용해 보세요.',
+  backupDuplicateRecord: '백업이 손상되었어요. 같은 기록이 두 번 들어 있어요. 다른 백업을 사용해 보세요.',
+  backupMissingRecord: '백업이 손상되었어요. 필요한 학생 등의 기록이 없어요. 다른 백업을 사용해 보세요.',
+  backupInconsistent:
+    '백업이 손상되었어요. 출석, 청구서, 납부 내역이 맞지 않아요. 다른 백업을 사용해 보세요.',
+  backupInvalidImage: '백업이 손상되었어요. 올바르지 않은 이미지가 있어요. 다른 백업을 사용해 보세요.',
+  backupTooLarge: '2GB가 넘는 파일은 Chalkbook 백업이 아니에요.',
+  backupSizeExceeded: '백업이 2GB를 넘어요. 오래된 영수증 사진을 지운 뒤 다시 시도하세요.',
+  backupNotVerified: '새 백업이 검사를 통과하지 못해 보관하지 않았어요. 이전 백업은 그대로예요.',
+  backupInterrupted: '백업하는 동안 데이터가 계속 바뀌었어요. 다시 시도하세요.',
+  backupUnreadable: '파일을 열지 못했어요. 휴대폰에 먼저 저장한 뒤 다시 선택하세요.',
+  backupFileMissing: '이 백업 파일이 휴대폰에 없어요.',
+
+  sessionNeedsStudent: '학생을 한 명 이상 선택하세요.',
+  markedSessionMoved: '출석을 체크한 수업은 날짜를 바꿀 수 없어요. 먼저 출석 체크를 지우세요.',
+  markedSessionRepriced: '출석을 체크한 수업은 금액을 바꿀 수 없어요. 먼저 출석 체크를 지우세요.',
+  markedStudentRemoved: '{{name}} 학생은 출석이 체크되어 있어요. 먼저 지우세요.',
+  markedSessionDeleted: '출석을 체크한 수업은 삭제할 수 없어요. 먼저 휴강하세요.',
+  recurringSessionDeleted: '정기 수업은 휴강할 수 있지만 삭제할 수는 없어요.',
+
+  classHasHistory: '출석, 수강료 또는 수강권 기록이 있어 삭제할 수 없어요.',
+  monthBilledPerSession: '이미 회당으로 정산한 수업이 있어요. 월 수강료는 {{date}}부터 적용할 수 있어요.',
+  monthBilledByFee: '그달은 이미 월 수강료가 적용됐어요. {{date}}부터 바꿀 수 있어요.',
+
+  receiptNeedsPaidInvoice: '아직 완납되지 않은 청구서예요. 영수증은 납부 건별로 발행할 수 있어요.',
+  reminderNeedsAmountDue: '이 청구서에는 미납액이 없어요.',
+  brandingImageUnreadable: '로고나 QR 이미지를 읽을 수 없어요. 설정의 브랜딩에서 다시 선택해 주세요.',
+
+  photoAccessDenied: '사진 접근이 허용되지 않았어요. 이미지를 추가하려면 휴대폰 설정에서 허용해 주세요.',
+  imagePickFailed: '이미지를 추가하지 못했어요. 다른 이미지를 선택하거나 저장 공간을 확인해 주세요.',
+
+  siblingRequired: '다른 학생을 선택해 주세요.',
+
+  expiryTooEarly: '구매일 또는 마지막 사용일인 {{date}} 이후로 선택해 주세요.',
+
+  planDateRequired: '시간이나 알림에는 날짜가 필요해요.',
+
+  notificationsFailed: '알림 설정을 열 수 없어요.',
+
+  invalidPaymentTerm: '0~365일 사이로 입력해 주세요.',
+  invalidInvoiceNumber: '1~99,999,999 사이의 숫자만 입력해 주세요.',
+  invoiceNumberTooLow: '번호는 올릴 수만 있어요. {{number}} 이상을 입력해 주세요.',
+  invalidIban: '올바른 IBAN이 아니에요. 오타가 없는지 확인해 주세요.',
+  ibanOutsideSepa: 'SEPA 지역 밖의 IBAN이에요. 내 QR 이미지를 사용해 주세요.',
+  invalidBic: '8자 또는 11자의 BIC를 입력하거나 비워 두세요.',
+  invalidBankAccountNumber: '계좌번호를 숫자나 영문 4~19자로 입력해 주세요.',
+  accountHolderTooLong: '70자 이내로 입력해 주세요.',
+
+  csvFileTooLarge: '파일이 5MB를 넘어요. 명단을 여러 파일로 나눠 주세요.',
+  csvTooManyRows: '파일이 5,000행을 넘어요. 명단을 여러 파일로 나눠 주세요.',
+  csvNotUtf8:
+    'UTF-8 CSV 파일이 아니에요. Excel의 ‘다른 이름으로 저장’에서 “CSV UTF-8”을 고른 뒤 그 파일을 선택해 주세요.',
+  csvEmpty: '이 파일에는 학생이 없어요.',
+  csvReadFailed: '파일을 열지 못했어요. 휴대폰에 사본을 저장한 뒤 다시 시도해 주세요.',
+
+  studentHasDebt: '{{name}} 학생은 미납 {{amount}}이(가) 있어 삭제할 수 없어요.',
+  studentHasCredit: '{{name}} 학생은 이월 금액 {{amount}}을(를) 환불해야 삭제할 수 있어요.',
+  studentHasDraft: '{{name}} 학생은 청구서 초안을 정산하거나 없애야 삭제할 수 있어요.',
+
+  teacherHasTaught: '{{name}} 강사는 진행한 수업이 있어 삭제할 수 없고 보관만 할 수 있어요.',
+  teacherPayIsZero: '이 달에는 기록할 강사료가 없어요.',
 };

@@ -43,10 +43,3 @@ export const expenses: Translation<typeof en.expenses> = {
     utilities: '공과금',
   },
 };
-
-export const expensesErrors: Translation<typeof en.expensesErrors> = {
-  photoAccessDenied: '사진 접근이 허용되지 않았어요. 이미지를 추가하려면 휴대폰 설정에서 허용해 주세요.',
-  imagePickFailed: '이미지를 추가하지 못했어요. 다른 이미지를 선택하거나 저장 공간을 확인해 주세요.',
-};
-
-export const expensesConsequences: Translation<typeof en.expensesConsequences> = {};

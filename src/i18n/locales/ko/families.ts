@@ -27,9 +27,3 @@ export const families: Translation<typeof en.families> = {
     saved: '{{amount}} 납부를 기록했어요',
   },
 };
-
-export const familiesErrors: Translation<typeof en.familiesErrors> = {
-  siblingRequired: '다른 학생을 선택해 주세요.',
-};
-
-export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};

@@ -92,7 +92,3 @@ export const invoices: Translation<typeof en.invoices> = {
     },
   },
 };
-
-export const invoicesErrors: Translation<typeof en.invoicesErrors> = {};
-
-export const invoicesConsequences: Translation<typeof en.invoicesConsequences> = {};

@@ -29,7 +29,3 @@ export const lock: Translation<typeof en.lock> = {
   changed: '암호를 변경했어요',
   saveFailed: '휴대폰에 저장하지 못했어요. 다시 시도해 주세요.',
 };
-
-export const lockErrors: Translation<typeof en.lockErrors> = {};
-
-export const lockConsequences: Translation<typeof en.lockConsequences> = {};

@@ -34,9 +34,3 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
     hint: '이 달에는 초안이나 월 수강료가 없어요.',
   },
 };
-
-export const monthEndErrors: Translation<typeof en.monthEndErrors> = {};
-
-export const monthEndConsequences: Translation<typeof en.monthEndConsequences> = {
-  monthlyFeesWaived_other: '월 수강료 {{count}}건({{amount}})은 앞으로도 청구되지 않아요.',
-};

@@ -53,9 +53,3 @@ export const packages: Translation<typeof en.packages> = {
     noLessons: '아직 사용한 수업이 없어요.',
   },
 };
-
-export const packagesErrors: Translation<typeof en.packagesErrors> = {
-  expiryTooEarly: '구매일 또는 마지막 사용일인 {{date}} 이후로 선택해 주세요.',
-};
-
-export const packagesConsequences: Translation<typeof en.packagesConsequences> = {};

@@ -34,7 +34,3 @@ export const payments: Translation<typeof en.payments> = {
     credit: '{{name}} 학생의 이월 금액: {{amount}}',
   },
 };
-
-export const paymentsErrors: Translation<typeof en.paymentsErrors> = {};
-
-export const paymentsConsequences: Translation<typeof en.paymentsConsequences> = {};

@@ -49,9 +49,3 @@ export const planner: Translation<typeof en.planner> = {
     deleted: '계획을 삭제했어요',
   },
 };
-
-export const plannerErrors: Translation<typeof en.plannerErrors> = {
-  planDateRequired: '시간이나 알림에는 날짜가 필요해요.',
-};
-
-export const plannerConsequences: Translation<typeof en.plannerConsequences> = {};

@@ -29,9 +29,3 @@ export const reminders: Translation<typeof en.reminders> = {
     body: '앱을 열면 다음 알림이 설정돼요.',
   },
 };
-
-export const remindersErrors: Translation<typeof en.remindersErrors> = {
-  notificationsFailed: '알림 설정을 열 수 없어요.',
-};
-
-export const remindersConsequences: Translation<typeof en.remindersConsequences> = {};

@@ -72,7 +72,3 @@ export const sessions: Translation<typeof en.sessions> = {
     line: '{{label}}: {{value}}',
   },
 };
-
-export const sessionsErrors: Translation<typeof en.sessionsErrors> = {};
-
-export const sessionsConsequences: Translation<typeof en.sessionsConsequences> = {};

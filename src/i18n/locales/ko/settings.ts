@@ -118,18 +118,3 @@ export const settings: Translation<typeof en.settings> = {
     },
   },
 };
-
-export const settingsErrors: Translation<typeof en.settingsErrors> = {
-  invalidPaymentTerm: '0~365일 사이로 입력해 주세요.',
-  invalidInvoiceNumber: '1~99,999,999 사이의 숫자만 입력해 주세요.',
-  invoiceNumberTooLow: '번호는 올릴 수만 있어요. {{number}} 이상을 입력해 주세요.',
-  invalidIban: '올바른 IBAN이 아니에요. 오타가 없는지 확인해 주세요.',
-  ibanOutsideSepa: 'SEPA 지역 밖의 IBAN이에요. 내 QR 이미지를 사용해 주세요.',
-  invalidBic: '8자 또는 11자의 BIC를 입력하거나 비워 두세요.',
-  invalidBankAccountNumber: '계좌번호를 숫자나 영문 4~19자로 입력해 주세요.',
-  accountHolderTooLong: '70자 이내로 입력해 주세요.',
-};
-
-export const settingsConsequences: Translation<typeof en.settingsConsequences> = {
-  invoiceNumberRaised: '다음 청구서 번호는 {{number}}입니다. 더 낮은 번호로는 되돌릴 수 없어요.',
-};

@@ -56,7 +56,3 @@ export const statistics: Translation<typeof en.statistics> = {
   quarterLabel: '{{year}}년Q{{quarter}}',
   figuresTitle: '수입·지출·순수익',
 };
-
-export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};
-
-export const statisticsConsequences: Translation<typeof en.statisticsConsequences> = {};

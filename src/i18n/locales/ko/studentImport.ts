@@ -65,14 +65,3 @@ export const studentImport: Translation<typeof en.studentImport> = {
   submit_other: '{{count}}명 가져오기',
   imported_other: '{{count}}명을 가져왔어요',
 };
-
-export const studentImportErrors: Translation<typeof en.studentImportErrors> = {
-  csvFileTooLarge: '파일이 5MB를 넘어요. 명단을 여러 파일로 나눠 주세요.',
-  csvTooManyRows: '파일이 5,000행을 넘어요. 명단을 여러 파일로 나눠 주세요.',
-  csvNotUtf8:
-    'UTF-8 CSV 파일이 아니에요. Excel의 ‘다른 이름으로 저장’에서 “CSV UTF-8”을 고른 뒤 그 파일을 선택해 주세요.',
-  csvEmpty: '이 파일에는 학생이 없어요.',
-  csvReadFailed: '파일을 열지 못했어요. 휴대폰에 사본을 저장한 뒤 다시 시도해 주세요.',
-};
-
-export const studentImportConsequences: Translation<typeof en.studentImportConsequences> = {};

@@ -95,16 +95,3 @@ export const students: Translation<typeof en.students> = {
     },
   },
 };
-
-export const studentsErrors: Translation<typeof en.studentsErrors> = {
-  studentHasDebt: '{{name}} 학생은 미납 {{amount}}이(가) 있어 삭제할 수 없어요.',
-  studentHasCredit: '{{name}} 학생은 이월 금액 {{amount}}을(를) 환불해야 삭제할 수 있어요.',
-  studentHasDraft: '{{name}} 학생은 청구서 초안을 정산하거나 없애야 삭제할 수 있어요.',
-};
-
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
-  studentLeavesClasses_other: '{{name}} 학생이 오늘부터 수업 {{count}}개에서 빠져요. 기록과 잔액은 남아요.',
-  studentErased: '{{name}} 학생의 연락처와 메모가 영구히 지워져요. 발행한 청구서, 납부 내역, 통계는 남아요.',
-  studentFeesDropped: '아직 청구하지 않은 월 수강료 {{amount}}도 청구되지 않아요.',
-  studentSessionsForfeited_other: '결제했지만 사용하지 않은 {{count}}회가 사라져요.',
-};

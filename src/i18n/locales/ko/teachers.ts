@@ -53,12 +53,3 @@ export const teachers: Translation<typeof en.teachers> = {
   deleteTitle: '이 강사를 삭제할까요?',
   archiveInsteadTitle: '대신 보관할까요?',
 };
-
-export const teachersErrors: Translation<typeof en.teachersErrors> = {
-  teacherHasTaught: '{{name}} 강사는 진행한 수업이 있어 삭제할 수 없고 보관만 할 수 있어요.',
-  teacherPayIsZero: '이 달에는 기록할 강사료가 없어요.',
-};
-
-export const teachersConsequences: Translation<typeof en.teachersConsequences> = {
-  teacherDeleted: '{{name}} 강사의 연락처와 메모가 삭제돼요. 수업은 강사 없이 남아요.',
-};

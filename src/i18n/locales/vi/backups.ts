@@ -86,27 +86,3 @@ export const backups: Translation<typeof en.backups> = {
     retryFailed: 'Vẫn chưa mở được.',
   },
 };
-
-export const backupsErrors: Translation<typeof en.backupsErrors> = {
-  backupEmpty: 'Tệp này trống. Hãy xuất lại bản sao lưu rồi chọn tệp mới.',
-  backupForeign: 'Tệp này không phải bản sao lưu Chalkbook. Hãy chọn tệp được tạo bằng “Sao lưu và xuất”.',
-  backupTooNew:
-    'Bản sao lưu này được tạo bằng phiên bản Chalkbook mới hơn. Hãy cập nhật ứng dụng để khôi phục.',
-  backupIncomplete: 'Bản sao lưu bị thiếu một phần. Có thể tệp chưa được sao chép hoặc tải xong.',
-  backupCorrupt: 'Bản sao lưu bị hỏng, không đọc được. Hãy thử bản khác.',
-  backupDuplicateRecord: 'Bản sao lưu bị hỏng: có mục bị trùng. Hãy thử bản khác.',
-  backupMissingRecord:
-    'Bản sao lưu bị hỏng: có nhắc đến học sinh hoặc mục không có trong tệp. Hãy thử bản khác.',
-  backupInconsistent:
-    'Bản sao lưu bị hỏng: điểm danh, phiếu học phí và khoản thu không khớp nhau. Hãy thử bản khác.',
-  backupInvalidImage: 'Bản sao lưu bị hỏng: có hình ảnh không hợp lệ. Hãy thử bản khác.',
-  backupTooLarge: 'Tệp này lớn hơn 2 GB, vượt quá mọi bản sao lưu Chalkbook.',
-  backupSizeExceeded: 'Bản sao lưu sẽ vượt quá 2 GB. Hãy gỡ bớt ảnh biên lai cũ rồi thử lại.',
-  backupNotVerified:
-    'Bản sao lưu mới không qua bước kiểm tra nên không được giữ. Các bản trước vẫn còn nguyên.',
-  backupInterrupted: 'Sổ liên tục thay đổi trong lúc sao lưu. Hãy thử lại.',
-  backupUnreadable: 'Không mở được tệp này. Hãy lưu tệp vào máy trước rồi chọn lại.',
-  backupFileMissing: 'Tệp của bản sao lưu này không còn trên máy.',
-};
-
-export const backupsConsequences: Translation<typeof en.backupsConsequences> = {};

@@ -60,19 +60,3 @@ export const calendar: Translation<typeof en.calendar> = {
     removed: 'Đã gỡ ngày nghỉ',
   },
 };
-
-export const calendarErrors: Translation<typeof en.calendarErrors> = {
-  sessionNeedsStudent: 'Chọn ít nhất một học sinh.',
-  markedSessionMoved: 'Buổi đã điểm danh không thể đổi ngày. Hãy xoá điểm danh trước.',
-  markedSessionRepriced: 'Buổi đã điểm danh không thể đổi giá. Hãy xoá điểm danh trước.',
-  markedStudentRemoved: '{{name}} đã được điểm danh. Hãy xoá điểm danh trước.',
-  markedSessionDeleted: 'Không thể xoá buổi đã điểm danh. Hãy huỷ buổi trước.',
-  recurringSessionDeleted: 'Buổi hằng tuần chỉ có thể huỷ, không thể xoá.',
-};
-
-export const calendarConsequences: Translation<typeof en.calendarConsequences> = {
-  movedSessionReinstated: 'Buổi này đang bị huỷ. Chuyển sang {{date}} sẽ khôi phục buổi học.',
-  scheduledMakeupsCancelled_other: '{{count}} buổi học bù bị huỷ và cần xếp lịch lại.',
-  dayOffSessionsReinstated_other: '{{count}} buổi đã huỷ sẽ được khôi phục.',
-  dayOffRemoved: 'Ngày nghỉ này sẽ không còn huỷ các buổi hằng tuần.',
-};

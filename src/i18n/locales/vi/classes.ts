@@ -113,15 +113,3 @@ export const classes: Translation<typeof en.classes> = {
     scheduled: 'Từ {{month}}: {{rate}}',
   },
 };
-
-export const classesErrors: Translation<typeof en.classesErrors> = {
-  classHasHistory: 'Lớp này đã có điểm danh, học phí hoặc gói nên không thể xoá.',
-  monthBilledPerSession: 'Đã có buổi được tính phí riêng. Học phí tháng có thể áp dụng từ {{date}} trở đi.',
-  monthBilledByFee: 'Tháng đó đã tính học phí tháng. Thay đổi có thể áp dụng từ {{date}} trở đi.',
-};
-
-export const classesConsequences: Translation<typeof en.classesConsequences> = {
-  classArchived: 'Lớp vẫn giữ lịch sử và bạn có thể khôi phục bất cứ lúc nào.',
-  classSessionsRemoved_other: '{{count}} buổi sắp tới sẽ bị gỡ khỏi lịch.',
-  classDeleted: '{{name}} sẽ bị xoá cùng mọi buổi học và ghi chú. Không thể hoàn tác.',
-};

@@ -11,4 +11,26 @@ export const consequences: Translation<typeof en.consequences> = {
   invoiceReplaced:
     'Buổi này ({{amount}}) đã nằm trong phiếu của {{name}}. Phiếu {{number}} sẽ bị huỷ và thay bằng phiếu không có buổi này.',
   makeupKept: '{{name}} đã được điểm danh ở buổi học bù. Buổi đó được giữ lại như buổi học thêm.',
+
+  movedSessionReinstated: 'Buổi này đang bị huỷ. Chuyển sang {{date}} sẽ khôi phục buổi học.',
+  scheduledMakeupsCancelled_other: '{{count}} buổi học bù bị huỷ và cần xếp lịch lại.',
+  dayOffSessionsReinstated_other: '{{count}} buổi đã huỷ sẽ được khôi phục.',
+  dayOffRemoved: 'Ngày nghỉ này sẽ không còn huỷ các buổi hằng tuần.',
+
+  classArchived: 'Lớp vẫn giữ lịch sử và bạn có thể khôi phục bất cứ lúc nào.',
+  classSessionsRemoved_other: '{{count}} buổi sắp tới sẽ bị gỡ khỏi lịch.',
+  classDeleted: '{{name}} sẽ bị xoá cùng mọi buổi học và ghi chú. Không thể hoàn tác.',
+
+  monthlyFeesWaived_other: '{{count}} khoản học phí tháng, tổng {{amount}}, sẽ không được thu nữa.',
+
+  invoiceNumberRaised: 'Phiếu tiếp theo sẽ là {{number}}. Bạn không thể quay lại số nhỏ hơn.',
+
+  studentLeavesClasses_other: '{{name}} rời {{count}} lớp từ hôm nay. Lịch sử và số dư vẫn được giữ.',
+  studentErased:
+    'Thông tin liên hệ và ghi chú của {{name}} sẽ bị xoá vĩnh viễn. Phiếu đã gửi, các khoản thu và thống kê vẫn được giữ.',
+  studentFeesDropped: '{{amount}} học phí tháng chưa lập phiếu sẽ không được thu nữa.',
+  studentSessionsForfeited_other: '{{count}} buổi đã đóng nhưng chưa dùng sẽ bị mất.',
+
+  teacherDeleted:
+    'Liên hệ và ghi chú của {{name}} sẽ bị xoá. Các lớp và buổi học vẫn còn nhưng không có giáo viên.',
 };

@@ -51,7 +51,3 @@ export const csvExports: Translation<typeof en.csvExports> = {
   },
   activeStatus: 'Đang học',
 };
-
-export const csvExportsErrors: Translation<typeof en.csvExportsErrors> = {};
-
-export const csvExportsConsequences: Translation<typeof en.csvExportsConsequences> = {};

@@ -92,7 +92,3 @@ export const dashboard: Translation<typeof en.dashboard> = {
     },
   },
 };
-
-export const dashboardErrors: Translation<typeof en.dashboardErrors> = {};
-
-export const dashboardConsequences: Translation<typeof en.dashboardConsequences> = {};

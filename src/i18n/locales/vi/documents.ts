@@ -102,11 +102,3 @@ export const documents: Translation<typeof en.documents> = {
     itemName: 'Sách bài tập',
   },
 };
-
-export const documentsErrors: Translation<typeof en.documentsErrors> = {
-  receiptNeedsPaidInvoice: 'Phiếu này chưa đóng đủ. Mỗi lần đóng tiền đều có phiếu thu riêng.',
-  reminderNeedsAmountDue: 'Phiếu này không còn khoản nào phải đóng.',
-  brandingImageUnreadable: 'Không đọc được logo hoặc ảnh QR. Hãy chọn lại trong Cài đặt, mục Thương hiệu.',
-};
-
-export const documentsConsequences: Translation<typeof en.documentsConsequences> = {};

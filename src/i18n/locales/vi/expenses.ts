@@ -43,10 +43,3 @@ export const expenses: Translation<typeof en.expenses> = {
     utilities: 'Điện nước',
   },
 };
-
-export const expensesErrors: Translation<typeof en.expensesErrors> = {
-  photoAccessDenied: 'Chalkbook chưa được phép xem ảnh. Hãy cấp quyền trong cài đặt điện thoại để thêm ảnh.',
-  imagePickFailed: 'Không thêm được ảnh này. Hãy thử ảnh khác và kiểm tra dung lượng trống.',
-};
-
-export const expensesConsequences: Translation<typeof en.expensesConsequences> = {};

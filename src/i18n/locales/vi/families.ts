@@ -27,9 +27,3 @@ export const families: Translation<typeof en.families> = {
     saved: 'Đã ghi nhận {{amount}}',
   },
 };
-
-export const familiesErrors: Translation<typeof en.familiesErrors> = {
-  siblingRequired: 'Hãy chọn một học sinh khác làm anh chị em.',
-};
-
-export const familiesConsequences: Translation<typeof en.familiesConsequences> = {};

@@ -29,7 +29,3 @@ export const lock: Translation<typeof en.lock> = {
   changed: 'Đã đổi mật mã',
   saveFailed: 'Máy không lưu được. Hãy thử lại.',
 };
-
-export const lockErrors: Translation<typeof en.lockErrors> = {};
-
-export const lockConsequences: Translation<typeof en.lockConsequences> = {};

@@ -34,9 +34,3 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
     hint: 'Tháng này không có phiếu nháp hay học phí tháng.',
   },
 };
-
-export const monthEndErrors: Translation<typeof en.monthEndErrors> = {};
-
-export const monthEndConsequences: Translation<typeof en.monthEndConsequences> = {
-  monthlyFeesWaived_other: '{{count}} khoản học phí tháng, tổng {{amount}}, sẽ không được thu nữa.',
-};

@@ -53,9 +53,3 @@ export const packages: Translation<typeof en.packages> = {
     noLessons: 'Chưa dùng buổi nào.',
   },
 };
-
-export const packagesErrors: Translation<typeof en.packagesErrors> = {
-  expiryTooEarly: 'Chọn từ {{date}} trở đi. Đó là ngày mua hoặc ngày dùng gói gần nhất.',
-};
-
-export const packagesConsequences: Translation<typeof en.packagesConsequences> = {};

@@ -49,9 +49,3 @@ export const planner: Translation<typeof en.planner> = {
     deleted: 'Đã xoá kế hoạch',
   },
 };
-
-export const plannerErrors: Translation<typeof en.plannerErrors> = {
-  planDateRequired: 'Cần chọn ngày để đặt giờ hoặc lời nhắc.',
-};
-
-export const plannerConsequences: Translation<typeof en.plannerConsequences> = {};

@@ -30,9 +30,3 @@ export const reminders: Translation<typeof en.reminders> = {
     body: 'Các lời nhắc tiếp theo sẽ được đặt khi bạn mở ứng dụng.',
   },
 };
-
-export const remindersErrors: Translation<typeof en.remindersErrors> = {
-  notificationsFailed: 'Không mở được cài đặt thông báo.',
-};
-
-export const remindersConsequences: Translation<typeof en.remindersConsequences> = {};

@@ -120,18 +120,3 @@ export const settings: Translation<typeof en.settings> = {
     },
   },
 };
-
-export const settingsErrors: Translation<typeof en.settingsErrors> = {
-  invalidPaymentTerm: 'Nhập từ 0 đến 365 ngày.',
-  invalidInvoiceNumber: 'Nhập số từ 1 đến 99.999.999, chỉ gồm chữ số.',
-  invoiceNumberTooLow: 'Số phiếu chỉ có thể tăng. Nhập từ {{number}} trở lên.',
-  invalidIban: 'Số IBAN không hợp lệ. Hãy kiểm tra lại.',
-  ibanOutsideSepa: 'IBAN này thuộc nước ngoài khu vực SEPA. Hãy dùng ảnh QR của bạn.',
-  invalidBic: 'Nhập mã BIC gồm 8 hoặc 11 ký tự, hoặc để trống.',
-  invalidBankAccountNumber: 'Nhập số tài khoản gồm 4 đến 19 chữ số hoặc chữ cái.',
-  accountHolderTooLong: 'Dùng tối đa 70 ký tự.',
-};
-
-export const settingsConsequences: Translation<typeof en.settingsConsequences> = {
-  invoiceNumberRaised: 'Phiếu tiếp theo sẽ là {{number}}. Bạn không thể quay lại số nhỏ hơn.',
-};

@@ -56,7 +56,3 @@ export const statistics: Translation<typeof en.statistics> = {
   quarterLabel: 'Q{{quarter}}/{{year}}',
   figuresTitle: 'Thu, chi và lãi',
 };
-
-export const statisticsErrors: Translation<typeof en.statisticsErrors> = {};
-
-export const statisticsConsequences: Translation<typeof en.statisticsConsequences> = {};

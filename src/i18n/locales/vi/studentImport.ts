@@ -65,14 +65,3 @@ export const studentImport: Translation<typeof en.studentImport> = {
   submit_other: 'Nhập {{count}} học sinh',
   imported_other: 'Đã nhập {{count}} học sinh',
 };
-
-export const studentImportErrors: Translation<typeof en.studentImportErrors> = {
-  csvFileTooLarge: 'Tệp lớn hơn 5 MB. Hãy chia danh sách thành các tệp nhỏ hơn.',
-  csvTooManyRows: 'Tệp có hơn 5.000 dòng. Hãy chia danh sách thành các tệp nhỏ hơn.',
-  csvNotUtf8:
-    'Đây không phải tệp CSV UTF-8. Trong Excel, chọn Tệp, Lưu như, rồi “CSV UTF-8”, sau đó chọn tệp vừa lưu.',
-  csvEmpty: 'Tệp này không có học sinh nào.',
-  csvReadFailed: 'Không mở được tệp. Hãy lưu một bản vào điện thoại rồi thử lại.',
-};
-
-export const studentImportConsequences: Translation<typeof en.studentImportConsequences> = {};

@@ -96,17 +96,3 @@ export const students: Translation<typeof en.students> = {
     },
   },
 };
-
-export const studentsErrors: Translation<typeof en.studentsErrors> = {
-  studentHasDebt: '{{name}} còn nợ {{amount}} nên chưa thể xoá.',
-  studentHasCredit: '{{name}} còn dư {{amount}}. Hãy hoàn tiền trước khi xoá.',
-  studentHasDraft: '{{name}} còn phiếu nháp. Hãy thu hoặc xoá phiếu đó trước.',
-};
-
-export const studentsConsequences: Translation<typeof en.studentsConsequences> = {
-  studentLeavesClasses_other: '{{name}} rời {{count}} lớp từ hôm nay. Lịch sử và số dư vẫn được giữ.',
-  studentErased:
-    'Thông tin liên hệ và ghi chú của {{name}} sẽ bị xoá vĩnh viễn. Phiếu đã gửi, các khoản thu và thống kê vẫn được giữ.',
-  studentFeesDropped: '{{amount}} học phí tháng chưa lập phiếu sẽ không được thu nữa.',
-  studentSessionsForfeited_other: '{{count}} buổi đã đóng nhưng chưa dùng sẽ bị mất.',
-};

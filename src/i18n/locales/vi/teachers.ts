@@ -53,13 +53,3 @@ export const teachers: Translation<typeof en.teachers> = {
   deleteTitle: 'Xoá giáo viên này?',
   archiveInsteadTitle: 'Lưu trữ thay vì xoá?',
 };
-
-export const teachersErrors: Translation<typeof en.teachersErrors> = {
-  teacherHasTaught: '{{name}} đã dạy một số buổi nên chỉ có thể lưu trữ, không thể xoá.',
-  teacherPayIsZero: 'Tháng này không có thù lao để ghi.',
-};
-
-export const teachersConsequences: Translation<typeof en.teachersConsequences> = {
-  teacherDeleted:
-    'Liên hệ và ghi chú của {{name}} sẽ bị xoá. Các lớp và buổi học vẫn còn nhưng không có giáo viên.',
-};

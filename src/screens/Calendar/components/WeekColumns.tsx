@@ -6,6 +6,7 @@ import { ErrorBanner } from '../../../components/ui';
 import { getSessionState } from '../../../core/attendance';
 import {
   addDays,
+  DAYS_PER_WEEK,
   getDatePart,
   getMinuteOfDay,
   getTimePart,
@@ -15,7 +16,7 @@ import {
   type LocalDateTime,
   toLocalTime,
 } from '../../../core/dates';
-import { DAYS_PER_WEEK, getSlotMinute, layOutDay } from '../../../core/weekLayout';
+import { getSlotMinute, layOutDay } from '../../../core/weekLayout';
 import { listWeekSessions } from '../../../db/calendar/getCalendarWeek';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
 import { useNow } from '../../../hooks/useNow';

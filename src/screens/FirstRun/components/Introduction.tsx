@@ -1,5 +1,6 @@
-import { type IconName, IconTile, Stack, Text } from '../../../components/ui';
 import type { ReactNode } from 'react';
+
+import { type IconName, IconTile, Stack, Text } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 
 export function Introduction({

@@ -1,11 +1,12 @@
+import type { ReactNode } from 'react';
+
 import { RestoreButton } from '../../../components/RestoreButton';
 import { Button, Icon, Row, RowGroup, Screen, Section } from '../../../components/ui';
-import { LANGUAGES, LANGUAGE_NAMES } from '../../../core/locale';
-import type { ReactNode } from 'react';
-import { runDeviceOperation } from '../../../workflows/context';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../../core/locale';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { runDeviceOperation } from '../../../workflows/context';
 import { Introduction } from './Introduction';
 
 export function LanguageStep({ onContinue }: { onContinue: () => void }): ReactNode {

@@ -14,7 +14,7 @@ import { LineSheet } from './LineSheet';
 
 const ADDABLE_LINES = [
   { kind: 'package', icon: 'albums-outline' },
-  { kind: 'prepaid_session', icon: 'school-outline' },
+  { kind: 'prepaid_session', icon: 'book-outline' },
   { kind: 'custom', icon: 'pricetag-outline' },
 ] as const satisfies { kind: LineKind; icon: IconName }[];
 

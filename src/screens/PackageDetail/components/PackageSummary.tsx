@@ -53,7 +53,7 @@ export function PackageSummary({ studentPackage }: { studentPackage: PackageDeta
         )}
         <Row
           title={formatCoveredClasses(localization, classIds, classes)}
-          leading={<IconTile icon="school-outline" tone="secondary" />}
+          leading={<IconTile icon="book-outline" tone="secondary" />}
         />
       </RowGroup>
       {isExpiryOpen && <ExpirySheet studentPackage={studentPackage} onClose={() => setIsExpiryOpen(false)} />}

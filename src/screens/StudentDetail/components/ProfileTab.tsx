@@ -45,7 +45,7 @@ function ClassList({ classes }: { classes: Class[] }): ReactNode {
   const { colorScheme } = useTheme();
   if (classes.length === 0) {
     return (
-      <EmptySection icon="school-outline" hint={t('students.detail.noClasses')}>
+      <EmptySection icon="book-outline" hint={t('students.detail.noClasses')}>
         <Button
           variant="text"
           label={t('students.detail.openClasses')}
@@ -63,7 +63,7 @@ function ClassList({ classes }: { classes: Class[] }): ReactNode {
             key={id}
             title={name}
             subtitle={joinDetails(subject, location)}
-            leading={<IconTile icon="school-outline" color={resolveClassColor(color, colorScheme)} />}
+            leading={<IconTile icon="book-outline" color={resolveClassColor(color, colorScheme)} />}
             onPress={() => navigation.navigate('ClassDetail', { classId: id })}
           />
         ))}

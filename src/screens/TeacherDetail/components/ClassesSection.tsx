@@ -16,7 +16,7 @@ export function ClassesSection({ classes }: { classes: Class[] }): ReactNode {
   return (
     <Section title={t('teachers.classes')}>
       {classes.length === 0 ? (
-        <EmptySection icon="school-outline" hint={t('teachers.classesHint')}>
+        <EmptySection icon="book-outline" hint={t('teachers.classesHint')}>
           <Button
             variant="text"
             label={t('teachers.openClasses')}
@@ -33,10 +33,7 @@ export function ClassesSection({ classes }: { classes: Class[] }): ReactNode {
                 title={assignedClass.name}
                 subtitle={formatWeeklySchedule(localization, assignedClass)}
                 leading={
-                  <IconTile
-                    icon="school-outline"
-                    color={resolveClassColor(assignedClass.color, colorScheme)}
-                  />
+                  <IconTile icon="book-outline" color={resolveClassColor(assignedClass.color, colorScheme)} />
                 }
                 onPress={() => navigation.navigate('ClassDetail', { classId: assignedClass.id })}
               />
