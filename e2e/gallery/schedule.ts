@@ -57,6 +57,15 @@ export const scheduleEntries: GalleryEntry[] = [
     },
   },
   {
+    name: 'calendar-overlap-choice',
+    route: 'Calendar',
+    async open(app) {
+      await addClashingSession(app);
+      await app.tap(app.t('common.save'));
+      await app.tap(/Maths.*Chemistry|Chemistry.*Maths/);
+    },
+  },
+  {
     name: 'session-editor-move',
     route: 'SessionEditor',
     open: (app) =>

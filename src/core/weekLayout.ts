@@ -31,6 +31,8 @@ export interface SessionBlock<Session> {
   /** Overlapping sessions divide their day's width into `columnCount` columns. */
   columnIndex: number;
   columnCount: number;
+  /** Equal for the blocks of a day that overlap, directly or through one another. */
+  clusterIndex: number;
 }
 
 function getStartMinute({ startsAt }: TimedSession): number {
@@ -44,6 +46,7 @@ export function layOutDay<Session extends TimedSession>(
   const blocks: SessionBlock<Session>[] = [];
   let overlappingBlocks: SessionBlock<Session>[] = [];
   let columnEndMinutes: number[] = [];
+  let clusterIndex = -1;
 
   for (const session of sessions) {
     const startMinute = Math.min(getStartMinute(session), MINUTES_PER_DAY - MIN_BLOCK_MINUTES);
@@ -54,12 +57,13 @@ export function layOutDay<Session extends TimedSession>(
     if (columnEndMinutes.every((minute) => minute <= startMinute)) {
       overlappingBlocks = [];
       columnEndMinutes = [];
+      clusterIndex += 1;
     }
     const freeIndex = columnEndMinutes.findIndex((minute) => minute <= startMinute);
     const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
     columnEndMinutes[columnIndex] = endMinute;
 
-    const block = { session, startMinute, endMinute, columnIndex, columnCount: 1 };
+    const block = { session, startMinute, endMinute, columnIndex, columnCount: 1, clusterIndex };
     blocks.push(block);
     overlappingBlocks.push(block);
     for (const overlappingBlock of overlappingBlocks) overlappingBlock.columnCount = columnEndMinutes.length;

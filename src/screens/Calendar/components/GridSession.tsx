@@ -1,16 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName, Inline, Text, Touchable } from '../../../components/ui';
+import { Icon, type IconName, Inline, Text } from '../../../components/ui';
 import { DASHED_OUTLINE, getTint, resolveClassColor } from '../../../constants/theme';
 import type { SessionState } from '../../../core/attendance';
 import { containsCjk } from '../../../core/names';
 import type { SessionBlock } from '../../../core/weekLayout';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
-import { useLocalization } from '../../../hooks/useLocalization';
 import { useTheme } from '../../../hooks/useTheme';
-import { formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
 import { convertMinutesToOffset } from '../gridMetrics';
 
 const GAP = 2;
@@ -30,12 +27,18 @@ interface GridSessionProps {
   block: SessionBlock<SessionSummary>;
   state: SessionState;
   dayWidth: number;
+  /** Where the enclosing SessionCluster starts. */
+  clusterStartMinute: number;
 }
 
-function getFrame({ block, dayWidth }: Omit<GridSessionProps, 'state'>): ViewStyle & { height: number } {
+function getFrame({
+  block,
+  dayWidth,
+  clusterStartMinute,
+}: Omit<GridSessionProps, 'state'>): ViewStyle & { height: number } {
   const columnWidth = dayWidth / block.columnCount;
   return {
-    top: convertMinutesToOffset(block.startMinute) + GAP / 2,
+    top: convertMinutesToOffset(block.startMinute - clusterStartMinute) + GAP / 2,
     height: convertMinutesToOffset(block.endMinute - block.startMinute) - GAP / 2,
     left: block.columnIndex * columnWidth,
     width: columnWidth - GAP,
@@ -48,15 +51,12 @@ function countNameLines(name: string, height: number): number {
   return containsCjk(name) ? fittingCount : Math.min(fittingCount, name.split(' ').length);
 }
 
-export function GridSession({ block, state, dayWidth }: GridSessionProps): ReactNode {
-  const navigation = useNavigation();
-  const localization = useLocalization();
-  const { t, formatter } = localization;
+export function GridSession({ block, state, dayWidth, clusterStartMinute }: GridSessionProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const { session, columnCount } = block;
   const isCancelled = state === 'cancelled';
   const color = isCancelled ? colors.textSecondary : resolveClassColor(session.color, colorScheme);
-  const frame = getFrame({ block, dayWidth });
+  const frame = getFrame({ block, dayWidth, clusterStartMinute });
   const lineCount = columnCount > 1 ? 1 : countNameLines(session.name, frame.height);
   const stateIcon = STATE_ICONS[state];
   const appearance = isCancelled
@@ -67,16 +67,7 @@ export function GridSession({ block, state, dayWidth }: GridSessionProps): React
       ];
 
   return (
-    <Touchable
-      aria-label={joinDetails(
-        formatSessionName(localization, session),
-        formatter.formatDate(session.startsAt, 'longWeekdayDayMonth'),
-        formatTimeRange(localization, session),
-        t(`common.sessionStates.${state}`),
-      )}
-      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
-      style={[styles.block, frame, appearance]}
-    >
+    <View style={[styles.block, frame, appearance]}>
       <Text
         variant="chip"
         align="center"
@@ -97,16 +88,13 @@ export function GridSession({ block, state, dayWidth }: GridSessionProps): React
           <Icon name={stateIcon} size={ICON_SIZE} color={state === 'unmarked' ? colors.warning : color} />
         )}
       </Inline>
-    </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The size of a block represents time. The agenda lists the same sessions with full-size targets.
   block: {
     position: 'absolute',
-    minWidth: 0,
-    minHeight: 0,
     paddingTop: 3,
     borderRadius: 8,
     overflow: 'hidden',

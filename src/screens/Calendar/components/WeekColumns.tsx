@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useLongPressGesture } from 'react-native-gesture-handler';
 
 import { ErrorBanner } from '../../../components/ui';
-import { getSessionState } from '../../../core/attendance';
+import { groupBy } from '../../../core/collections';
 import {
   addDays,
   DAYS_PER_WEEK,
@@ -16,14 +16,19 @@ import {
   type LocalDateTime,
   toLocalTime,
 } from '../../../core/dates';
-import { getSlotMinute, layOutDay } from '../../../core/weekLayout';
+import { getSlotMinute, layOutDay, type SessionBlock } from '../../../core/weekLayout';
 import { listWeekSessions } from '../../../db/calendar/getCalendarWeek';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
 import { useNow } from '../../../hooks/useNow';
 import { useQuery } from '../../../hooks/useQuery';
 import { createStyleHook } from '../../../hooks/useTheme';
 import { convertMinutesToOffset, convertOffsetToMinutes } from '../gridMetrics';
-import { GridSession } from './GridSession';
+import { SessionCluster } from './SessionCluster';
+
+function listClusters(sessions: SessionSummary[], date: LocalDate): SessionBlock<SessionSummary>[][] {
+  const blocks = layOutDay(sessions.filter(({ startsAt }) => getDatePart(startsAt) === date));
+  return [...groupBy(blocks, ({ clusterIndex }) => clusterIndex).values()];
+}
 
 interface WeekProps {
   startDate: LocalDate;
@@ -40,13 +45,8 @@ export function WeekColumns({
   const dayWidth = pageWidth / DAYS_PER_WEEK;
   return listDates({ startDate, endDate: addDays(startDate, 6) }).map((date, dayIndex) => (
     <View key={date} style={[styles.day, { left: dayIndex * dayWidth, width: dayWidth }]}>
-      {layOutDay(sessions.filter(({ startsAt }) => getDatePart(startsAt) === date)).map((block) => (
-        <GridSession
-          key={block.session.id}
-          block={block}
-          state={getSessionState(block.session, now)}
-          dayWidth={dayWidth}
-        />
+      {listClusters(sessions, date).map((blocks) => (
+        <SessionCluster key={blocks[0]?.session.id} blocks={blocks} dayWidth={dayWidth} now={now} />
       ))}
       {date === getDatePart(now) && (
         <View style={[styles.nowLine, { top: convertMinutesToOffset(getMinuteOfDay(getTimePart(now))) }]} />

@@ -1,0 +1,73 @@
+import { GridSession } from './GridSession';
+import type { LocalDateTime } from '../../../core/dates';
+import type { ReactNode } from 'react';
+import type { SessionBlock } from '../../../core/weekLayout';
+import type { SessionSummary } from '../../../db/sessions/listSessions';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../../components/ui';
+import { formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
+import { getSessionState } from '../../../core/attendance';
+import { requireRecord } from '../../../core/errors';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useLocalization } from '../../../hooks/useLocalization';
+import { useNavigation } from '@react-navigation/native';
+import { convertMinutesToOffset } from '../gridMetrics';
+
+interface SessionClusterProps {
+  blocks: SessionBlock<SessionSummary>[];
+  dayWidth: number;
+  now: LocalDateTime;
+}
+
+/** One touch target for sessions that overlap, because each alone is too narrow. With several, it asks which to open. */
+export function SessionCluster({ blocks, dayWidth, now }: SessionClusterProps): ReactNode {
+  const navigation = useNavigation();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const { showActions } = useDialogs();
+  const startMinute = Math.min(...blocks.map((block) => block.startMinute));
+  const endMinute = Math.max(...blocks.map((block) => block.endMinute));
+  const { session: firstSession } = requireRecord(blocks[0]);
+  const dateText = formatter.formatDate(firstSession.startsAt, 'longWeekdayDayMonth');
+  const actions = blocks.map(({ session }) => ({
+    icon: 'book-outline' as const,
+    label: formatSessionName(localization, session),
+    detail: joinDetails(
+      formatTimeRange(localization, session),
+      t(`common.sessionStates.${getSessionState(session, now)}`),
+    ),
+    onPress: () => navigation.navigate('SessionDetail', { sessionId: session.id }),
+  }));
+
+  return (
+    <Touchable
+      aria-label={actions
+        .map(({ label, detail }) => joinDetails(label, dateText, detail))
+        .join(t('common.listSeparator'))}
+      onPress={() => (actions.length === 1 ? actions[0]?.onPress() : showActions(dateText, actions))}
+      style={[
+        styles.cluster,
+        {
+          top: convertMinutesToOffset(startMinute),
+          height: convertMinutesToOffset(endMinute - startMinute),
+          width: dayWidth,
+        },
+      ]}
+    >
+      {blocks.map((block) => (
+        <GridSession
+          key={block.session.id}
+          block={block}
+          state={getSessionState(block.session, now)}
+          dayWidth={dayWidth}
+          clusterStartMinute={startMinute}
+        />
+      ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Its size represents time. The agenda lists a short session with a full-size target.
+  cluster: { position: 'absolute', minWidth: 0, minHeight: 0 },
+});
