@@ -48,7 +48,8 @@ export const invoices = sqliteTable(
   (table) => [
     uniqueIndex('invoices_number').on(table.number),
     index('invoices_student').on(table.studentId, table.sequence),
-    index('invoices_issue_date').on(table.issueDate, table.number),
+    // The trailing columns let a search reject an invoice without reading its row.
+    index('invoices_issue_date').on(table.issueDate, table.number, table.studentId, table.status),
     index('invoices_status_issue_date').on(table.status, table.issueDate, table.number),
     index('invoices_billing_month').on(table.billingMonth, table.status),
     index('invoices_replaced').on(table.replacedInvoiceId),
