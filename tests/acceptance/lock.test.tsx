@@ -1,3 +1,4 @@
+import { savePlan } from '../../src/db/plans/savePlan';
 import { act, screen } from '@testing-library/react-native';
 
 import { createPasscodeRecord } from '../../src/core/lock';
@@ -116,4 +117,19 @@ test('a passcode lost by the secure store is set again', async () => {
   await enterDigits('5678');
 
   expect(await screen.findByRole('tab', { name: 'Dashboard' })).toBeOnTheScreen();
+});
+
+test('a tapped reminder opens its record only after unlocking', async () => {
+  const context = await renderLockedApp();
+  const id = savePlan(context, { title: 'Revise fractions' });
+  await enterDigits('1234');
+  await spendTimeInBackground(context, 120_000);
+
+  await act(() =>
+    context.phone.notificationTapListeners.forEach((listener) => listener({ kind: 'plan', id })),
+  );
+
+  expect(screen.queryByDisplayValue('Revise fractions')).toBeNull();
+  await enterDigits('1234');
+  expect(await screen.findByDisplayValue('Revise fractions')).toBeOnTheScreen();
 });

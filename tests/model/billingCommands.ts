@@ -1,3 +1,6 @@
+import { importStudents } from '../../src/db/csv/importStudents';
+import { parseStudentCsv } from '../../src/core/studentCsv';
+import { setPackageAlertDismissed } from '../../src/db/packages/packageAlerts';
 import { deleteExpense, saveExpense } from '../../src/db/expenses/saveExpense';
 import { linkSiblings, unlinkSibling } from '../../src/db/families/linkSiblings';
 import { saveFamilyPayment } from '../../src/db/families/saveFamilyPayment';
@@ -93,6 +96,8 @@ export const IDEMPOTENT_BILLING_COMMANDS = {
   ],
   linkSiblings: (chooser) => [linkSiblings, [chooser.chooseId(students), chooser.chooseId(students)], 'Ruiz'],
   unlinkSibling: (chooser) => [unlinkSibling, chooser.chooseId(students)],
+  importStudents: () => [importStudents, parseStudentCsv('Name,Phone\nKim Lee,600000001').students],
+  dismissPackageAlert: (chooser) => [setPackageAlertDismissed, chooser.chooseId(students), true],
   changeCurrency: (chooser) => [changeCurrency, chooser.chooseOne(['EUR', 'JPY'])],
 };
 
