@@ -1,8 +1,9 @@
 import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
+import { groupBy } from '../../core/collections';
 import { requireRecord } from '../../core/errors';
 import type { DatabaseContext, Transaction } from '../context';
-import { appendDraftLine, getOrCreateOpenDraft, removeDraftLine } from '../invoices/drafts';
+import { appendDraftLine, getOrCreateOpenDraft, removeDraftLines } from '../invoices/drafts';
 import { refreshPackageUsage } from '../packages/packageUsage';
 import { type Attendance, attendances, invoiceLines, invoices, sessions } from '../schema';
 import { type BillingPlan, type BillingRequest, planBilling } from './billingPlan';
@@ -15,10 +16,6 @@ export const WAIVED_BILLING = {
   studentPackageId: null,
   invoiceLineId: null,
 } as const;
-
-function getBillingPlan(transaction: Transaction, mark: BillableMark): BillingPlan {
-  return requireRecord(planBilling(transaction, [mark])[0]);
-}
 
 function applyBillingPlan(
   transaction: Transaction,
@@ -46,9 +43,10 @@ function applyBillingPlan(
   if (studentPackageId !== null) refreshPackageUsage(transaction, studentPackageId);
 }
 
-/** Deducts or charges for a billable mark that nothing pays for yet. */
-export function billMark(transaction: Transaction, mark: BillableMark): void {
-  applyBillingPlan(transaction, mark, getBillingPlan(transaction, mark));
+/** Deducts or charges for billable marks that nothing pays for yet, in their order. */
+export function billMarks(transaction: Transaction, marks: BillableMark[]): void {
+  const plans = planBilling(transaction, marks);
+  marks.forEach((mark, index) => applyBillingPlan(transaction, mark, requireRecord(plans[index])));
 }
 
 /** Detaches the matching marks from their package or line. Returns them as they were. */
@@ -74,7 +72,7 @@ export function rebillMarks(transaction: Transaction, marks: Attendance[]): void
     )
     .orderBy(sessions.startsAt)
     .all();
-  for (const mark of sortedMarks) billMark(transaction, mark);
+  billMarks(transaction, sortedMarks);
 }
 
 /** Returns the student's marks that are charged on a draft, oldest lesson first. */
@@ -94,10 +92,34 @@ export function listDraftCharges(
 
 /** Moves lessons that are charged on a draft to a package, as far as the student's packages allow. */
 export function coverChargedLessons(transaction: Transaction, studentId: string): void {
-  for (const { mark, invoiceId, lineId } of listDraftCharges(transaction, studentId)) {
-    const plan = getBillingPlan(transaction, mark);
-    if (plan.decision.source !== 'package') continue;
-    applyBillingPlan(transaction, mark, plan);
-    removeDraftLine(transaction, invoiceId, lineId);
+  const charges = listDraftCharges(transaction, studentId);
+  if (charges.length === 0) return;
+  const plans = planBilling(
+    transaction,
+    charges.map(({ mark }) => mark),
+  );
+  const coveredCharges = charges.flatMap((charge, index) => {
+    const { decision } = requireRecord(plans[index]);
+    return decision.source === 'package' ? { ...charge, packageId: decision.packageId } : [];
+  });
+
+  for (const [studentPackageId, group] of groupBy(coveredCharges, ({ packageId }) => packageId)) {
+    transaction.db
+      .update(attendances)
+      .set({ billingSource: 'package', studentPackageId, invoiceLineId: null })
+      .where(
+        inArray(
+          attendances.id,
+          group.map(({ mark }) => mark.id),
+        ),
+      )
+      .run();
+    refreshPackageUsage(transaction, studentPackageId);
   }
+  for (const [invoiceId, group] of groupBy(coveredCharges, (charge) => charge.invoiceId))
+    removeDraftLines(
+      transaction,
+      invoiceId,
+      group.map(({ lineId }) => lineId),
+    );
 }

@@ -19,7 +19,7 @@ export interface BillingPlan {
   lessonDate: LocalDate;
 }
 
-/** Decides how a billable mark would be paid for, for each request independently. Writes nothing. */
+/** Decides how a billable mark would be paid for, for each request in turn, as if the earlier ones were saved. Writes nothing. */
 export function planBilling(context: DatabaseContext, requests: BillingRequest[]): BillingPlan[] {
   const { db } = context;
   const studentIds = requests.map(({ studentId }) => studentId);
@@ -54,8 +54,12 @@ export function planBilling(context: DatabaseContext, requests: BillingRequest[]
       termsDate,
     );
     const lesson = { classId, price, rate, date: getEarlierDate(termsDate, lessonDate) };
+    const packages = packagesByStudentId.get(studentId) ?? [];
+    const decision = decideBilling(lesson, packages);
+    const usedPackage = packages.find(({ id }) => decision.source === 'package' && id === decision.packageId);
+    if (usedPackage) usedPackage.usedSessionCount += 1;
     return {
-      decision: decideBilling(lesson, packagesByStudentId.get(studentId) ?? []),
+      decision,
       classId,
       description: name,
       lessonDate,

@@ -5,11 +5,11 @@ import { requireRecord } from '../../core/errors';
 import { getMissedSessionIds, removeAbsence } from '../absences/absenceLinks';
 import type { Transaction } from '../context';
 import { replaceInvoice } from '../invoices/correctInvoice';
-import { removeDraftLine } from '../invoices/drafts';
+import { removeDraftLines } from '../invoices/drafts';
 import { getInvoice, listInvoiceLines } from '../invoices/getInvoice';
 import { refreshPackageUsage } from '../packages/packageUsage';
 import { absences, type Attendance, attendances, invoiceLines } from '../schema';
-import { billMark, WAIVED_BILLING } from './billMark';
+import { billMarks, WAIVED_BILLING } from './billMark';
 
 interface MarkChange {
   sessionId: string;
@@ -25,7 +25,7 @@ function removeCharge(transaction: Transaction, lineId: string): string | null {
   );
   const invoice = getInvoice(transaction, line.invoiceId);
   if (invoice.status === 'draft') {
-    removeDraftLine(transaction, invoice.id, lineId);
+    removeDraftLines(transaction, invoice.id, [lineId]);
     return null;
   }
 
@@ -62,7 +62,7 @@ function insertMark(
     db.insert(attendances)
       .values({ ...attendance, ...WAIVED_BILLING })
       .run();
-    billMark(transaction, attendance);
+    billMarks(transaction, [attendance]);
   } else {
     db.insert(attendances).values(attendance).run();
     db.insert(absences)

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { AppError } from '../../core/errors';
 import { getInvoiceTotal, getSubtotal } from '../../core/invoices';
@@ -49,10 +49,10 @@ export function appendDraftLine(transaction: Transaction, line: NewLine): string
   return id;
 }
 
-/** Deletes the line, and its draft if that leaves nothing that the user entered. */
-export function removeDraftLine(transaction: Transaction, invoiceId: string, lineId: string): void {
+/** Deletes the lines, and their draft if that leaves nothing that the user entered. */
+export function removeDraftLines(transaction: Transaction, invoiceId: string, lineIds: string[]): void {
   const { db } = transaction;
-  db.delete(invoiceLines).where(eq(invoiceLines.id, lineId)).run();
+  db.delete(invoiceLines).where(inArray(invoiceLines.id, lineIds)).run();
   const { number, notes, discountAmount, issueDate, dueDate } = getInvoice(transaction, invoiceId);
   const isBlank =
     number === null && notes === '' && discountAmount === 0 && issueDate === null && dueDate === null;

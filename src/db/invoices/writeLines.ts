@@ -74,22 +74,34 @@ export function releaseLines(transaction: Transaction, lines: InvoiceLine[]): At
   return revokePackages(transaction, listLinePackages(transaction, lineIds));
 }
 
+/** Writes nothing if `values` equal those of `saved`. */
+function upsertLine(
+  { db }: Transaction,
+  values: typeof invoiceLines.$inferInsert,
+  saved: InvoiceLine | undefined,
+): InvoiceLine {
+  if (saved && Object.entries(values).every(([name, value]) => saved[name as keyof InvoiceLine] === value))
+    return saved;
+  return db
+    .insert(invoiceLines)
+    .values(values)
+    .onConflictDoUpdate({ target: invoiceLines.id, set: values })
+    .returning()
+    .get();
+}
+
 /** Replaces the lines of `draft` with the merged `lines`, and creates or revokes packages to match. */
 export function writeLines(transaction: Transaction, draft: Invoice, lines: LineValues[]): LineChanges {
   const { db } = transaction;
   const savedLines = listInvoiceLines(transaction, draft.id);
   const mergedLines = matchRemovedLines(mergeLines(reconcileLines(lines, savedLines)), savedLines);
+  const savedById = indexById(savedLines);
   const changes: LineChanges = { displacedMarks: [], hasSoldPackage: false };
 
   const writtenIds = mergedLines.map(({ sourceIds, ...fields }, position) => {
     if (fields.quantity > MAX_LINE_QUANTITY) throw new AppError('invalidQuantity');
     const values = { ...fields, id: sourceIds[0] ?? transaction.createId(), invoiceId: draft.id, position };
-    const line = db
-      .insert(invoiceLines)
-      .values(values)
-      .onConflictDoUpdate({ target: invoiceLines.id, set: values })
-      .returning()
-      .get();
+    const line = upsertLine(transaction, values, savedById.get(values.id));
     if (line.refId !== null) {
       const packages = listLinePackages(transaction, sourceIds);
       changes.hasSoldPackage ||= line.quantity > packages.length;

@@ -38,12 +38,11 @@ export function SessionCluster({ blocks, dayWidth, now }: SessionClusterProps): 
     ),
     onPress: () => navigation.navigate('SessionDetail', { sessionId: session.id }),
   }));
+  const names = actions.map(({ label }) => label).join(t('common.listSeparator'));
 
   return (
     <Touchable
-      aria-label={actions
-        .map(({ label, detail }) => joinDetails(label, dateText, detail))
-        .join(t('common.listSeparator'))}
+      aria-label={joinDetails(names, dateText, ...actions.map(({ detail }) => detail))}
       onPress={() => (actions.length === 1 ? actions[0]?.onPress() : showActions(dateText, actions))}
       style={[
         styles.cluster,
