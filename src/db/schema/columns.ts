@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { type AnySQLiteColumn, check, type CheckBuilder, integer, text } from 'drizzle-orm/sqlite-core';
 
 import { MAX_AMOUNT, type Money } from '../../core/money';
@@ -17,8 +17,7 @@ export function checkAmount(name: string, column: AnySQLiteColumn): CheckBuilder
   return checkRange(name, column, 0, MAX_AMOUNT);
 }
 
-/** Avoids IN, whose lookup table SQLite rebuilds for every row in a CHECK constraint. */
 export function checkEnum(name: string, column: AnySQLiteColumn): CheckBuilder {
-  const comparisons = (column.enumValues ?? []).map((value) => sql`${column} = ${sql.raw(`'${value}'`)}`);
-  return check(name, sql.join(comparisons, sql` or `));
+  const values: SQL = sql.raw((column.enumValues ?? []).map((value) => `'${value}'`).join(', '));
+  return check(name, sql`${column} in (${values})`);
 }

@@ -42,28 +42,20 @@ function sumCounts(days: readonly DailyCounts[], key: Mark | 'heldCount'): numbe
 
 /** Counts sessions and marks in one statement, because looking up the marks dominates the time. */
 function listDailyCounts({ db }: DatabaseContext, range: DateRange): DailyCounts[] {
+  const date = sql<LocalDate>`substr(${sessions.startsAt}, 1, 10)`;
   const isAttended = inArray(attendances.mark, MARKS.filter(isAttendedMark));
-  // Grouped in index order first, which leaves fewer rows to sort and needs no count of distinct sessions.
-  const sessionCounts = db
+  return db
     .select({
-      date: sql<LocalDate>`substr(${sessions.startsAt}, 1, 10)`.as('date'),
-      isHeld: sql<number>`max(${isAttended})`.as('is_held'),
-      ...mapMarks((mark) => sql<number>`sum(${eq(attendances.mark, mark)})`.as(mark)),
+      date,
+      // A session is held when someone was present or late.
+      heldCount: sql<number>`count(distinct ${sessions}.rowid) filter (where ${isAttended})`,
+      ...mapMarks((mark): SQL<number> => sql`count(*) filter (where ${eq(attendances.mark, mark)})`),
     })
     .from(sessions)
     .innerJoin(attendances, eq(attendances.sessionId, sessions.id))
     .where(isInDateRange(sessions.startsAt, range))
-    .groupBy(sessions.startsAt, sessions.id)
-    .as('session_counts');
-  return db
-    .select({
-      date: sessionCounts.date,
-      heldCount: sql<number>`sum(${sessionCounts.isHeld})`,
-      ...mapMarks((mark): SQL<number> => sql`sum(${sessionCounts[mark]})`),
-    })
-    .from(sessionCounts)
-    .groupBy(sql`${sessionCounts.date}`)
-    .orderBy(sql`${sessionCounts.date}`)
+    .groupBy(date)
+    .orderBy(date)
     .all();
 }
 

@@ -12,7 +12,7 @@ export const payments: Translation<typeof en.payments> = {
   note: 'Ghi chú',
   receipt: 'Phiếu thu',
   payment: {
-    createTitle: 'Ghi nhận tiền đóng',
+    createTitle: 'Thu tiền',
     saved: 'Đã lưu khoản đóng {{amount}}',
     deleteTitle: 'Xoá khoản đóng này?',
     deleteMessage: 'Khoản này không còn tính là thu, và phần đã đóng trở lại thành chưa đóng.',
