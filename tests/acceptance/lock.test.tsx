@@ -1,7 +1,7 @@
-import { savePlan } from '../../src/db/plans/savePlan';
 import { act, screen } from '@testing-library/react-native';
 
 import { createPasscodeRecord } from '../../src/core/lock';
+import { savePlan } from '../../src/db/plans/savePlan';
 import { listStudents } from '../../src/db/students/listStudents';
 import { enableLock } from '../../src/workflows/lockStorage';
 import { fillField, openTab, renderApp, spendTimeInBackground, tap } from '../support/app';

@@ -1,6 +1,5 @@
-import { importStudents } from '../../src/db/csv/importStudents';
 import { parseStudentCsv } from '../../src/core/studentCsv';
-import { setPackageAlertDismissed } from '../../src/db/packages/packageAlerts';
+import { importStudents } from '../../src/db/csv/importStudents';
 import { deleteExpense, saveExpense } from '../../src/db/expenses/saveExpense';
 import { linkSiblings, unlinkSibling } from '../../src/db/families/linkSiblings';
 import { saveFamilyPayment } from '../../src/db/families/saveFamilyPayment';
@@ -9,6 +8,7 @@ import { assignInvoiceNumber, issueInvoice } from '../../src/db/invoices/issueIn
 import { saveInvoice, updateIssuedInvoice } from '../../src/db/invoices/saveInvoice';
 import { deleteDraft, voidInvoice } from '../../src/db/invoices/voidInvoice';
 import { prepareMonthEnd, waiveMonthlyFees } from '../../src/db/monthEnd/prepareMonthEnd';
+import { setPackageAlertDismissed } from '../../src/db/packages/packageAlerts';
 import { deletePackageTemplate } from '../../src/db/packages/packageTemplates';
 import { savePackageExpiry } from '../../src/db/packages/savePackageExpiry';
 import { deletePayment, savePayment } from '../../src/db/payments/savePayment';

@@ -1,17 +1,18 @@
-import { GridSession } from './GridSession';
-import type { LocalDateTime } from '../../../core/dates';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Touchable } from '../../../components/ui';
+import { getSessionState } from '../../../core/attendance';
+import type { LocalDateTime } from '../../../core/dates';
+import { requireRecord } from '../../../core/errors';
 import type { SessionBlock } from '../../../core/weekLayout';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
-import { StyleSheet } from 'react-native';
-import { Touchable } from '../../../components/ui';
-import { formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
-import { getSessionState } from '../../../core/attendance';
-import { requireRecord } from '../../../core/errors';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { useNavigation } from '@react-navigation/native';
+import { formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
 import { convertMinutesToOffset } from '../gridMetrics';
+import { GridSession } from './GridSession';
 
 interface SessionClusterProps {
   blocks: SessionBlock<SessionSummary>[];
