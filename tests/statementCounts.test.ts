@@ -2,14 +2,17 @@ import { SCREEN_QUERIES } from '../bench/queries';
 import { selectSample } from '../bench/sample';
 import { seedSynthetic } from '../dev/demo/synthetic';
 import { listLedgerViolations } from '../src/db/backups/verifyLedger';
-import { createTestContext } from './support/context';
+import { createTestContext, withSequentialIds } from './support/context';
+import { createPayment } from './support/records';
 
 let smallContext;
 let largeContext;
 
 function createSeededContext(size) {
-  const context = createTestContext();
+  const context = withSequentialIds(createTestContext());
   seedSynthetic(context, size, 1);
+  // The sampled student is in credit at both sizes, so that the queries take the same branches.
+  createPayment(context, selectSample(context).studentId, 10_000_000);
   return context;
 }
 

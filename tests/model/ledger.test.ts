@@ -12,7 +12,7 @@ import { createBackup } from '../../src/workflows/backup/createBackup';
 import { stageRestore } from '../../src/workflows/backup/stageRestore';
 import { commitRestore } from '../../src/workflows/backup/switchNotebook';
 import { openActiveNotebook } from '../../src/workflows/notebook';
-import { createWorkflowContext } from '../support/context';
+import { createWorkflowContext, withSequentialIds } from '../support/context';
 import { createClass, createStudent, createTemplate } from '../support/records';
 import { IDEMPOTENT_BILLING_COMMANDS, OTHER_BILLING_COMMANDS, PAYMENT_COMMANDS } from './billingCommands';
 import { createChooser } from './chooser';
@@ -120,7 +120,7 @@ function checkStep(context, step) {
 }
 
 async function createSeededContext() {
-  const context = await createWorkflowContext();
+  const context = withSequentialIds(await createWorkflowContext());
   const studentIds = ['Ana', 'Ben', 'Cam'].map((name) => createStudent(context, { name }));
   const teacherId = saveTeacher(context, { name: 'Marta', payRate: 20_000 });
   createClass(context, { studentIds, teacherId, startDate: '2026-12-21' });

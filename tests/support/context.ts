@@ -72,3 +72,9 @@ export async function createWorkflowContext({
 export function readFileText(phone, uri) {
   return Buffer.from(readFileBytes(phone.files, uri)).toString();
 }
+
+/** For a seeded test, in which random ids would break ties between records differently on each run. */
+export function withSequentialIds(context) {
+  let idCount = 0;
+  return { ...context, createId: () => `id-${String(++idCount).padStart(8, '0')}` };
+}
