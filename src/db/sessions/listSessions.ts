@@ -52,7 +52,7 @@ export function listSessions(
     .from(sessions)
     .leftJoin(classes, eq(classes.id, classId))
     .where(filter)
-    .orderBy(isNewestFirst ? desc(startsAt) : asc(startsAt))
+    .orderBy(isNewestFirst ? desc(startsAt) : asc(startsAt), sql`${sessions}.rowid`)
     .limit(limit)
     .all();
   const rosters = getRosters(
