@@ -6,7 +6,7 @@ import type { DateRange } from '../core/dates';
 import { dateRangeSchema, getPresetRange, isSameRange, RANGE_PRESETS } from '../core/periods';
 import { useLocalization } from '../hooks/useLocalization';
 import { useToday } from '../hooks/useNow';
-import { Button, Card, DateField, FieldRow, Inline, Pill, Sheet } from './ui';
+import { Button, DateField, FieldRow, Inline, Pill, Sheet } from './ui';
 
 interface DateRangeSheetProps {
   title: string;
@@ -53,12 +53,10 @@ export function DateRangeSheet({
           );
         })}
       </Inline>
-      <Card>
-        <FieldRow>
-          <DateField control={control} name="startDate" label={t('statistics.range.startDate')} />
-          <DateField control={control} name="endDate" label={t('statistics.range.endDate')} />
-        </FieldRow>
-      </Card>
+      <FieldRow>
+        <DateField control={control} name="startDate" label={t('statistics.range.startDate')} />
+        <DateField control={control} name="endDate" label={t('statistics.range.endDate')} />
+      </FieldRow>
     </Sheet>
   );
 }

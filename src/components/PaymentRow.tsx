@@ -21,8 +21,8 @@ export function PaymentRow({ payment, isReadOnly }: PaymentRowProps): ReactNode 
     <Row
       title={t(`payments.kinds.${payment.kind}`)}
       subtitle={joinDetails(
-        t(`common.paymentMethods.${payment.method}`),
         payment.invoiceNumber,
+        t(`common.paymentMethods.${payment.method}`),
         payment.note,
       )}
       leading={<DateTile date={payment.date} tone={tone} />}

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { IconButton, Inline, Stack, Text } from './ui';
+import { AnnouncedText } from './AnnouncedText';
+import { IconButton, Inline, Stack } from './ui';
 
 interface PeriodNavigatorProps {
   title: string;
   previousLabel: string;
   nextLabel: string;
+  isNextDisabled?: boolean;
   onShift: (stepCount: -1 | 1) => void;
 }
 
@@ -14,17 +16,24 @@ export function PeriodNavigator({
   title,
   previousLabel,
   nextLabel,
+  isNextDisabled,
   onShift,
 }: PeriodNavigatorProps): ReactNode {
   return (
     <Inline>
       <IconButton variant="tile" icon="chevron-back" label={previousLabel} onPress={() => onShift(-1)} />
       <Stack fill>
-        <Text role="heading" aria-live="polite" variant="rowTitle" align="center">
+        <AnnouncedText role="heading" variant="rowTitle" align="center">
           {title}
-        </Text>
+        </AnnouncedText>
       </Stack>
-      <IconButton variant="tile" icon="chevron-forward" label={nextLabel} onPress={() => onShift(1)} />
+      <IconButton
+        variant="tile"
+        icon="chevron-forward"
+        label={nextLabel}
+        isDisabled={isNextDisabled}
+        onPress={() => onShift(1)}
+      />
     </Inline>
   );
 }

@@ -8,7 +8,7 @@ import {
 import { useCommandForm } from '../hooks/useCommandForm';
 import { useLocalization } from '../hooks/useLocalization';
 import { ClassField } from './RecordFields';
-import { AmountField, Card, FieldRow, FormSheet, IntegerField, TextField } from './ui';
+import { AmountField, FieldRow, FormSheet, IntegerField, TextField } from './ui';
 
 interface TemplateSheetProps {
   /** Null creates a template. */
@@ -33,33 +33,31 @@ export function TemplateSheet({ template, onSaved, onClose }: TemplateSheetProps
       title={template ? t('packages.templates.edit') : t('packages.templates.add')}
       onClose={onClose}
     >
-      <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('common.fields.name')}
-          placeholder={t('packages.fields.nameExample')}
-        />
-        <FieldRow>
-          <IntegerField control={control} name="sessionCount" label={t('packages.fields.sessionCount')} />
-          <AmountField control={control} name="price" label={t('common.fields.price')} />
-        </FieldRow>
-        <IntegerField
-          control={control}
-          name="validityDays"
-          label={t('packages.fields.validityDays')}
-          placeholder={t('packages.noExpiry')}
-        />
-        <ClassField
-          control={control}
-          name="classIds"
-          label={t('packages.fields.classes')}
-          placeholder={t('packages.allClasses')}
-          hint={template ? t('packages.templates.editHint') : undefined}
-          isMultiple
-          isOptional
-        />
-      </Card>
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.fields.name')}
+        placeholder={t('packages.fields.nameExample')}
+      />
+      <FieldRow>
+        <IntegerField control={control} name="sessionCount" label={t('packages.fields.sessionCount')} />
+        <AmountField control={control} name="price" label={t('common.fields.price')} />
+      </FieldRow>
+      <IntegerField
+        control={control}
+        name="validityDays"
+        label={t('packages.fields.validityDays')}
+        placeholder={t('packages.noExpiry')}
+      />
+      <ClassField
+        control={control}
+        name="classIds"
+        label={t('packages.fields.classes')}
+        placeholder={t('packages.allClasses')}
+        hint={template ? t('packages.templates.editHint') : undefined}
+        isMultiple
+        isOptional
+      />
     </FormSheet>
   );
 }

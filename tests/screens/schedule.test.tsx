@@ -30,25 +30,46 @@ async function tapEach(...names) {
   for (const name of names) await tap(new RegExp(name));
 }
 
-test('a price set from the roster is what the next mark charges', async () => {
-  const { context, studentId, markFirstSession } = await openCalendar();
-  await tapEach('More actions', 'Classes', 'Maths', 'Ana Ruiz.*a session', 'Change price');
-  await tap('Own price', 'radio');
-  await fillField('Price per session', '20');
-  await tap('Save');
+describe('a price set from the roster', () => {
+  async function setOwnPrice() {
+    const records = await openCalendar();
+    await tapEach('More actions', 'Classes', 'Maths', 'Ana Ruiz.*a session', 'Change price');
+    await tap('Own price', 'radio');
+    await fillField('Price per session', '20');
+    await tap('Save');
+    return records;
+  }
 
-  markFirstSession();
+  test('is shown beside the student', async () => {
+    await setOwnPrice();
 
-  expect(await screen.findByText('€20 a session')).toBeOnTheScreen();
-  expect(listStudentInvoices(context, studentId)).toMatchObject([{ totalAmount: 20_000 }]);
+    expect(await screen.findByText('€20 a session')).toBeOnTheScreen();
+  });
+
+  test('is what the next mark charges', async () => {
+    const { context, studentId, markFirstSession } = await setOwnPrice();
+
+    markFirstSession();
+
+    expect(listStudentInvoices(context, studentId)).toMatchObject([{ totalAmount: 20_000 }]);
+  });
 });
 
-test('deleting a class with attendance offers archiving', async () => {
-  await openCalendar(({ markFirstSession }) => markFirstSession());
+describe('deleting a class with attendance', () => {
+  beforeEach(async () => {
+    await openCalendar(({ markFirstSession }) => markFirstSession());
+    await tapEach('More actions', 'Classes', 'Maths', 'More actions', 'Delete');
+  });
 
-  await tapEach('More actions', 'Classes', 'Maths', 'More actions', 'Delete', 'Archive', 'Archive');
+  test('offers archiving with its reason and consequences', async () => {
+    expect(await screen.findByText(/cannot be deleted.*23 .*keeps its history/s)).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('This class is archived, so it gets no new sessions.')).toBeOnTheScreen();
+  test('archives it after one confirmation', async () => {
+    await tap('Archive');
+
+    expect(await screen.findByText('This class is archived, so it gets no new sessions.')).toBeOnTheScreen();
+  });
 });
 
 test('an earlier start date asks before it adds past sessions', async () => {
@@ -70,15 +91,27 @@ test('the days-off sheet counts the sessions of the chosen day before saving', a
   expect(await screen.findByText('1 session will be cancelled')).toBeOnTheScreen();
 });
 
-test('a clash warns and does not block saving', async () => {
-  const { context, classId } = await openCalendar();
-  await tapEach('Add a one-off session', 'Class:');
-  await tap(/Maths/, 'radio');
-  expect(await screen.findByText('Already booked at this time')).toBeOnTheScreen();
+describe('a one-off session that clashes', () => {
+  async function openClashingSession() {
+    const records = await openCalendar();
+    await tapEach('Add a one-off session', 'Class:');
+    await tap(/Maths/, 'radio');
+    return records;
+  }
 
-  await tap('Save');
+  test('shows a warning', async () => {
+    await openClashingSession();
 
-  expect(listClassSessions(context, classId)).toHaveLength(25);
+    expect(await screen.findByText('Already booked at this time')).toBeOnTheScreen();
+  });
+
+  test('can still be saved', async () => {
+    const { context, classId } = await openClashingSession();
+
+    await tap('Save');
+
+    expect(listClassSessions(context, classId)).toHaveLength(25);
+  });
 });
 
 test('the teacher filter hides the sessions of other teachers', async () => {

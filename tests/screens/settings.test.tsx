@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { encodeQrPath } from '../../src/core/paymentQr';
 import { saveSepaAccount } from '../../src/db/profile/branding';
 import { getProfile } from '../../src/db/profile/profile';
+import { changeCurrency } from '../../src/db/profile/settings';
 import { fillField, openTab, renderApp, tap } from '../support/app';
 import { createWorkflowContext } from '../support/context';
 import { SEPA_ACCOUNT } from '../support/documents';
@@ -56,26 +57,31 @@ test('showing the QR code of a draft gives it a number', async () => {
   expect(await screen.findByText('INV-0001 · Ana Ruiz')).toBeOnTheScreen();
 });
 
-test('choosing a currency asks first, with an example', async () => {
-  const context = await createWorkflowContext();
-  await openSettings(context);
-  await tap(/Currency/);
+describe('choosing a currency', () => {
+  async function chooseYen() {
+    const context = await createWorkflowContext();
+    await openSettings(context);
+    await tap(/Currency/);
+    await tap(/JPY/, 'radio');
+    return context;
+  }
 
-  await tap(/JPY/, 'radio');
+  test('asks with an example', async () => {
+    await chooseYen();
 
-  expect(await screen.findByText(/€100\.50 becomes JP¥100\.5\./)).toBeOnTheScreen();
-  expect(getProfile(context).currency).toBe('EUR');
-});
+    expect(await screen.findByText(/€100\.50 becomes JP¥100\.5\./)).toBeOnTheScreen();
+  });
 
-test('confirming changes the currency', async () => {
-  const context = await createWorkflowContext();
-  await openSettings(context);
-  await tap(/Currency/);
-  await tap(/JPY/, 'radio');
+  test.each([
+    ['Change currency', 'JPY'],
+    ['Cancel', 'EUR'],
+  ])('answering "%s" leaves the currency %s', async (answer, expected) => {
+    const context = await chooseYen();
 
-  await tap('Change currency');
+    await tap(answer);
 
-  expect(getProfile(context).currency).toBe('JPY');
+    expect(getProfile(context).currency).toBe(expected);
+  });
 });
 
 test('a saved policy is shown in its row', async () => {
@@ -97,16 +103,47 @@ test('a chosen language takes effect at once', async () => {
   expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
 });
 
-test('denied photo access is explained and leaves the logo empty', async () => {
-  const context = await createWorkflowContext({
-    isPhotoAccessGranted: false,
-    pickedImage: new Uint8Array([1]),
+describe('adding a logo without photo access', () => {
+  let context;
+
+  beforeEach(async () => {
+    context = await createWorkflowContext({ isPhotoAccessGranted: false, pickedImage: new Uint8Array([1]) });
+    await openSettings(context);
+    await tap(/Branding/);
+    await tap(/Add a logo/);
   });
+
+  test('explains the denial', async () => {
+    expect(await screen.findByText(/not allowed to see your photos/)).toBeOnTheScreen();
+  });
+
+  test('leaves the logo empty', () => {
+    expect(getProfile(context).logoFileName).toBeNull();
+  });
+});
+
+test('a notebook in dong takes a VietQR account', async () => {
+  const context = await createWorkflowContext();
+  changeCurrency(context, 'VND');
   await openSettings(context);
   await tap(/Branding/);
+  await tap('Bank account', 'radio');
+  await fillField('Account holder', 'Nguyen Thi Huong');
+  await tap('Bank: Choose');
+  await fillField('Search', 'Sacombank');
+  await tap(/Sacombank/, 'radio');
+  await fillField('Account number', '0011012345678');
 
-  await tap(/Add a logo/);
+  await tap('Save');
 
-  expect(await screen.findByText(/not allowed to see your photos/)).toBeOnTheScreen();
-  expect(getProfile(context).logoFileName).toBeNull();
+  expect(getProfile(context)).toMatchObject({ bankBin: '970403', bankAccountNumber: '0011012345678' });
+});
+
+test('the recovery screen shows an error if the backups cannot be listed', async () => {
+  const context = await createWorkflowContext();
+  jest.spyOn(context.device.databases, 'openDatabase').mockRejectedValue(new Error('Disk I/O error'));
+
+  await renderApp(context);
+
+  expect(await screen.findByText(context.t('errors.storageFailed'))).toBeOnTheScreen();
 });

@@ -61,16 +61,25 @@ describe('session detail', () => {
     });
   });
 
-  test('tapping the selected mark clears it', async () => {
-    const { context, sessionId, anaId } = await createLesson();
-    markStudent(context, sessionId, anaId);
-    await openLesson(context);
-
+  async function clearSavedMark() {
+    const lesson = await createLesson();
+    markStudent(lesson.context, lesson.sessionId, lesson.anaId);
+    await openLesson(lesson.context);
     await tap('Present: Ana Ruiz', 'radio');
     await tap('Save');
+    return lesson;
+  }
+
+  test('tapping the selected mark clears it', async () => {
+    const { context, sessionId } = await clearSavedMark();
+
+    expect(getSavedMarks(context, sessionId)['Ana Ruiz']).toBeNull();
+  });
+
+  test('clearing a mark reports the reversed charge', async () => {
+    await clearSavedMark();
 
     expect(await screen.findByText('Saved · €35 no longer charged')).toBeOnTheScreen();
-    expect(getSavedMarks(context, sessionId)['Ana Ruiz']).toBeNull();
   });
 
   test('leaving with an unsaved mark asks first', async () => {

@@ -17,7 +17,7 @@ export function ProgressSheet({ title, progressStore, onCancel }: ProgressSheetP
   return (
     <Sheet title={title} onClose={onCancel} footer={<Button label={t('common.cancel')} onPress={onCancel} />}>
       <Card>
-        <Inline justify="space-between">
+        <Inline wrap justify="space-between">
           <Text tone="textSecondary">{t('backups.progress.hint')}</Text>
           <Text variant="bodyStrong" tone="primary">
             {t('backups.progress.percent', { percent: Math.round(fraction * 100) })}

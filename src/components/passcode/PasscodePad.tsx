@@ -6,6 +6,7 @@ import { MAX_PASSCODE_LENGTH } from '../../core/lock';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
+import { AnnouncedText } from '../AnnouncedText';
 import { Icon, type IconName, Inline, Stack, Text, Touchable } from '../ui';
 
 interface PasscodePadProps {
@@ -58,14 +59,15 @@ export function PasscodePad({
 
   return (
     <Stack gap="xl" align="center">
-      <Text
+      {/* While the pad is disabled, the message is a countdown, which is announced only once. */}
+      <AnnouncedText
         role={isError ? 'alert' : undefined}
-        aria-live="polite"
+        changeKey={isDisabled ? 'disabled' : message}
         tone={isError ? 'danger' : 'textSecondary'}
         align="center"
       >
         {message}
-      </Text>
+      </AnnouncedText>
       <Inline
         gap="lg"
         accessible

@@ -20,7 +20,7 @@ export function PasscodeSetup({ onSaved, onSaveFailed }: PasscodeSetupProps): Re
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
   const [failure, setFailure] = useState<'mismatch' | 'saveFailed' | null>(null);
 
-  function restart(reason: 'mismatch' | 'saveFailed'): void {
+  function restartSetup(reason: 'mismatch' | 'saveFailed'): void {
     setDigits('');
     setFirstEntry(null);
     setFailure(reason);
@@ -28,7 +28,7 @@ export function PasscodeSetup({ onSaved, onSaveFailed }: PasscodeSetupProps): Re
 
   function handleSaveError(error: unknown): void {
     console.warn('Storing the passcode failed', error);
-    restart('saveFailed');
+    restartSetup('saveFailed');
     onSaveFailed?.();
   }
 
@@ -38,10 +38,10 @@ export function PasscodeSetup({ onSaved, onSaveFailed }: PasscodeSetupProps): Re
     if (nextDigits.length !== firstEntry?.length) return;
     if (nextDigits === firstEntry)
       lockStore.getState().setPasscode(nextDigits).then(onSaved, handleSaveError);
-    else restart('mismatch');
+    else restartSetup('mismatch');
   }
 
-  function askForRepetition(): void {
+  function requestRepetition(): void {
     setFirstEntry(digits);
     setDigits('');
   }
@@ -60,7 +60,7 @@ export function PasscodeSetup({ onSaved, onSaveFailed }: PasscodeSetupProps): Re
         variant="filled"
         label={t('common.continue')}
         isDisabled={firstEntry !== null || digits.length < MIN_PASSCODE_LENGTH}
-        onPress={askForRepetition}
+        onPress={requestRepetition}
       />
     </Stack>
   );

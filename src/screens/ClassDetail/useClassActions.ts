@@ -1,30 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { AppError } from '../../core/errors';
+import type { Consequence } from '../../core/errors';
 import { archiveClass, restoreClass } from '../../db/classes/archiveClass';
 import { deleteClass } from '../../db/classes/deleteClass';
+import { type DatabaseContext, withConfirmation } from '../../db/context';
 import type { Class } from '../../db/schema';
+import { simulateCommand } from '../../db/simulateCommand';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
-import { useLocalization } from '../../hooks/useLocalization';
+import { useWorkflowContext } from '../../hooks/useNotebook';
 import { useToast } from '../../hooks/useToast';
+import { translateConsequence } from '../../i18n';
 
 interface ClassActions {
   showClassActions: (classRecord: Class) => void;
   unarchiveClass: () => Promise<boolean>;
 }
 
+function listArchiveConsequences(context: DatabaseContext, classId: string): Consequence[] {
+  return simulateCommand(context, (transaction) => {
+    archiveClass(transaction, classId);
+    return transaction.consequences;
+  });
+}
+
 export function useClassActions(classId: string): ClassActions {
   const navigation = useNavigation();
-  const { t } = useLocalization();
+  const workflowContext = useWorkflowContext();
+  const { t } = workflowContext;
   const { confirm, showActions } = useDialogs();
   const runCommand = useCommand();
   const showToast = useToast();
 
-  function confirmArchive(): Promise<boolean> {
+  const reportArchived = (): void => showToast({ message: t('classes.detail.archived') });
+
+  function requestArchive(): Promise<boolean> {
     return runCommand((context) => archiveClass(context, classId), {
       confirmation: { title: t('classes.detail.archiveTitle'), confirmLabel: t('common.archive') },
-      onSuccess: () => showToast({ message: t('classes.detail.archived') }),
+      onSuccess: reportArchived,
     });
   }
 
@@ -34,30 +47,34 @@ export function useClassActions(classId: string): ClassActions {
     });
   }
 
-  const archiveAction = {
-    label: t('common.archive'),
-    icon: 'archive-outline',
-    onPress: confirmArchive,
-  } as const;
-
-  function offerArchiving({ code }: AppError): boolean {
-    if (code !== 'classHasHistory') return false;
-    void confirm({
+  /** One question gives both the reason and the consequences, so the command does not ask again. */
+  async function offerArchive(): Promise<void> {
+    const consequences = listArchiveConsequences(workflowContext, classId).map((consequence) =>
+      translateConsequence(workflowContext, consequence),
+    );
+    const isConfirmed = await confirm({
       title: t('classes.detail.archiveInstead'),
-      message: t('errors.classHasHistory'),
+      message: [t('errors.classHasHistory'), ...consequences].join('\n\n'),
       confirmLabel: t('common.archive'),
-    }).then((isConfirmed) => isConfirmed && confirmArchive());
-    return true;
+    });
+    if (!isConfirmed) return;
+    await runCommand((context) => archiveClass(withConfirmation(context), classId), {
+      onSuccess: reportArchived,
+    });
   }
 
-  function deleteOrOfferArchiving({ isArchived }: Class): Promise<boolean> {
+  function requestDeletion({ isArchived }: Class): Promise<boolean> {
     return runCommand((context) => deleteClass(context, classId), {
       confirmation: {
         title: t('classes.detail.deleteTitle'),
         confirmLabel: t('common.delete'),
         isDestructive: true,
       },
-      onError: isArchived ? undefined : offerArchiving,
+      onError({ code }) {
+        const canArchive = !isArchived && code === 'classHasHistory';
+        if (canArchive) void offerArchive();
+        return canArchive;
+      },
       onSuccess() {
         showToast({ message: t('classes.detail.deleted') });
         navigation.goBack();
@@ -69,12 +86,12 @@ export function useClassActions(classId: string): ClassActions {
     showActions(classRecord.name, [
       classRecord.isArchived
         ? { label: t('common.unarchive'), icon: 'arrow-undo-outline', onPress: unarchiveClass }
-        : archiveAction,
+        : { label: t('common.archive'), icon: 'archive-outline', onPress: requestArchive },
       {
         label: t('common.delete'),
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => deleteOrOfferArchiving(classRecord),
+        onPress: () => requestDeletion(classRecord),
       },
     ]);
   }

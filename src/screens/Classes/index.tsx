@@ -50,7 +50,7 @@ export function ClassesScreen({ navigation }: RouteProps<'Classes'>): ReactNode 
       }
       items={classes}
       getKey={({ id }) => id}
-      renderItem={(item) => <ClassRow item={item} />}
+      renderItem={(classItem) => <ClassRow classItem={classItem} />}
       emptyState={search === '' ? emptyState : <NoSearchResults />}
       addAction={classes.length > 0 ? addAction : undefined}
     />

@@ -1,45 +1,16 @@
 import type { ReactNode } from 'react';
 
+import { AmountCard } from '../../components/AmountCard';
 import { PeriodNavigator } from '../../components/PeriodNavigator';
-import {
-  Button,
-  Card,
-  Chip,
-  EmptyState,
-  ErrorScreen,
-  Inline,
-  ListScreen,
-  Stack,
-  Text,
-} from '../../components/ui';
-import { addMonths, getMonthPart } from '../../core/dates';
-import { listExpenses, type MonthExpenses } from '../../db/expenses/listExpenses';
+import { Button, Chip, EmptyState, ErrorScreen, ListScreen } from '../../components/ui';
+import { addMonths, getMonthPart, getMonthRange } from '../../core/dates';
+import { listExpenses } from '../../db/expenses/listExpenses';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useToday } from '../../hooks/useNow';
 import { usePageLimit } from '../../hooks/usePageLimit';
 import { useQuery } from '../../hooks/useQuery';
 import type { RouteProps } from '../../navigation/params';
 import { ExpenseRow } from './components/ExpenseRow';
-
-function TotalCard({
-  totalAmount,
-  expenseCount,
-}: Pick<MonthExpenses, 'totalAmount' | 'expenseCount'>): ReactNode {
-  const { t, formatter } = useLocalization();
-  return (
-    <Card isHero>
-      <Inline wrap justify="space-between">
-        <Stack gap="none">
-          <Text variant="caption" tone="textSecondary">
-            {t('expenses.total')}
-          </Text>
-          <Text variant="amount">{formatter.formatAmount(totalAmount)}</Text>
-        </Stack>
-        <Chip tone="accent" label={t('expenses.count', { count: expenseCount })} />
-      </Inline>
-    </Card>
-  );
-}
 
 export function ExpensesScreen({ navigation, route }: RouteProps<'Expenses'>): ReactNode {
   const { t, formatter } = useLocalization();
@@ -50,10 +21,10 @@ export function ExpensesScreen({ navigation, route }: RouteProps<'Expenses'>): R
   if (query.status === 'error') return <ErrorScreen title={t('expenses.title')} query={query} />;
 
   const { items, hasMore, totalAmount, expenseCount } = query.data;
-  const date = month === getMonthPart(today) ? today : `${month}-01`;
+  const defaultDate = month === getMonthPart(today) ? today : getMonthRange(month).startDate;
   const addAction = {
     label: t('expenses.add'),
-    onPress: () => navigation.navigate('ExpenseEditor', { date }),
+    onPress: () => navigation.navigate('ExpenseEditor', { date: defaultDate }),
   };
 
   return (
@@ -67,7 +38,15 @@ export function ExpensesScreen({ navigation, route }: RouteProps<'Expenses'>): R
           onShift={(stepCount) => navigation.setParams({ month: addMonths(month, stepCount) })}
         />
       }
-      header={expenseCount > 0 && <TotalCard totalAmount={totalAmount} expenseCount={expenseCount} />}
+      header={
+        expenseCount > 0 && (
+          <AmountCard
+            label={t('expenses.total')}
+            amount={totalAmount}
+            trailing={<Chip tone="accent" label={t('expenses.count', { count: expenseCount })} />}
+          />
+        )
+      }
       items={items}
       getKey={({ id }) => id}
       renderItem={(expense) => <ExpenseRow expense={expense} />}

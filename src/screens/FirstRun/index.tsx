@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { listCurrencyOptions } from '../../components/CurrencySheet';
+import { listCurrencyOptions } from '../../components/currencyOptions';
 import { Button, ButtonRow, Card, Screen, SelectField, TextField } from '../../components/ui';
 import { isCurrencyCode } from '../../core/currencies';
 import { createProfile, newProfileSchema } from '../../db/profile/profile';

@@ -33,7 +33,7 @@ export function useDeviceAuthentication(): DeviceAuthentication {
     };
     if (await device.biometrics.authenticate(prompt).catch(handleFailure)) unlock();
   }
-  const promptOnce = useEffectEvent(() => void unlockWithBiometrics());
+  const showBiometricPrompt = useEffectEvent(() => void unlockWithBiometrics());
 
   useEffect(() => {
     // After a failure, assuming a credential keeps a passcode reset behind the system prompt.
@@ -45,11 +45,11 @@ export function useDeviceAuthentication(): DeviceAuthentication {
 
   useEffect(() => {
     if (credential !== 'biometric') return;
-    if (device.appState.getStatus() === 'active') return promptOnce();
+    if (device.appState.getStatus() === 'active') return showBiometricPrompt();
     const unsubscribe = device.appState.subscribe((status) => {
       if (status !== 'active') return;
       unsubscribe();
-      promptOnce();
+      showBiometricPrompt();
     });
     return unsubscribe;
   }, [device, credential]);

@@ -21,21 +21,21 @@ export function LockSettingsScreen(): ReactNode {
   const runCommand = useCommand();
   const [step, setStep] = useState<Step>('overview');
 
-  function finish(message: string): void {
+  function returnToOverview(message: string): void {
     setStep('overview');
     showToast({ message });
   }
 
-  function turnOff(): void {
+  function disableLock(): void {
     void runCommand(() => runDeviceOperation('storageFailed', lockStore.getState().disable), {
-      onSuccess: () => finish(t('lock.disabled')),
+      onSuccess: () => returnToOverview(t('lock.disabled')),
     });
   }
 
-  function handleToggle(isTurningOn: boolean): void {
-    if (isTurningOn) setStep('enable');
+  function handleToggle(isEnabling: boolean): void {
+    if (isEnabling) setStep('enable');
     else if (hasPasscode) setStep('verifyToDisable');
-    else turnOff();
+    else disableLock();
   }
 
   if (step !== 'overview') {
@@ -44,12 +44,12 @@ export function LockSettingsScreen(): ReactNode {
         <Stack justify="center" style={{ flexGrow: 1 }}>
           {step === 'enable' || step === 'change' ? (
             <PasscodeSetup
-              onSaved={() => finish(step === 'enable' ? t('lock.enabled') : t('lock.changed'))}
+              onSaved={() => returnToOverview(step === 'enable' ? t('lock.enabled') : t('lock.changed'))}
             />
           ) : (
             <PasscodeEntry
               prompt={t('lock.enterCurrent')}
-              onVerified={step === 'verifyToDisable' ? turnOff : () => setStep('change')}
+              onVerified={step === 'verifyToDisable' ? disableLock : () => setStep('change')}
             />
           )}
           <Button variant="text" label={t('common.cancel')} onPress={() => setStep('overview')} />

@@ -10,7 +10,7 @@ import { useToast } from '../../hooks/useToast';
 import type { RouteProps } from '../../navigation/params';
 import { sharePaymentReceipt } from '../../workflows/billingDocuments';
 import { PaymentForm } from './components/PaymentForm';
-import type { PaymentValues } from './values';
+import type { PaymentValues } from './paymentValues';
 
 export function PaymentEditorScreen({ navigation, route }: RouteProps<'PaymentEditor'>): ReactNode {
   const { t, formatter } = useLocalization();

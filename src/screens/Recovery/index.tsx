@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { BackupRow } from '../../components/backup/BackupRow';
-import { Button, EmptyState, RowGroup, Screen, Section } from '../../components/ui';
+import { Button, EmptyState, ErrorBanner, RowGroup, Screen, Section } from '../../components/ui';
 import { AppError } from '../../core/errors';
 import { useBackupCatalog } from '../../hooks/useBackupCatalog';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -41,6 +41,7 @@ export function RecoveryScreen(): ReactNode {
         )}
         <Button icon="folder-open-outline" label={t('backups.restore.fromFile')} onPress={restoreFromFile} />
       </EmptyState>
+      {catalog?.status === 'error' && <ErrorBanner query={catalog} />}
       {backups.length > 0 && (
         <Section title={t('backups.list.title')}>
           <RowGroup>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ErrorScreen } from '../../components/ui';
-import { joinDateTime } from '../../core/dates';
+import { joinDateTime, type LocalDate } from '../../core/dates';
 import { DEFAULT_START_TIME } from '../../core/recurrence';
 import { getSessionEditorData } from '../../db/calendar/getSessionEditorData';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -19,7 +19,7 @@ export function SessionEditorScreen({ navigation, route }: RouteProps<'SessionEd
   if (query.status === 'error') return <ErrorScreen query={query} />;
   const { session } = query.data;
 
-  function handleSaved(date: string): void {
+  function handleSaved(date: LocalDate): void {
     const addedMessage = t('calendar.session.added', { date: formatter.formatDate(date, 'weekdayDayMonth') });
     showToast({ message: session ? t('common.saved') : addedMessage });
     navigation.goBack();

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ReminderSettings } from '../../components/ReminderSettings';
 import { TextSettingRow } from '../../components/TextSettingRow';
 import { IconTile, Row, RowGroup, Screen, Section, Text } from '../../components/ui';
 import { useLocalization } from '../../hooks/useLocalization';
@@ -8,6 +7,7 @@ import type { RouteProps } from '../../navigation/params';
 import { CurrencyRow } from './components/CurrencyRow';
 import { InvoiceSection } from './components/InvoiceSection';
 import { PreferenceSection } from './components/PreferenceSection';
+import { ReminderSection } from './components/ReminderSection';
 
 export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNode {
   const { t } = useLocalization();
@@ -25,7 +25,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
           <CurrencyRow />
         </RowGroup>
       </Section>
-      <ReminderSettings />
+      <ReminderSection />
       <InvoiceSection />
       <PreferenceSection />
       <Section title={t('settings.sections.data')}>

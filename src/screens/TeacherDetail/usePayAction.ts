@@ -21,7 +21,7 @@ export function usePayAction(
   const monthName = formatter.formatDate(month, 'monthYear');
   const hasPay = pay !== null && pay > 0;
 
-  const record = (amount: Money): Promise<boolean> =>
+  const recordPay = (amount: Money): Promise<boolean> =>
     runCommand(
       (context) =>
         recordTeacherPay(context, { teacherId: teacher.id, month, category: t('teachers.pay.category') }),
@@ -39,14 +39,12 @@ export function usePayAction(
       name: teacher.name,
       month: monthName,
     });
-    if (
-      await confirm({
-        title: t('teachers.pay.recordTitle'),
-        message,
-        confirmLabel: t('teachers.pay.recordConfirm'),
-      })
-    )
-      await record(amount);
+    const isConfirmed = await confirm({
+      title: t('teachers.pay.recordTitle'),
+      message,
+      confirmLabel: t('teachers.pay.recordConfirm'),
+    });
+    if (isConfirmed) await recordPay(amount);
   }
 
   if (payout === null) return hasPay ? () => requestRecording(pay) : undefined;
@@ -59,7 +57,7 @@ export function usePayAction(
       {
         label: t('teachers.pay.update', { amount: formatter.formatShortAmount(pay) }),
         icon: 'refresh',
-        onPress: () => record(pay),
+        onPress: () => recordPay(pay),
       },
     ]);
 }

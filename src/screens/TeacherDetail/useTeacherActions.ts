@@ -9,7 +9,7 @@ import { useToast } from '../../hooks/useToast';
 
 interface TeacherActions {
   showMenu: () => void;
-  restore: () => Promise<boolean>;
+  unarchiveTeacher: () => Promise<boolean>;
 }
 
 export function useTeacherActions({ teacher, months }: TeacherDetail): TeacherActions {
@@ -21,26 +21,28 @@ export function useTeacherActions({ teacher, months }: TeacherDetail): TeacherAc
   const { id, name, isArchived } = teacher;
   const hasTaught = months.length > 0;
 
-  const restore = (): Promise<boolean> =>
+  const unarchiveTeacher = (): Promise<boolean> =>
     runCommand((context) => setTeacherArchived(context, id, false), {
       onSuccess: () => showToast({ message: t('teachers.restoredToast') }),
     });
 
-  const archive = (): Promise<boolean> =>
+  const archiveTeacher = (): Promise<boolean> =>
     runCommand((context) => setTeacherArchived(context, id, true), {
       onSuccess: () =>
         showToast({
           message: t('teachers.archivedToast'),
-          action: { label: t('common.undo'), onPress: () => void restore() },
+          action: { label: t('common.undo'), onPress: () => void unarchiveTeacher() },
         }),
     });
 
   async function offerArchive(): Promise<void> {
     const message = t('errors.teacherHasTaught', { name });
-    if (
-      await confirm({ title: t('teachers.archiveInsteadTitle'), message, confirmLabel: t('common.archive') })
-    )
-      await archive();
+    const isConfirmed = await confirm({
+      title: t('teachers.archiveInsteadTitle'),
+      message,
+      confirmLabel: t('common.archive'),
+    });
+    if (isConfirmed) await archiveTeacher();
   }
 
   const requestDeletion = (): Promise<boolean> =>
@@ -59,8 +61,8 @@ export function useTeacherActions({ teacher, months }: TeacherDetail): TeacherAc
   const showMenu = (): void =>
     showActions(name, [
       isArchived
-        ? { label: t('common.unarchive'), icon: 'arrow-undo-outline', onPress: restore }
-        : { label: t('common.archive'), icon: 'archive-outline', onPress: archive },
+        ? { label: t('common.unarchive'), icon: 'arrow-undo-outline', onPress: unarchiveTeacher }
+        : { label: t('common.archive'), icon: 'archive-outline', onPress: archiveTeacher },
       !(hasTaught && isArchived) && {
         label: t('common.delete'),
         icon: 'trash-outline',
@@ -69,5 +71,5 @@ export function useTeacherActions({ teacher, months }: TeacherDetail): TeacherAc
       },
     ]);
 
-  return { showMenu, restore };
+  return { showMenu, unarchiveTeacher };
 }

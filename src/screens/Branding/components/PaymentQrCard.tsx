@@ -12,7 +12,6 @@ import { selectPaymentQrSource } from '../../../db/profile/branding';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useProfile } from '../../../hooks/useNotebook';
-import { useToast } from '../../../hooks/useToast';
 import { GeneratedQr } from './GeneratedQr';
 import { SepaAccountSheet } from './SepaAccountSheet';
 import { UploadedQr } from './UploadedQr';
@@ -22,7 +21,6 @@ export function PaymentQrCard(): ReactNode {
   const { t } = useLocalization();
   const profile = useProfile();
   const runCommand = useCommand();
-  const showToast = useToast();
   const [isEditingAccount, setIsEditingAccount] = useState(false);
   const scheme = getQrScheme(profile.currency);
   const paymentQr = getPaymentQr(profile);
@@ -33,17 +31,12 @@ export function PaymentQrCard(): ReactNode {
     else void runCommand((context) => selectPaymentQrSource(context, source));
   }
 
-  function handleAccountSaved(): void {
-    showToast({ message: t('common.saved') });
-    setIsEditingAccount(false);
-  }
-
-  const sheetProps = { onSaved: handleAccountSaved, onClose: () => setIsEditingAccount(false) };
+  const closeSheet = (): void => setIsEditingAccount(false);
   return (
     <Card>
       <Text variant="rowTitle">{title}</Text>
       {scheme && (
-        <Inline wrap role="radiogroup" aria-label={title}>
+        <Inline wrap role="radiogroup" aria-label={title} style={{ rowGap: 0 }}>
           {PAYMENT_QR_SOURCES.map((source) => (
             <Pill
               key={source}
@@ -60,8 +53,8 @@ export function PaymentQrCard(): ReactNode {
       ) : (
         <UploadedQr fileName={profile.paymentQrFileName} />
       )}
-      {isEditingAccount && scheme === 'sepa' && <SepaAccountSheet {...sheetProps} />}
-      {isEditingAccount && scheme === 'vietQr' && <VietQrAccountSheet {...sheetProps} />}
+      {isEditingAccount && scheme === 'sepa' && <SepaAccountSheet onClose={closeSheet} />}
+      {isEditingAccount && scheme === 'vietQr' && <VietQrAccountSheet onClose={closeSheet} />}
     </Card>
   );
 }

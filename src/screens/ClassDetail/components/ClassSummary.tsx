@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Card, Divider, Icon, type IconName, IconTile, Inline, Stack, Text } from '../../../components/ui';
-import { resolveClassColor } from '../../../constants/theme';
+import { ClassTile } from '../../../components/ClassTile';
+import { Card, Divider, Icon, type IconName, Inline, Stack, Text } from '../../../components/ui';
 import type { ClassDetail } from '../../../db/classes/getClassDetail';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
-import { useTheme } from '../../../hooks/useTheme';
 import { formatDateSpan, formatWeeklySchedule } from '../../../i18n/schedulePhrases';
 
-function Fact({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
+function DetailLine({ icon, text }: { icon: IconName; text: string | null }): ReactNode {
   if (!text) return null;
   return (
     <Inline gap="md">
@@ -21,13 +20,13 @@ function Fact({ icon, text }: { icon: IconName; text: string | null }): ReactNod
 export function ClassSummary({ detail }: { detail: ClassDetail }): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { colorScheme } = useTheme();
+
   const today = useToday();
   const { startDate, endDate } = detail;
   return (
     <Card isHero>
       <Inline gap="md">
-        <IconTile icon="book-outline" color={resolveClassColor(detail.color, colorScheme)} />
+        <ClassTile color={detail.color} />
         <Stack gap="none" fill>
           <Text variant="rowTitle">{formatWeeklySchedule(localization, detail)}</Text>
           <Text variant="caption" tone="textSecondary">
@@ -39,12 +38,12 @@ export function ClassSummary({ detail }: { detail: ClassDetail }): ReactNode {
       </Inline>
       <Divider />
       <Stack gap="sm">
-        <Fact
+        <DetailLine
           icon="pricetag-outline"
           text={t('classes.perSession', { amount: formatter.formatShortAmount(detail.pricePerSession) })}
         />
-        <Fact icon="person-outline" text={detail.teacherName} />
-        <Fact icon="location-outline" text={detail.location} />
+        <DetailLine icon="person-outline" text={detail.teacherName} />
+        <DetailLine icon="location-outline" text={detail.location} />
       </Stack>
     </Card>
   );

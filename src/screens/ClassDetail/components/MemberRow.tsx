@@ -40,7 +40,7 @@ export function MemberRow({ classRecord, member }: { classRecord: Class; member:
   const [openSheet, setOpenSheet] = useState<'rate' | 'leave' | null>(null);
   const { studentId, name, joinDate, endDate, currentRate, nextRate } = member;
 
-  function cancelLeaving(): Promise<boolean> {
+  function clearEndDate(): Promise<boolean> {
     return runCommand(
       (context) => joinClass(context, { classId: classRecord.id, studentId, date: joinDate }),
       {
@@ -60,7 +60,7 @@ export function MemberRow({ classRecord, member }: { classRecord: Class; member:
       endDate !== null && {
         label: t('classes.roster.stay'),
         icon: 'arrow-undo-outline',
-        onPress: cancelLeaving,
+        onPress: clearEndDate,
       },
       endDate === null && {
         label: t('classes.roster.leave'),

@@ -1,32 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Chip, IconTile, Row } from '../../../components/ui';
-import { resolveClassColor } from '../../../constants/theme';
+import { ClassTile } from '../../../components/ClassTile';
+import { Chip, Row } from '../../../components/ui';
 import type { ClassListItem } from '../../../db/classes/listClasses';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
-import { useTheme } from '../../../hooks/useTheme';
 import { joinDetails } from '../../../i18n/phrases';
 import { formatWeeklySchedule } from '../../../i18n/schedulePhrases';
 
-export function ClassRow({ item }: { item: ClassListItem }): ReactNode {
+export function ClassRow({ classItem }: { classItem: ClassListItem }): ReactNode {
   const navigation = useNavigation();
   const localization = useLocalization();
   const { t } = localization;
-  const { colorScheme } = useTheme();
+
   const today = useToday();
-  const hasEnded = item.endDate !== null && item.endDate < today;
+  const hasEnded = classItem.endDate !== null && classItem.endDate < today;
   return (
     <Row
-      title={item.name}
+      title={classItem.name}
       subtitle={[
-        formatWeeklySchedule(localization, item),
-        joinDetails(item.subject, t('common.studentCount', { count: item.studentCount })),
+        formatWeeklySchedule(localization, classItem),
+        joinDetails(classItem.subject, t('common.studentCount', { count: classItem.studentCount })),
       ].join('\n')}
-      leading={<IconTile icon="book-outline" color={resolveClassColor(item.color, colorScheme)} />}
+      leading={<ClassTile color={classItem.color} />}
       trailing={hasEnded ? <Chip label={t('classes.ended')} /> : undefined}
-      onPress={() => navigation.navigate('ClassDetail', { classId: item.id })}
+      onPress={() => navigation.navigate('ClassDetail', { classId: classItem.id })}
     />
   );
 }

@@ -1,24 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
-import {
-  AmountField,
-  Card,
-  DateField,
-  FieldRow,
-  FormScreen,
-  IconButton,
-  TextField,
-} from '../../../components/ui';
+import { DeleteRecordButton } from '../../../components/DeleteRecordButton';
+import { AmountField, Card, DateField, FieldRow, FormScreen, TextField } from '../../../components/ui';
 import type { LocalDate } from '../../../core/dates';
-import type { Expense } from '../../../db/expenses/getExpense';
 import type { ExpenseEditorData } from '../../../db/expenses/getExpenseEditorData';
 import { expenseSchema } from '../../../db/expenses/saveExpense';
-import { useCommand } from '../../../hooks/useCommand';
+import { useCloseWithoutSaving } from '../../../hooks/useCloseWithoutSaving';
 import { useCommandForm } from '../../../hooks/useCommandForm';
-import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { useToast } from '../../../hooks/useToast';
 import { deleteExpenseWithReceipt, saveExpenseWithReceipt } from '../../../workflows/expenses';
 import { CategoryField } from './CategoryField';
 import { ReceiptField } from './ReceiptField';
@@ -29,25 +18,6 @@ interface ExpenseFormProps extends ExpenseEditorData {
   onSaved: (date: LocalDate) => void;
 }
 
-function DeleteButton({ expense, onDeleted }: { expense: Expense; onDeleted: () => void }): ReactNode {
-  const { t, formatter } = useLocalization();
-  const { confirm } = useDialogs();
-  const runCommand = useCommand();
-
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('expenses.editor.deleteTitle'),
-      message: t('expenses.editor.deleteMessage', { amount: formatter.formatShortAmount(expense.amount) }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed)
-      await runCommand((context) => deleteExpenseWithReceipt(context, expense.id), { onSuccess: onDeleted });
-  }
-
-  return <IconButton icon="trash-outline" label={t('expenses.editor.delete')} onPress={confirmAndDelete} />;
-}
-
 export function ExpenseForm({
   expense,
   recentCategories,
@@ -55,17 +25,14 @@ export function ExpenseForm({
   recoveredReceiptFileName,
   onSaved,
 }: ExpenseFormProps): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useLocalization();
-  const showToast = useToast();
-  // Edits to a deleted expense are discarded without asking.
-  const isDeleted = useRef(false);
+  const { t, formatter } = useLocalization();
   const form = useCommandForm({
     schema: expenseSchema,
     defaultValues: expense ?? { date: defaultDate, category: '', note: '', receiptFileName: null },
     save: saveExpenseWithReceipt,
     onSaved: (_, { date }) => onSaved(date),
   });
+  const { guardedForm, closeWithoutSaving } = useCloseWithoutSaving(form);
   const { control, setValue } = form;
 
   useEffect(() => {
@@ -73,17 +40,24 @@ export function ExpenseForm({
       setValue('receiptFileName', recoveredReceiptFileName, { shouldDirty: true });
   }, [recoveredReceiptFileName, setValue]);
 
-  function handleDeleted(): void {
-    isDeleted.current = true;
-    showToast({ message: t('expenses.editor.deleted') });
-    navigation.goBack();
-  }
+  const deleteButton = expense && (
+    <DeleteRecordButton
+      label={t('expenses.editor.delete')}
+      confirmation={{
+        title: t('expenses.editor.deleteTitle'),
+        message: t('expenses.editor.deleteMessage', { amount: formatter.formatShortAmount(expense.amount) }),
+      }}
+      deleteRecord={(context) => deleteExpenseWithReceipt(context, expense.id)}
+      deletedMessage={t('expenses.editor.deleted')}
+      onDeleted={closeWithoutSaving}
+    />
+  );
 
   return (
     <FormScreen
-      form={{ ...form, isJustSaved: () => isDeleted.current || form.isJustSaved() }}
+      form={guardedForm}
       title={expense ? t('expenses.editor.editTitle') : t('expenses.editor.createTitle')}
-      actions={expense && <DeleteButton expense={expense} onDeleted={handleDeleted} />}
+      actions={deleteButton}
     >
       <Card>
         <FieldRow>

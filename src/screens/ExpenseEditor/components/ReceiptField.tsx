@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Image, View } from 'react-native';
 
@@ -19,7 +19,8 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useWorkflowContext } from '../../../hooks/useNotebook';
 import { createStyleHook } from '../../../hooks/useTheme';
-import { deleteUnreferencedImages, getImageUri, pickAndStoreImage } from '../../../workflows/images';
+import { getImageUri, pickAndStoreImage } from '../../../workflows/images';
+import { useAbandonedImageCleanup } from '../useAbandonedImageCleanup';
 
 function ReceiptThumbnail({ fileName }: { fileName: string }): ReactNode {
   const navigation = useNavigation();
@@ -36,20 +37,6 @@ function ReceiptThumbnail({ fileName }: { fileName: string }): ReactNode {
       </View>
     </Touchable>
   );
-}
-
-/** Deletes photos that were picked but not saved when the editor closes. */
-function useAbandonedImageCleanup(fileName: string | null): void {
-  const context = useWorkflowContext();
-  const initialFileName = useRef(fileName);
-  const hasChanged = useRef(false);
-  const deleteImages = useEffectEvent(() => {
-    if (hasChanged.current) deleteUnreferencedImages(context);
-  });
-  useEffect(() => {
-    hasChanged.current ||= fileName !== initialFileName.current;
-  }, [fileName]);
-  useEffect(() => () => deleteImages(), []);
 }
 
 export function ReceiptField<Values extends FieldValues>({

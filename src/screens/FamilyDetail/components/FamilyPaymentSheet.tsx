@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { AmountField, Card, ChoiceField, DateField, FormSheet } from '../../../components/ui';
-import { PAYMENT_METHODS } from '../../../core/allocation';
+import { PaymentMethodField } from '../../../components/PaymentMethodField';
+import { AmountField, ChoiceField, DateField, FormSheet } from '../../../components/ui';
 import { splitFamilyPayment } from '../../../core/familyPayment';
 import { toMoney } from '../../../core/money';
 import type { Family } from '../../../db/families/getFamily';
@@ -41,24 +41,17 @@ export function FamilyPaymentSheet({ family, onClose }: { family: Family; onClos
 
   return (
     <FormSheet form={form} title={t('families.payment.title')} onClose={onClose}>
-      <Card>
-        <AmountField control={control} name="amount" label={t('common.fields.amount')} />
-        <DateField control={control} name="date" label={t('common.fields.date')} />
+      <AmountField control={control} name="amount" label={t('common.fields.amount')} />
+      <DateField control={control} name="date" label={t('common.fields.date')} />
+      <PaymentMethodField control={control} name="method" />
+      {excessAmount > 0 && (
         <ChoiceField
           control={control}
-          name="method"
-          label={t('families.payment.method')}
-          options={PAYMENT_METHODS.map((value) => ({ value, label: t(`common.paymentMethods.${value}`) }))}
+          name="creditStudentId"
+          label={t('families.payment.creditStudent', { amount: formatter.formatShortAmount(excessAmount) })}
+          options={members.map(({ id, name }) => ({ value: id, label: name }))}
         />
-        {excessAmount > 0 && (
-          <ChoiceField
-            control={control}
-            name="creditStudentId"
-            label={t('families.payment.creditStudent', { amount: formatter.formatShortAmount(excessAmount) })}
-            options={members.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-        )}
-      </Card>
+      )}
       <PaymentSplit family={family} shares={shares} />
     </FormSheet>
   );

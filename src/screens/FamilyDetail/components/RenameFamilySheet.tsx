@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card, FormSheet, TextField } from '../../../components/ui';
+import { FormSheet, TextField } from '../../../components/ui';
 import type { Family } from '../../../db/families/getFamily';
 import { familyNameSchema, renameFamily } from '../../../db/families/linkSiblings';
 import { useCommandForm } from '../../../hooks/useCommandForm';
@@ -27,16 +27,14 @@ export function RenameFamilySheet({
   });
   return (
     <FormSheet form={form} title={t('families.rename')} onClose={onClose}>
-      <Card>
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('common.fields.name')}
-          hint={t('families.renameHint')}
-          keyboard="name"
-          isLast
-        />
-      </Card>
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.fields.name')}
+        hint={t('families.renameHint')}
+        keyboard="name"
+        isLast
+      />
     </FormSheet>
   );
 }

@@ -1,17 +1,22 @@
 import type { ReactNode } from 'react';
-import type { DefaultValues } from 'react-hook-form';
+import { type DefaultValues, useWatch } from 'react-hook-form';
 
+import { CoverageField } from '../../../components/CoverageField';
 import { InvoiceStatusChip } from '../../../components/InvoiceStatusChip';
 import { StudentField } from '../../../components/RecordFields';
-import { Avatar, Banner, Card, FormScreen, Row, RowGroup } from '../../../components/ui';
+import { Avatar, Banner, Card, ErrorBanner, FormScreen, Row, RowGroup } from '../../../components/ui';
+import { ZERO_AMOUNT } from '../../../core/money';
 import {
   type EditedInvoice,
   type InvoiceInput,
+  type LessonCoverage,
+  previewLessonCoverage,
   saveOrCorrectInvoice,
 } from '../../../db/invoices/invoiceForm';
 import { invoiceSchema } from '../../../db/invoices/saveInvoice';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
+import { useQuery } from '../../../hooks/useQuery';
 import { LinesSection } from './LinesSection';
 import { LiveTotal } from './LiveTotal';
 import { TermsCard } from './TermsCard';
@@ -24,8 +29,10 @@ interface InvoiceFormProps {
   onSaved: (invoiceId: string | null) => void;
 }
 
+const NO_COVERAGE: LessonCoverage = { lessonCount: 0, amount: ZERO_AMOUNT };
+
 function getDefaultValues(edited: EditedInvoice | null, studentId = ''): DefaultValues<InvoiceInput> {
-  const blank = {
+  const emptyValues = {
     id: null,
     studentId,
     lines: [],
@@ -35,10 +42,10 @@ function getDefaultValues(edited: EditedInvoice | null, studentId = ''): Default
     notes: '',
     coversChargedLessons: true,
   };
-  if (edited === null) return blank;
+  if (edited === null) return emptyValues;
   const { id, discountAmount, issueDate, dueDate, notes } = edited.invoice;
   return {
-    ...blank,
+    ...emptyValues,
     issueDate,
     dueDate,
     id,
@@ -58,6 +65,9 @@ export function InvoiceForm({ edited, studentId, onSaved }: InvoiceFormProps): R
     onSaved,
   });
   const { control } = form;
+  const [id, selectedStudentId, lines] = useWatch({ control, name: ['id', 'studentId', 'lines'] });
+  const coverageQuery = useQuery(previewLessonCoverage, { id, studentId: selectedStudentId, lines });
+  const coverage = coverageQuery.status === 'ready' ? coverageQuery.data : NO_COVERAGE;
   const isCorrection = edited !== null && edited.invoice.status !== 'draft';
   const draftTitle = edited ? t('invoices.editor.editTitle') : t('invoices.list.add');
 
@@ -65,7 +75,7 @@ export function InvoiceForm({ edited, studentId, onSaved }: InvoiceFormProps): R
     <FormScreen
       form={form}
       title={isCorrection ? t('invoices.actions.correct') : draftTitle}
-      summary={<LiveTotal control={control} />}
+      summary={<LiveTotal control={control} coverableAmount={coverage.amount} />}
     >
       {isCorrection && (
         <Banner message={t('invoices.editor.correctionNotice', { number: edited.invoice.number ?? '' })} />
@@ -85,6 +95,12 @@ export function InvoiceForm({ edited, studentId, onSaved }: InvoiceFormProps): R
         </Card>
       )}
       <LinesSection control={control} savedLines={edited?.lines ?? []} />
+      {coverageQuery.status === 'error' && <ErrorBanner query={coverageQuery} />}
+      {coverage.lessonCount > 0 && (
+        <RowGroup>
+          <CoverageField control={control} name="coversChargedLessons" />
+        </RowGroup>
+      )}
       <TermsCard control={control} />
     </FormScreen>
   );

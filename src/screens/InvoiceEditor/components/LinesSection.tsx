@@ -30,7 +30,7 @@ export function LinesSection({
   const studentId = useWatch({ control, name: 'studentId' });
   const { value, setValue } = useField<LineValues[], InvoiceInput>({ control, name: 'lines' });
   /** A new line has the index after the last one. */
-  const [edited, setEdited] = useState<{ index: number; kind: LineKind } | null>(null);
+  const [editedLine, setEditedLine] = useState<{ index: number; kind: LineKind } | null>(null);
   const lines = value ?? [];
   const savedById = indexById(savedLines);
 
@@ -41,14 +41,14 @@ export function LinesSection({
         icon,
         label: t(`invoices.lineKinds.${kind}`),
         detail: t(`invoices.editor.lineHints.${kind}`),
-        onPress: () => setEdited({ index: lines.length, kind }),
+        onPress: () => setEditedLine({ index: lines.length, kind }),
       })),
     );
   }
 
   function replaceLine(index: number, replacement: LineValues[]): void {
     setValue([...lines.slice(0, index), ...replacement, ...lines.slice(index + 1)]);
-    setEdited(null);
+    setEditedLine(null);
   }
 
   return (
@@ -62,19 +62,19 @@ export function LinesSection({
               key={index}
               line={line}
               serviceDate={savedById.get(line.id ?? '')?.serviceDate ?? null}
-              onPress={() => setEdited({ index, kind: line.kind })}
+              onPress={() => setEditedLine({ index, kind: line.kind })}
             />
           ))}
         </RowGroup>
       )}
       <Button icon="add" label={t('invoices.editor.addLine')} onPress={chooseLineKind} />
-      {edited && (
+      {editedLine && (
         <LineSheet
-          line={lines[edited.index] ?? { kind: edited.kind }}
+          line={lines[editedLine.index] ?? { kind: editedLine.kind }}
           studentId={studentId}
-          onSubmit={(line) => replaceLine(edited.index, [line])}
-          onRemove={edited.index < lines.length ? () => replaceLine(edited.index, []) : undefined}
-          onClose={() => setEdited(null)}
+          onSubmit={(line) => replaceLine(editedLine.index, [line])}
+          onRemove={editedLine.index < lines.length ? () => replaceLine(editedLine.index, []) : undefined}
+          onClose={() => setEditedLine(null)}
         />
       )}
     </Section>

@@ -28,7 +28,7 @@ export function MakeupForm({ absence, defaults, joinableMakeups }: MakeupOptions
   const runCommand = useCommand();
   const showToast = useToast();
 
-  function announceMakeup(date: LocalDate): void {
+  function reportScheduled(date: LocalDate): void {
     showToast({
       message: t('absences.editor.scheduled', { date: formatter.formatDate(date, 'weekdayDayMonth') }),
     });
@@ -39,25 +39,28 @@ export function MakeupForm({ absence, defaults, joinableMakeups }: MakeupOptions
     defaultValues: defaults,
     save: scheduleMakeup,
     onSaved(_sessionId, { date }) {
-      announceMakeup(date);
+      reportScheduled(date);
       navigation.goBack();
     },
   });
   const { guardedForm, closeWithoutSaving } = useCloseWithoutSaving(form);
 
-  const join = (makeup: SessionSummary): Promise<boolean> =>
+  const joinExistingMakeup = (makeup: SessionSummary): Promise<boolean> =>
     runCommand((context) => joinMakeup(context, absence.id, makeup.id), {
       onSuccess() {
-        announceMakeup(makeup.startsAt);
+        reportScheduled(makeup.startsAt);
         closeWithoutSaving();
       },
     });
 
-  const waive = (): Promise<boolean> =>
+  const waiveMakeup = (): Promise<boolean> =>
     runCommand((context) => waiveAbsence(context, absence.id), {
       onSuccess() {
-        const undo = (): void => void runCommand((context) => reopenAbsence(context, absence.id));
-        showToast({ message: t('absences.waived'), action: { label: t('common.undo'), onPress: undo } });
+        const undoWaiver = (): void => void runCommand((context) => reopenAbsence(context, absence.id));
+        showToast({
+          message: t('absences.waived'),
+          action: { label: t('common.undo'), onPress: undoWaiver },
+        });
         closeWithoutSaving();
       },
     });
@@ -67,7 +70,7 @@ export function MakeupForm({ absence, defaults, joinableMakeups }: MakeupOptions
       form={guardedForm}
       title={t('absences.schedule')}
       submitLabel={t('absences.editor.submit')}
-      secondaryButton={<Button label={t('absences.waive')} onPress={waive} />}
+      secondaryButton={<Button label={t('absences.waive')} onPress={waiveMakeup} />}
     >
       <RowGroup>
         <Row
@@ -81,7 +84,7 @@ export function MakeupForm({ absence, defaults, joinableMakeups }: MakeupOptions
         <JoinableMakeups
           makeups={joinableMakeups}
           studentId={absence.studentId}
-          onJoin={(makeup) => void join(makeup)}
+          onJoin={(makeup) => void joinExistingMakeup(makeup)}
         />
       )}
     </FormScreen>

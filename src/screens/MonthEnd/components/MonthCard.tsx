@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card, Divider, IconButton, Inline, ProgressBar, Stack, Text } from '../../../components/ui';
+import { PeriodNavigator } from '../../../components/PeriodNavigator';
+import { Card, Divider, ProgressBar, Stack, Text } from '../../../components/ui';
 import { addMonths, getMonthPart, type LocalMonth } from '../../../core/dates';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
@@ -9,55 +10,48 @@ import { getBillTotal, type Recipient } from '../recipients';
 interface MonthCardProps {
   month: LocalMonth;
   onChange: (month: LocalMonth) => void;
-  unsent: Recipient[];
-  sent: Recipient[];
+  unsentRecipients: Recipient[];
+  sentRecipients: Recipient[];
 }
 
-export function MonthCard({ month, onChange, unsent, sent }: MonthCardProps): ReactNode {
+export function MonthCard({ month, onChange, unsentRecipients, sentRecipients }: MonthCardProps): ReactNode {
   const { t, formatter } = useLocalization();
   // Monthly fees are often collected one month in advance.
   const lastMonth = addMonths(getMonthPart(useToday()), 1);
-  const total = new Set([...unsent, ...sent].map(({ id }) => id)).size;
-  const progress = t('monthEnd.progress', { sent: total - unsent.length, count: total });
+  const recipientCount = new Set([...unsentRecipients, ...sentRecipients].map(({ id }) => id)).size;
+  const progressText = t('monthEnd.progress', {
+    sent: recipientCount - unsentRecipients.length,
+    count: recipientCount,
+  });
+  const totaledBills = (unsentRecipients.length > 0 ? unsentRecipients : sentRecipients).flatMap(
+    ({ bills }) => bills,
+  );
   return (
     <Card isHero>
-      <Inline>
-        <IconButton
-          variant="tile"
-          icon="chevron-back"
-          label={t('monthEnd.previousMonth')}
-          onPress={() => onChange(addMonths(month, -1))}
-        />
-        <Stack fill>
-          <Text role="heading" variant="rowTitle" align="center">
-            {formatter.formatDate(month, 'monthYear')}
-          </Text>
-        </Stack>
-        <IconButton
-          variant="tile"
-          icon="chevron-forward"
-          label={t('monthEnd.nextMonth')}
-          isDisabled={month >= lastMonth}
-          onPress={() => onChange(addMonths(month, 1))}
-        />
-      </Inline>
-      {total > 0 && (
+      <PeriodNavigator
+        title={formatter.formatDate(month, 'monthYear')}
+        previousLabel={t('monthEnd.previousMonth')}
+        nextLabel={t('monthEnd.nextMonth')}
+        isNextDisabled={month >= lastMonth}
+        onShift={(stepCount) => onChange(addMonths(month, stepCount))}
+      />
+      {recipientCount > 0 && (
         <>
           <Divider />
           <Stack gap="none">
             <Text variant="caption" tone="textSecondary">
-              {unsent.length > 0 ? t('monthEnd.toSend') : t('monthEnd.allSent')}
+              {unsentRecipients.length > 0 ? t('monthEnd.toSend') : t('monthEnd.allSent')}
             </Text>
-            <Text variant="amount">
-              {formatter.formatAmount(
-                getBillTotal((unsent.length > 0 ? unsent : sent).flatMap(({ bills }) => bills)),
-              )}
-            </Text>
+            <Text variant="amount">{formatter.formatAmount(getBillTotal(totaledBills))}</Text>
           </Stack>
           <Stack gap="sm">
-            <ProgressBar tone="success" label={progress} fraction={1 - unsent.length / total} />
+            <ProgressBar
+              tone="success"
+              label={progressText}
+              fraction={1 - unsentRecipients.length / recipientCount}
+            />
             <Text variant="caption" tone="textSecondary">
-              {progress}
+              {progressText}
             </Text>
           </Stack>
         </>

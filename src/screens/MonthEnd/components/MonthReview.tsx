@@ -25,11 +25,11 @@ export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): Rea
   if (query.status === 'error') return <ErrorScreen title={t('monthEnd.title')} query={query} />;
 
   const review = query.data;
-  const unsent = listRecipients(
+  const unsentRecipients = listRecipients(
     formatter,
     review.bills.filter(({ isSent }) => !isSent),
   );
-  const sent = listRecipients(
+  const sentRecipients = listRecipients(
     formatter,
     review.bills.filter(({ isSent }) => isSent),
   );
@@ -48,14 +48,16 @@ export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): Rea
 
   function renderFooter(): ReactNode {
     if (review.dueFeeCount > 0) return <DueFeeButtons month={month} feeCount={review.dueFeeCount} />;
-    if (unsent.length === 0) return null;
+    if (unsentRecipients.length === 0) return null;
     return (
       <Button
         variant="filled"
         icon="paper-plane-outline"
-        label={sent.length > 0 ? t('monthEnd.resume') : t('monthEnd.start')}
+        label={sentRecipients.length > 0 ? t('monthEnd.resume') : t('monthEnd.start')}
         onPress={() =>
-          runCommand((context) => prepareMonthEnd(context, month), { onSuccess: () => setQueue(unsent) })
+          runCommand((context) => prepareMonthEnd(context, month), {
+            onSuccess: () => setQueue(unsentRecipients),
+          })
         }
       />
     );
@@ -67,11 +69,16 @@ export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): Rea
         title={t('monthEnd.title')}
         header={
           <>
-            <MonthCard month={month} onChange={setMonth} unsent={unsent} sent={sent} />
+            <MonthCard
+              month={month}
+              onChange={setMonth}
+              unsentRecipients={unsentRecipients}
+              sentRecipients={sentRecipients}
+            />
             <ReviewWarnings review={review} onSelectMonth={setMonth} />
           </>
         }
-        items={[...unsent, ...sent].flatMap(({ bills }) => bills)}
+        items={[...unsentRecipients, ...sentRecipients].flatMap(({ bills }) => bills)}
         getKey={({ studentId, isSent }) => `${studentId}:${isSent}`}
         getSectionTitle={({ isSent }) => (isSent ? t('monthEnd.sent') : t('monthEnd.toSend'))}
         renderItem={(bill) => <BillRow bill={bill} onPress={() => void prepareAndOpenBill(bill)} />}

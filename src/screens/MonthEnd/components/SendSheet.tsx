@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, ButtonRow, Inline, ProgressBar, RowGroup, Sheet, Stack, Text } from '../../../components/ui';
+import { TotalRow } from '../../../components/TotalRow';
+import { Button, ButtonRow, ProgressBar, RowGroup, Sheet, Stack, Text } from '../../../components/ui';
 import type { LocalMonth } from '../../../core/dates';
 import { prepareMonthEnd } from '../../../db/monthEnd/prepareMonthEnd';
 import { useCommand } from '../../../hooks/useCommand';
@@ -20,7 +21,7 @@ interface SendSheetProps {
 
 /** Presents one recipient at a time. Only a confirmed share issues their drafts. */
 export function SendSheet({ month, queue, onClose }: SendSheetProps): ReactNode {
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const runCommand = useCommand();
   const confirmSent = useSentConfirmation();
   const showToast = useToast();
@@ -47,7 +48,7 @@ export function SendSheet({ month, queue, onClose }: SendSheetProps): ReactNode 
     if (isShared && (await confirmSent(invoiceIds))) showNextRecipient(sentCount + 1);
   }
 
-  const position = t('monthEnd.position', { position: index + 1, total: queue.length });
+  const positionText = t('monthEnd.position', { position: index + 1, total: queue.length });
   const footer = (
     <>
       <ButtonRow>
@@ -70,9 +71,9 @@ export function SendSheet({ month, queue, onClose }: SendSheetProps): ReactNode 
   return (
     <Sheet title={recipient.name} footer={footer} onClose={onClose}>
       <Stack gap="sm">
-        <ProgressBar label={position} fraction={(index + 1) / queue.length} />
+        <ProgressBar label={positionText} fraction={(index + 1) / queue.length} />
         <Text variant="caption" tone="textSecondary">
-          {position}
+          {positionText}
         </Text>
       </Stack>
       <RowGroup>
@@ -80,10 +81,7 @@ export function SendSheet({ month, queue, onClose }: SendSheetProps): ReactNode 
           <BillRow key={bill.studentId} bill={{ ...bill, laterLineCount: 0 }} />
         ))}
       </RowGroup>
-      <Inline wrap justify="space-between">
-        <Text variant="rowTitle">{t('documents.totals.total')}</Text>
-        <Text variant="heading">{formatter.formatAmount(getBillTotal(recipient.bills))}</Text>
-      </Inline>
+      <TotalRow amount={getBillTotal(recipient.bills)} />
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Card, DateField, FormSheet, RowGroup, SwitchField } from '../../../components/ui';
+import { CoverageField } from '../../../components/CoverageField';
+import { DateField, FormSheet } from '../../../components/ui';
 import type { PackageDetail } from '../../../db/packages/getPackageDetail';
 import { packageExpirySchema, savePackageExpiry } from '../../../db/packages/savePackageExpiry';
 import { useCommandForm } from '../../../hooks/useCommandForm';
@@ -30,24 +31,15 @@ export function ExpirySheet({
 
   return (
     <FormSheet form={form} title={t('packages.detail.changeExpiry')} onClose={onClose}>
-      <Card>
-        <DateField
-          control={control}
-          name="expiryDate"
-          label={t('packages.fields.expiryDate')}
-          placeholder={t('packages.noExpiry')}
-          isOptional
-        />
-      </Card>
+      <DateField
+        control={control}
+        name="expiryDate"
+        label={t('packages.fields.expiryDate')}
+        placeholder={t('packages.noExpiry')}
+        isOptional
+      />
       {hasDraftCharges && expiryDate !== null && (
-        <RowGroup>
-          <SwitchField
-            control={control}
-            name="coversChargedLessons"
-            label={t('packages.cover.label')}
-            hint={t('packages.cover.hint')}
-          />
-        </RowGroup>
+        <CoverageField control={control} name="coversChargedLessons" />
       )}
     </FormSheet>
   );

@@ -43,8 +43,8 @@ export function PackageSummary({ studentPackage }: { studentPackage: PackageDeta
           <Row
             title={formatter.formatAmount(price)}
             subtitle={joinDetails(
-              t('packages.detail.purchase', { date: formatter.formatDate(purchaseDate) }),
               invoice.number,
+              t('packages.detail.purchase', { date: formatter.formatDate(purchaseDate) }),
             )}
             leading={<IconTile icon="document-text-outline" />}
             trailing={<InvoiceStatusChip invoice={invoice} />}

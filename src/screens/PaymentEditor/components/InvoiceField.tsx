@@ -6,7 +6,7 @@ import { getOutstandingAmount } from '../../../core/invoices';
 import type { Invoice } from '../../../db/schema';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { joinDetails } from '../../../i18n/phrases';
-import type { PaymentValues } from '../values';
+import type { PaymentValues } from '../paymentValues';
 
 interface InvoiceFieldProps {
   control: Control<PaymentValues>;

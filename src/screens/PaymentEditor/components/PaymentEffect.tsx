@@ -7,7 +7,7 @@ import { type PaymentPreview, previewPayment } from '../../../db/payments/previe
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useQuery } from '../../../hooks/useQuery';
 import { type Localization, translateError } from '../../../i18n';
-import type { PaymentValues } from '../values';
+import type { PaymentValues } from '../paymentValues';
 
 function describePreview({ t, formatter }: Localization, preview: PaymentPreview, name: string): string {
   const { issuesDraft, invoiceOutstandingAmount: outstanding, balance } = preview;
@@ -53,7 +53,7 @@ export function PaymentEffect({
     control,
     name: ['id', 'studentId', 'invoiceId', 'kind', 'amount', 'date'],
   });
-  // The method has no effect on any amount.
+  // `method` is a constant, because it has no effect on any amount.
   return (
     amount > 0 && (
       <PreviewBanner

@@ -1,22 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { PaymentMethodField } from '../../../components/PaymentMethodField';
 import { StudentField } from '../../../components/RecordFields';
-import {
-  AmountField,
-  Card,
-  ChoiceField,
-  DateField,
-  FieldRow,
-  FormScreen,
-  TextField,
-} from '../../../components/ui';
-import { PAYMENT_METHODS } from '../../../core/allocation';
+import { AmountField, Card, DateField, FieldRow, FormScreen, TextField } from '../../../components/ui';
 import { getAmountDue, type PaymentFormData } from '../../../db/payments/paymentForm';
 import { paymentSchema, savePayment } from '../../../db/payments/savePayment';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useNotebook } from '../../../hooks/useNotebook';
-import type { PaymentValues } from '../values';
+import type { PaymentValues } from '../paymentValues';
 import { InvoiceField } from './InvoiceField';
 import { PaymentEffect } from './PaymentEffect';
 import { SavedPaymentActions } from './SavedPaymentActions';
@@ -80,12 +72,7 @@ export function PaymentForm({
           />
           <DateField control={control} name="date" label={t('common.fields.date')} />
         </FieldRow>
-        <ChoiceField
-          control={control}
-          name="method"
-          label={t('payments.method')}
-          options={PAYMENT_METHODS.map((value) => ({ value, label: t(`common.paymentMethods.${value}`) }))}
-        />
+        <PaymentMethodField control={control} name="method" />
         {isNew && invoices.length > 0 && (
           <InvoiceField control={control} invoices={invoices} onSelect={prefillAmount} />
         )}

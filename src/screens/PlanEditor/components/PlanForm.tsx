@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { DeleteRecordButton } from '../../../components/DeleteRecordButton';
 import { ClassField, StudentField } from '../../../components/RecordFields';
 import {
   Card,
@@ -13,12 +14,11 @@ import {
   TextField,
   TimeField,
 } from '../../../components/ui';
-import { type PlanInput, planSchema, savePlan } from '../../../db/plans/savePlan';
+import { deletePlan, type PlanInput, planSchema, savePlan } from '../../../db/plans/savePlan';
 import { useCloseWithoutSaving } from '../../../hooks/useCloseWithoutSaving';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToast } from '../../../hooks/useToast';
-import { DeletePlanButton } from './DeletePlanButton';
 import { ReminderField } from './ReminderField';
 
 export function PlanForm({ initialValues }: { initialValues: PlanInput }): ReactNode {
@@ -39,11 +39,21 @@ export function PlanForm({ initialValues }: { initialValues: PlanInput }): React
   const { control } = form;
   const optionalProps = { control, isOptional: true, placeholder: t('planner.editor.none') };
 
+  const deleteButton = planId ? (
+    <DeleteRecordButton
+      label={t('planner.editor.delete')}
+      confirmation={{ title: t('planner.editor.deleteTitle'), message: t('planner.editor.deleteMessage') }}
+      deleteRecord={(context) => deletePlan(context, planId)}
+      deletedMessage={t('planner.editor.deleted')}
+      onDeleted={closeWithoutSaving}
+    />
+  ) : undefined;
+
   return (
     <FormScreen
       form={guardedForm}
       title={planId ? t('planner.editor.editTitle') : t('planner.add')}
-      actions={planId ? <DeletePlanButton planId={planId} onDeleted={closeWithoutSaving} /> : undefined}
+      actions={deleteButton}
     >
       <Card>
         <TextField

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { ErrorBanner, IconTile, Row, RowGroup, Section, SwitchField, Text } from '../../../components/ui';
+import { CoverageField } from '../../../components/CoverageField';
+import { ErrorBanner, IconTile, Row, RowGroup, Section, Text } from '../../../components/ui';
 import { type PackageSale, previewPackageSale } from '../../../db/packages/previewPackageSale';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useQuery } from '../../../hooks/useQuery';
@@ -18,23 +19,18 @@ export function SalePreview({
   const query = useQuery(previewPackageSale, sale);
   if (query.status === 'error') return <ErrorBanner query={query} />;
 
-  const {
-    coverableLessonCount: count,
-    coverableAmount,
-    previousSessionCount,
-    remainingSessionCount,
-    draftTotal,
-  } = query.data;
+  const { coverableLessonCount, coverableAmount, previousSessionCount, remainingSessionCount, draftTotal } =
+    query.data;
   return (
     <>
-      {count > 0 && (
+      {coverableLessonCount > 0 && (
         <RowGroup>
-          <SwitchField
+          <CoverageField
             control={control}
             name="coversChargedLessons"
-            label={t('packages.cover.label')}
+
             hint={t('packages.cover.saleHint', {
-              count,
+              count: coverableLessonCount,
               amount: formatter.formatShortAmount(coverableAmount),
             })}
           />

@@ -3,7 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 
 import { ClashBanner } from '../../../components/ClashBanner';
 import { ErrorBanner } from '../../../components/ui';
-import { joinDateTime } from '../../../core/dates';
+import { joinDateTime, type LocalDate } from '../../../core/dates';
 import { listEnrolledStudentIds } from '../../../db/calendar/getSessionEditorData';
 import type { SessionBooking } from '../../../db/sessions/clashes';
 import type { SessionInput } from '../../../db/sessions/saveSession';
@@ -14,7 +14,7 @@ function EnrolledClashBanner({
   classId,
   date,
   ...booking
-}: SessionBooking & { classId: string; date: string }): ReactNode {
+}: SessionBooking & { classId: string; date: LocalDate }): ReactNode {
   const query = useQuery(listEnrolledStudentIds, classId, date);
   return query.status === 'error' ? (
     <ErrorBanner query={query} />

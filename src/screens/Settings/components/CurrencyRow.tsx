@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { CurrencySheet, listCurrencyOptions } from '../../../components/CurrencySheet';
-import { IconTile, Row } from '../../../components/ui';
+import { listCurrencyOptions } from '../../../components/currencyOptions';
+import { IconTile, OptionSheet, Row } from '../../../components/ui';
 import { getDecimalCount } from '../../../core/currencies';
 import { createFormatter } from '../../../core/formatter';
 import { fromUnits } from '../../../core/money';
@@ -24,9 +24,8 @@ export function CurrencyRow(): ReactNode {
   const runCommand = useCommand();
   const showToast = useToast();
   const [isPicking, setIsPicking] = useState(false);
-  const currencyName = listCurrencyOptions(localization).find(
-    ({ value }) => value === formatter.currency,
-  )?.label;
+  const options = listCurrencyOptions(localization);
+  const currencyName = options.find(({ value }) => value === formatter.currency)?.label;
 
   function confirmChange(currency: string): Promise<boolean> {
     const amount = getDecimalCount(formatter.currency) > 0 ? FRACTIONAL_EXAMPLE_AMOUNT : WHOLE_EXAMPLE_AMOUNT;
@@ -62,8 +61,10 @@ export function CurrencyRow(): ReactNode {
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (
-        <CurrencySheet
-          value={formatter.currency}
+        <OptionSheet
+          title={t('firstRun.currency')}
+          options={options}
+          selectedValues={[formatter.currency]}
           onSelect={(currency) => void selectCurrency(currency)}
           onClose={() => setIsPicking(false)}
         />

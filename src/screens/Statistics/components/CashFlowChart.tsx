@@ -49,7 +49,7 @@ function BucketLabels({ buckets, bucketUnit, bucketWidth }: ChartData & { bucket
   );
 }
 
-function Bars({
+function BarPlot({
   buckets,
   scale,
   bucketWidth,
@@ -113,7 +113,7 @@ export function CashFlowChart({ buckets, bucketUnit }: ChartData): ReactNode {
           minHeight={PLOT_HEIGHT + 2 * AXIS_LABEL_HEIGHT}
           renderChart={(width) => (
             <>
-              <Bars buckets={buckets} scale={scale} bucketWidth={width / buckets.length} />
+              <BarPlot buckets={buckets} scale={scale} bucketWidth={width / buckets.length} />
               <BucketLabels buckets={buckets} bucketUnit={bucketUnit} bucketWidth={width / buckets.length} />
             </>
           )}

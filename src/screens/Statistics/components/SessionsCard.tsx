@@ -15,7 +15,7 @@ import { FiguresButton } from './FiguresButton';
 const PLOT_HEIGHT = 72;
 const PLOT_INSET = 4;
 
-function Line({ heldCounts, width }: { heldCounts: number[]; width: number }): ReactNode {
+function SessionCountPlot({ heldCounts, width }: { heldCounts: number[]; width: number }): ReactNode {
   const { colors } = useTheme();
   // A line needs two points.
   const values = heldCounts.length === 1 ? [...heldCounts, ...heldCounts] : heldCounts;
@@ -61,7 +61,7 @@ function WeeksChart({ weeks }: Pick<SessionStatistics, 'weeks'>): ReactNode {
       minHeight={PLOT_HEIGHT}
       renderChart={(width) => (
         <>
-          <Line heldCounts={weeks.map(({ heldCount }) => heldCount)} width={width} />
+          <SessionCountPlot heldCounts={weeks.map(({ heldCount }) => heldCount)} width={width} />
           <Inline justify="space-between">
             {labeledWeeks.map(({ startDate }) => (
               <AxisLabel key={startDate} text={formatter.formatDate(startDate, 'dayMonth')} />

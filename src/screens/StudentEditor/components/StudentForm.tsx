@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ContactFields, PersonNameField } from '../../../components/PersonFields';
 import { Card, FormScreen, Section, TextField } from '../../../components/ui';
 import type { Student } from '../../../db/schema';
 import { saveStudent, studentSchema } from '../../../db/students/saveStudent';
@@ -27,13 +28,7 @@ export function StudentForm({ student, onSaved }: StudentFormProps): ReactNode {
       title={student ? t('students.editor.editTitle') : t('students.editor.createTitle')}
     >
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('common.fields.name')}
-          keyboard="name"
-          autoFocus={student === null}
-        />
+        <PersonNameField control={control} autoFocus={student === null} />
       </Card>
       <Section title={t('students.editor.contactSection')}>
         <Card>
@@ -44,8 +39,7 @@ export function StudentForm({ student, onSaved }: StudentFormProps): ReactNode {
             hint={t('students.editor.guardianHint')}
             keyboard="name"
           />
-          <TextField control={control} name="phone" label={t('common.fields.phone')} keyboard="phone" />
-          <TextField control={control} name="email" label={t('common.fields.email')} keyboard="email" />
+          <ContactFields control={control} />
         </Card>
       </Section>
       <Card>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Chip, Divider, OptionSheet, Row, RowGroup, Sheet, SwitchRow } from '../../../components/ui';
+import { Button, Chip, Divider, OptionSheet, Row, Sheet, SwitchRow } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
 import { COLUMN_ROLES, type ColumnRole } from '../../../core/csv/studentColumns';
 import { type ColumnMapping, setColumnRole, type TableColumn } from '../../../core/csv/studentTable';
@@ -53,13 +53,11 @@ export function ColumnsSheet({ columns, mapping, onChange, onClose }: ColumnsShe
         isList
         title={t('studentImport.columns.title')}
         toolbar={
-          <RowGroup>
-            <SwitchRow
-              title={t('studentImport.columns.hasHeader')}
-              value={mapping.hasHeader}
-              onChange={(hasHeader) => onChange({ ...mapping, hasHeader })}
-            />
-          </RowGroup>
+          <SwitchRow
+            title={t('studentImport.columns.hasHeader')}
+            value={mapping.hasHeader}
+            onChange={(hasHeader) => onChange({ ...mapping, hasHeader })}
+          />
         }
         footer={<Button variant="filled" label={t('common.done')} onPress={onClose} />}
         onClose={onClose}

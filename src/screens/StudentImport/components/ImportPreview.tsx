@@ -1,64 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 
-import {
-  Banner,
-  Button,
-  EmptySection,
-  ErrorScreen,
-  IconButton,
-  ListScreen,
-  PillTabs,
-  Text,
-} from '../../../components/ui';
+import { Banner, EmptySection, ErrorScreen, IconButton, ListScreen, PillTabs } from '../../../components/ui';
 import { hasNameColumn } from '../../../core/csv/studentColumns';
-import { type CsvStudent, readStudents } from '../../../core/studentCsv';
+import { readStudents } from '../../../core/studentCsv';
 import { planImport } from '../../../core/studentImport';
-import { importStudents, listStoredStudents } from '../../../db/csv/importStudents';
-import { useCommand } from '../../../hooks/useCommand';
+import { listStoredStudents } from '../../../db/csv/importStudents';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useQuery } from '../../../hooks/useQuery';
-import { useToast } from '../../../hooks/useToast';
 import type { StudentFile } from '../../../workflows/studentImport';
+import { listPreviewItems, PREVIEW_TABS, type PreviewTab } from '../previewItems';
 import { ColumnsCard } from './ColumnsCard';
-import { listPreviewItems, PREVIEW_TABS, PreviewRow, type PreviewTab } from './PreviewRow';
-
-function ImportFooter({
-  students,
-  newCount,
-  unreadableCount,
-}: {
-  students: CsvStudent[];
-  newCount: number;
-  unreadableCount: number;
-}): ReactNode {
-  const navigation = useNavigation();
-  const { t } = useLocalization();
-  const runCommand = useCommand();
-  const showToast = useToast();
-
-  function handleImported(count: number): void {
-    showToast({ message: t('studentImport.imported', { count }) });
-    navigation.navigate('Tabs', { screen: 'Students' }, { pop: true });
-  }
-
-  return (
-    <>
-      {unreadableCount > 0 && (
-        <Text variant="caption" tone="warning" align="center">
-          {t('studentImport.unreadableWarning', { count: unreadableCount })}
-        </Text>
-      )}
-      <Button
-        variant="filled"
-        label={t('studentImport.submit', { count: newCount })}
-        onPress={() =>
-          runCommand((context) => importStudents(context, students), { onSuccess: handleImported })
-        }
-      />
-    </>
-  );
-}
+import { ImportFooter } from './ImportFooter';
+import { PreviewRow } from './PreviewRow';
 
 export function ImportPreview({
   file: { name, table },

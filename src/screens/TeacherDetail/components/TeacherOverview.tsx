@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ClassList } from '../../../components/ClassList';
 import { ContactRows } from '../../../components/ContactRows';
 import { SessionRow } from '../../../components/SessionRow';
 import { Banner, Card, IconButton, RowGroup, Screen, Section, Text } from '../../../components/ui';
 import type { TeacherDetail } from '../../../db/teachers/getTeacherDetail';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useTeacherActions } from '../useTeacherActions';
-import { ClassesSection } from './ClassesSection';
 import { TaughtSection } from './TaughtSection';
 
 export function TeacherOverview({
@@ -19,7 +19,7 @@ export function TeacherOverview({
 }): ReactNode {
   const navigation = useNavigation();
   const { t, formatter } = useLocalization();
-  const { showMenu, restore } = useTeacherActions(detail);
+  const { showMenu, unarchiveTeacher } = useTeacherActions(detail);
   const { id, name, phone, email, notes, payRate, payRateUnit, isArchived } = detail.teacher;
   const actions = (
     <>
@@ -43,7 +43,7 @@ export function TeacherOverview({
           icon="archive-outline"
           title={t('common.archived')}
           message={t('teachers.archivedMessage')}
-          action={{ label: t('common.unarchive'), onPress: restore }}
+          action={{ label: t('common.unarchive'), onPress: unarchiveTeacher }}
         />
       )}
       <ContactRows phone={phone} email={email} />
@@ -54,7 +54,13 @@ export function TeacherOverview({
           </Card>
         </Section>
       )}
-      <ClassesSection classes={detail.classes} />
+      <Section title={t('teachers.classes')}>
+        <ClassList
+          classes={detail.classes}
+          emptyHint={t('teachers.classesHint')}
+          emptyActionLabel={t('teachers.openClasses')}
+        />
+      </Section>
       <TaughtSection detail={detail} onShowMore={onShowMore} />
       {detail.recentSessions.length > 0 && (
         <Section title={t('teachers.recentSessions')}>

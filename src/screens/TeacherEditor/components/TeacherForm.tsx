@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { ContactFields, PersonNameField } from '../../../components/PersonFields';
 import {
   AmountField,
   Button,
@@ -48,15 +49,8 @@ export function TeacherForm({ teacher, onSaved }: TeacherFormProps): ReactNode {
       title={teacher ? t('teachers.editor.editTitle') : t('teachers.editor.createTitle')}
     >
       <Card>
-        <TextField
-          control={control}
-          name="name"
-          label={t('common.fields.name')}
-          keyboard="name"
-          autoFocus={teacher === null}
-        />
-        <TextField control={control} name="phone" label={t('common.fields.phone')} keyboard="phone" />
-        <TextField control={control} name="email" label={t('common.fields.email')} keyboard="email" />
+        <PersonNameField control={control} autoFocus={teacher === null} />
+        <ContactFields control={control} />
         <TextField control={control} name="notes" label={t('common.fields.notes')} multiline />
       </Card>
       {isPayRateVisible ? (

@@ -1,9 +1,6 @@
-import type { ReactNode } from 'react';
-
 import { listCurrencies } from '../core/currencies';
-import { useLocalization } from '../hooks/useLocalization';
 import type { Localization } from '../i18n';
-import { type Option, OptionSheet } from './ui';
+import type { Option } from './ui';
 
 const TRANSLATED_CODES = [
   'EUR',
@@ -32,23 +29,4 @@ export function listCurrencyOptions({ t }: Localization): Option<string>[] {
     .filter(({ code }) => !commonOptions.some(({ value }) => value === code))
     .map(({ code, name }) => ({ value: code, label: name, detail: code }));
   return [...commonOptions, ...otherOptions];
-}
-
-interface CurrencySheetProps {
-  value: string;
-  onSelect: (code: string) => void;
-  onClose: () => void;
-}
-
-export function CurrencySheet({ value, onSelect, onClose }: CurrencySheetProps): ReactNode {
-  const localization = useLocalization();
-  return (
-    <OptionSheet
-      title={localization.t('firstRun.currency')}
-      options={listCurrencyOptions(localization)}
-      selectedValues={[value]}
-      onSelect={onSelect}
-      onClose={onClose}
-    />
-  );
 }

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Class } from '../db/schema';
+import { useLocalization } from '../hooks/useLocalization';
+import { formatWeeklySchedule } from '../i18n/schedulePhrases';
+import { ClassTile } from './ClassTile';
+import { Button, EmptySection, Row, RowGroup } from './ui';
+
+interface ClassListProps {
+  classes: Class[];
+  emptyHint: string;
+  /** Labels the button that opens all classes while `classes` is empty. */
+  emptyActionLabel: string;
+}
+
+/** The classes of a student or teacher, in alphabetical order. */
+export function ClassList({ classes, emptyHint, emptyActionLabel }: ClassListProps): ReactNode {
+  const navigation = useNavigation();
+  const localization = useLocalization();
+
+  if (classes.length === 0) {
+    return (
+      <EmptySection icon="book-outline" hint={emptyHint}>
+        <Button variant="text" label={emptyActionLabel} onPress={() => navigation.navigate('Classes')} />
+      </EmptySection>
+    );
+  }
+
+  const sortedClasses = localization.formatter.sortByName(classes, ({ name }) => name);
+  return (
+    <RowGroup>
+      {sortedClasses.map((classRecord) => (
+        <Row
+          key={classRecord.id}
+          title={classRecord.name}
+          subtitle={formatWeeklySchedule(localization, classRecord)}
+          leading={<ClassTile color={classRecord.color} />}
+          onPress={() => navigation.navigate('ClassDetail', { classId: classRecord.id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
