@@ -56,6 +56,10 @@ describe('known headers', () => {
     ['First Name,Last Name\nさくら,髙橋', '髙橋 さくら'],
     ['First Name,Last Name\n민준,김', '김민준'],
     ['Họ,Tên\nNguyễn Văn,Minh', 'Nguyễn Văn Minh'],
+    ['Nombre;Primer apellido;Segundo apellido\nAna;Ruiz;Gil', 'Ana Ruiz Gil'],
+    ['Name,Last Name\nAna Ruiz,Ruiz', 'Ana Ruiz'],
+    ['First Name,Middle Name\nMary,Jo', 'Mary Jo'],
+    ['Tên\nNa', 'Na'],
     ['Last Name,First Name\nReed,Theo', 'Theo Reed'],
   ])('the name in %j is %s', (text, expectedName) => {
     expect(parseStudentCsv(text).students[0].name).toBe(expectedName);
@@ -93,9 +97,23 @@ describe('the way a file was saved', () => {
     ['a title', `Students, autumn term\n\n${text.replaceAll(',', ';')}`],
     ['a title that is a known header', `Student,,\n${text}`],
     ['a repeated header', `${text}Name,Phone,Notes\n`],
+    ['a repeated header in another case', `${text}NAME,PHONE,NOTES\n`],
+    ['Markdown code fences', ['```csv', text, '```'].join('\n')],
+    ['a rule below the header', text.replace('\n', '\n---,---,---\n')],
+    [
+      'spaces around quoted cells',
+      text.replace('Ana Ruiz,0901234567,Piano', ' "Ana Ruiz" , "0901234567", "Piano" '),
+    ],
+    ['a phone number written as a formula', text.replace('0901234567', '="0901234567"')],
     ['decomposed accents', text.normalize('NFD')],
   ])('%s changes nothing', (_, variant) => {
     expect(parseStudentCsv(variant)).toEqual(parseStudentCsv(text));
+  });
+
+  test('a space before a quote inside a cell is kept', () => {
+    expect(parseStudentCsv('Name,Notes\nAna,"Said, ""yes"" twice"').students[0].notes).toBe(
+      'Said, "yes" twice',
+    );
   });
 
   test('a title above a single column is not a student', () => {
@@ -103,9 +121,24 @@ describe('the way a file was saved', () => {
   });
 });
 
+describe('cells as people fill them in', () => {
+  test.each(['-', '?', 'N/A', 'NA', '#N/A', 'none', 'なし'])('%s is a missing value', (cell) => {
+    const { students } = parseStudentCsv(`Name,Parent,Phone,Email,Family\nAna${`,${cell}`.repeat(4)}`);
+
+    expect(students).toMatchObject([{ guardianName: '', phone: '', email: '', familyKey: '' }]);
+  });
+
+  test.each(['/', ' / ', ' - ', '、'])('%j separates two phone numbers', (separator) => {
+    expect(parseStudentCsv(`Name,Phone\nAna,600111222${separator}600333444`).students).toMatchObject([
+      { phone: '600111222', otherContacts: '600333444' },
+    ]);
+  });
+});
+
 describe('unreadable rows', () => {
   test.each([
     [',0901234567,', { reason: 'missingName', label: '0901234567' }],
+    ['-,0901234567,', { reason: 'missingName' }],
     ['Ana,3.46E+10,', { reason: 'invalidPhone', value: '3.46E+10' }],
     ['Ana,,ana.example.com', { reason: 'invalidEmail', value: 'ana.example.com' }],
     [`${'A'.repeat(121)},,`, { reason: 'nameTooLong' }],
@@ -120,10 +153,20 @@ describe('unreadable rows', () => {
 });
 
 describe('mapping', () => {
-  test('unknown headers yield no student until a name column is chosen', () => {
+  test('unknown headers yield no student', () => {
+    expect(parseStudentCsv('Level,Kid\nB2,Ana').students).toEqual([]);
+  });
+
+  test('with unknown headers, a comma in a cell is not taken for the separator', () => {
+    expect(readStudentTable('Kid;Level\nRuiz, Ana;B2').rows.map(({ cells }) => cells)).toEqual([
+      ['Kid', 'Level'],
+      ['Ruiz, Ana', 'B2'],
+    ]);
+  });
+
+  test('a column with an unknown header can be chosen as the name', () => {
     const table = readStudentTable('Level,Kid\nB2,Ana');
 
-    expect(readStudents(table, table.detectedMapping).students).toEqual([]);
     expect(readStudents(table, setColumnRole(table.detectedMapping, 1, 'name')).students).toMatchObject([
       { name: 'Ana' },
     ]);

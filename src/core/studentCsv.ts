@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { type CsvRow, getExcerpt } from './csv/readCsv';
-import { type ColumnRole, isArchivedStatus } from './csv/studentColumns';
+import { getStudentFields } from './csv/studentFields';
 import { type ColumnMapping, getDataRows, readStudentTable, type StudentTable } from './csv/studentTable';
-import { containsCjk } from './names';
 import { emailSchema, nameSchema, optionalNameSchema, phoneSchema, textSchema } from './validation';
 
 export const csvStudentSchema = z.object({
@@ -43,67 +42,11 @@ interface StudentCsv {
   unreadableRows: UnreadableRow[];
 }
 
-/** Returns the non-empty cells of the columns that have one of `roles`, in the order of `roles`. */
-type GetValues = (...roles: ColumnRole[]) => string[];
-
-/** Google Contacts uses ` ::: `; people use the others. A slash can also be part of one phone number. */
-const CONTACT_SEPARATOR = /:::|[;,\n]|\s\/\s/;
-const EMPTY_CONTACT = /^(?:[-–—?]*|n\/?a|none)$/i;
-
-function joinName(givenNames: string[], lastNames: string[]): string {
-  const familyFirstName = [...lastNames, ...givenNames];
-  if (familyFirstName.every((part) => /^[가-힣]+$/.test(part.normalize('NFC'))))
-    return familyFirstName.join('');
-  return (familyFirstName.every(containsCjk) ? familyFirstName : [...givenNames, ...lastNames]).join(' ');
-}
-
-function getStudentName(getValues: GetValues): string {
-  const [fullName] = getValues('name');
-  if (fullName !== undefined) return fullName;
-  const leadingLastNames = getValues('leadingLastName');
-  if (leadingLastNames.length > 0)
-    return [...leadingLastNames, ...getValues('middleName', 'firstName')].join(' ');
-  return joinName(getValues('firstName', 'middleName'), getValues('lastName'));
-}
-
-function splitContacts(cells: string[]): string[] {
-  const contacts = cells
-    .flatMap((cell) =>
-      CONTACT_SEPARATOR.test(cell) && !phoneSchema.safeParse(cell).success
-        ? cell.split(CONTACT_SEPARATOR)
-        : cell,
-    )
-    .map((contact) => contact.trim());
-  return [...new Set(contacts.filter((contact) => !EMPTY_CONTACT.test(contact)))];
-}
-
-function getStudentFields(getValues: GetValues): z.input<typeof csvStudentSchema> {
-  const [phone = '', ...otherPhones] = splitContacts(getValues('phone', 'guardianPhone'));
-  const [email = '', ...otherEmails] = splitContacts(getValues('email', 'guardianEmail'));
-  const [familyKey = ''] = [
-    ...getValues('familyId', 'familyName'),
-    ...splitContacts(getValues('guardianEmail')),
-  ];
-  return {
-    name: getStudentName(getValues),
-    guardianName: joinName(getValues('guardianName'), getValues('guardianLastName')),
-    phone,
-    email,
-    notes: getValues('notes').join('\n'),
-    otherContacts: [...otherPhones, ...otherEmails].join('\n'),
-    isArchived: getValues('status').some(isArchivedStatus),
-    familyKey: familyKey.normalize('NFC').toLowerCase(),
-    familyName: getValues('familyName')[0],
-  };
-}
-
 function readRow(
   { rowNumber, cells, hasBrokenQuotes }: CsvRow,
   { hasHeader, roles }: ColumnMapping,
 ): CsvStudent | UnreadableRow {
-  const fields = getStudentFields((...selectedRoles) =>
-    selectedRoles.flatMap((role) => cells.filter((cell, index) => cell !== '' && roles[index] === role)),
-  );
+  const fields = getStudentFields(cells, roles);
   const label = getExcerpt(fields.name || cells.filter((cell) => cell !== '').join(', '));
   const row = { rowNumber, label, value: '' };
   if (hasBrokenQuotes) return { ...row, reason: 'brokenQuotes' };
@@ -114,16 +57,20 @@ function readRow(
   const result = csvStudentSchema.safeParse(fields);
   if (result.success) return result.data;
   const code = result.error.issues[0]?.message;
-  if (code === 'invalidPhone') return { ...row, reason: code, value: getExcerpt(fields.phone ?? '') };
-  if (code === 'invalidEmail') return { ...row, reason: code, value: getExcerpt(fields.email ?? '') };
+  if (code === 'invalidPhone') return { ...row, reason: code, value: getExcerpt(fields.phone) };
+  if (code === 'invalidEmail') return { ...row, reason: code, value: getExcerpt(fields.email) };
   return { ...row, reason: code === 'nameTooLong' || code === 'textTooLong' ? code : 'missingName' };
 }
 
+function getRowKey({ cells }: CsvRow): string {
+  return cells.join('\n').trim().toLowerCase();
+}
+
 export function readStudents(table: StudentTable, mapping: ColumnMapping): StudentCsv {
-  const header = mapping.hasHeader ? table.rows[0]?.cells.join('\n') : undefined;
+  const [headerKey] = mapping.hasHeader ? table.rows.slice(0, 1).map(getRowKey) : [];
   const results = getDataRows(table, mapping.hasHeader)
     // Lists that were pasted together repeat their header.
-    .filter(({ cells }) => cells.join('\n') !== header)
+    .filter((row) => getRowKey(row) !== headerKey)
     .map((row) => readRow(row, mapping));
   return {
     students: results.filter((result) => 'name' in result),

@@ -7,6 +7,8 @@ export function escapeCell(text: string): string {
   return CONVERTIBLE_TEXT.test(text) ? `'${text}` : text;
 }
 
+/** Also reads `="0901234567"`, which other programs write to keep a leading zero. */
 export function unescapeCell(text: string): string {
-  return text.startsWith("'") && CONVERTIBLE_TEXT.test(text) ? text.slice(1) : text;
+  if (text.startsWith("'") && CONVERTIBLE_TEXT.test(text)) return text.slice(1);
+  return text.replace(/^="([^"]*)"$/, '$1');
 }

@@ -13,6 +13,9 @@ export interface CsvRow {
 
 export const CSV_DELIMITERS = [',', ';', '\t', '|'];
 
+/** A list copied from a chat can be wrapped in Markdown fences, whose first line may name a language. */
+const CODE_FENCE = /^(?:`{3,}|~{3,})\s*\w*$/;
+
 function decodeUtf8(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -32,18 +35,28 @@ export function getExcerpt(text: string): string {
   return text.slice(0, MAX_NAME_LENGTH).replace(/\s+/g, ' ');
 }
 
-/** Returns the first `maxRowCount` rows that are not empty, with trimmed cells. */
+/** False for an empty row, a rule such as `---`, and a code fence. */
+function hasContent(cells: string[]): boolean {
+  const text = cells.join('');
+  return /[\p{L}\p{N}]/u.test(text) && !CODE_FENCE.test(text);
+}
+
+/** Papa Parse takes a quote as literal text if a space precedes it. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
+}
+
+/** Returns the first `maxRowCount` rows that have content, with trimmed cells. */
 export function readCsvRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
   const rows: CsvRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text.replace(/\r\n?/g, '\n'), delimiter), {
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
       rowNumber += 1;
       const cells = data.map((cell) => unescapeCell(cell.trim()));
-      if (cells.some((cell) => cell !== ''))
-        rows.push({ rowNumber, cells, hasBrokenQuotes: errors.length > 0 });
+      if (hasContent(cells)) rows.push({ rowNumber, cells, hasBrokenQuotes: errors.length > 0 });
       if (rows.length >= maxRowCount) parser.abort();
     },
   });

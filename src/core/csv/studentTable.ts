@@ -42,7 +42,8 @@ function locateTable(text: string): { delimiter: string; firstRowIndex: number }
   for (const delimiter of CSV_DELIMITERS) {
     readCsvRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).forEach((row, firstRowIndex) => {
       const score = scoreHeader(row);
-      if (score > best.score) best = { delimiter, firstRowIndex, score };
+      const isBetter = score > best.score || (score === best.score && firstRowIndex < best.firstRowIndex);
+      if (isBetter) best = { delimiter, firstRowIndex, score };
     });
   }
   return best;
