@@ -24,3 +24,14 @@ export function compareStrings(left: string, right: string): number {
   if (left === right) return 0;
   return left < right ? -1 : 1;
 }
+
+export function mapValues<Source extends object, Result>(
+  source: Source,
+  transform: (value: Source[keyof Source]) => Result,
+): Record<keyof Source, Result> {
+  const entries = Object.entries(source).map(([key, value]) => [
+    key,
+    transform(value as Source[keyof Source]),
+  ]);
+  return Object.fromEntries(entries) as Record<keyof Source, Result>;
+}

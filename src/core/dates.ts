@@ -108,7 +108,7 @@ export function getWeekday(date: LocalDate): Weekday {
 
 export function getWeekRange(date: LocalDate, firstWeekday: Weekday): DateRange {
   const startDate = toLocalDate(startOfWeek(parseLocalDate(date), { weekStartsOn: firstWeekday }));
-  return { startDate, endDate: addDays(startDate, 6) };
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
 }
 
 export function getMonthRange(month: LocalMonth): DateRange {

@@ -80,6 +80,7 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
   }
 
   function formatDate(date: LocalDate, style: DateStyle = 'medium'): string {
+    // The suffix completes a LocalMonth, and is cut off again from anything longer.
     const isoDate = `${date}-01`.slice(0, 10);
     return getDateFormat(DATE_STYLES[style]).format(new Date(`${isoDate}T12:00:00Z`));
   }

@@ -15,7 +15,8 @@ export type BillingDecision =
   | {
       source: 'package';
       packageId: string;
-      /** Before this lesson is deducted. */ remainingSessionCount: number;
+      /** Before this lesson is deducted. */
+      remainingSessionCount: number;
     }
   | { source: 'invoice_line'; price: Money }
   | { source: 'monthly_fee' }

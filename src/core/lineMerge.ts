@@ -12,7 +12,8 @@ export interface MergeableLine extends PricedLine {
 
 export type MergedLine<Line> = Line & {
   refId: string | null;
-  /** Ids of the saved lines that it combines. */ sourceIds: string[];
+  /** Ids of the saved lines that it combines. */
+  sourceIds: string[];
 };
 
 /** Identifies what a line sells. Null for a line that sells no package and so never merges. */

@@ -1,4 +1,5 @@
 import { getDecimalCount } from './currencies';
+import { removeInvisibleCharacters } from './textFolding';
 
 /** An integer count of milliunits: 1/1000 of the currency's unit, whatever the currency. */
 export type Money = number & { readonly brand: 'Money' };
@@ -52,21 +53,29 @@ export function getDisplayDecimalCount(amount: Money, currency: string): number 
 }
 
 // Only currency marks are removed. Any other suffix ("50k", "1万") changes the value and is rejected.
-const CURRENCY_MARK = '[a-z]{0,3}\\$|\\p{Sc}|s/|đồng|dong|euros?|pesos?|yen|won|đ|d|円|원';
+const CURRENCY_MARK = '[a-z]{0,3}\\$|\\p{Sc}|s/\\.?|vnđ|đồng|dong|euros?|pesos?|yen|won|đ|d|円|원';
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([., '])(?:\d{2,3}\1)*\d{3}$/;
 
-/** Returns milliunits, or null if `text` is not an amount of `currency` within MAX_AMOUNT. */
-export function parseAmount(text: string, currency: string): Money | null {
+/** Removes the currency mark, and maps the separators of other keyboards to `.`, `,` and `'`. */
+function extractNumberText(text: string, currency: string): string {
   const mark = `(?:${currency.toLowerCase()}|${CURRENCY_MARK})`;
-  const numberText = text
+  return removeInvisibleCharacters(text)
     .normalize('NFKC')
     .toLowerCase()
     .trim()
     .replace(new RegExp(`^${mark}\\s*|\\s*${mark}$`, 'gu'), '')
-    .replace(/[\u2019]/g, "'");
+    .replaceAll('’', "'")
+    .replaceAll('、', ',')
+    .replaceAll('。', '.');
+}
+
+/** Returns milliunits, or null if `text` is not an amount of `currency` within MAX_AMOUNT. */
+export function parseAmount(text: string, currency: string): Money | null {
+  const numberText = extractNumberText(text, currency);
   if (!/\d/.test(numberText)) return null;
 
-  const decimalPattern = new RegExp(`^(.*)([.,])(\\d{0,${getDecimalCount(currency)}})$`);
+  // In Spain, an apostrophe is also a decimal separator.
+  const decimalPattern = new RegExp(`^(.*)([.,]|'(?!\\d{3}))(\\d{0,${getDecimalCount(currency)}})$`);
   const [, leadingText, decimalSeparator, trailingDigits] = decimalPattern.exec(numberText) ?? [];
   // A separator that occurs twice groups thousands.
   const hasFraction = decimalSeparator !== undefined && !leadingText?.includes(decimalSeparator);

@@ -6,10 +6,11 @@ export function containsCjk(text: string): boolean {
 
 /** Returns the initials of the first and last words, or the first character of a Japanese or Korean name. */
 export function getInitials(name: string): string {
-  const initials = name
-    .trim()
-    .split(/\s+/)
-    .map((word) => [...word][0] ?? '');
-  const lastInitial = initials.length > 1 && !containsCjk(name) ? initials[initials.length - 1] : '';
-  return `${initials[0] ?? ''}${lastInitial ?? ''}`.toUpperCase();
+  const [firstWord = name, ...otherWords] = name.replace(/\(.*\)/, '').match(/[\p{L}\p{N}]\S*/gu) ?? [];
+  const lastWord = otherWords.filter((word) => /^\p{L}/u.test(word)).pop();
+  const words = lastWord === undefined || containsCjk(name) ? [firstWord] : [firstWord, lastWord];
+  return words
+    .map(([initial]) => initial)
+    .join('')
+    .toUpperCase();
 }

@@ -1,8 +1,10 @@
 import { encode } from 'uqr';
-import { Banks, QRPay, VietQRStatus } from 'vietnam-qr-pay';
+import { Banks, VietQRStatus } from 'vietnam-qr-pay';
 
 import { compareStrings } from './collections';
-import { fromUnits, MILLIUNITS_PER_UNIT, type Money, toUnits, ZERO_AMOUNT } from './money';
+import { type Money, ZERO_AMOUNT } from './money';
+import { buildSepaPayload } from './sepaPayload';
+import { buildVietQrPayload } from './vietQrPayload';
 
 export const PAYMENT_QR_SOURCES = ['image', 'generated'] as const;
 export type PaymentQrSource = (typeof PAYMENT_QR_SOURCES)[number];
@@ -54,12 +56,6 @@ export const VIETQR_BANKS = [...new Map(receivingBanks.map((bank) => [bank.bin, 
 );
 
 const QR_SCHEMES: Partial<Record<string, QrScheme>> = { VND: 'vietQr', EUR: 'sepa' };
-const MAX_VIETQR_MESSAGE_LENGTH = 25;
-const MILLIUNITS_PER_CENT = 10;
-const MAX_SEPA_AMOUNT = fromUnits(999_999_999.99);
-// With the other fields at their longest, these keep a SEPA payload within its limit of 331 bytes.
-const MAX_SEPA_NAME_BYTES = 140;
-const MAX_SEPA_MESSAGE_BYTES = 100;
 /** The blank margin that scanners need, in modules. */
 const QUIET_ZONE_SIZE = 4;
 
@@ -94,64 +90,11 @@ export function hasPaymentQr(settings: PaymentQrSettings): boolean {
   return getPaymentQr(settings) !== null;
 }
 
-function toVietQrMessage(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replaceAll('đ', 'd')
-    .replaceAll('Đ', 'D')
-    .replace(/[^A-Za-z0-9 -]/g, '')
-    .slice(0, MAX_VIETQR_MESSAGE_LENGTH)
-    .trim();
-}
-
-function buildVietQrPayload(
-  { bankBin, accountNumber }: VietQrAccount,
-  { amount, message, invoiceNumber }: PaymentRequest,
-): string {
-  const isTransferable = amount > 0 && amount % MILLIUNITS_PER_UNIT === 0;
-  const code = QRPay.initVietQR({
-    bankBin,
-    bankNumber: accountNumber,
-    amount: isTransferable ? String(toUnits(amount)) : undefined,
-    purpose: toVietQrMessage(message),
-  });
-  code.additionalData.billNumber = invoiceNumber;
-  return code.build();
-}
-
-function truncateToBytes(text: string, maxByteCount: number): string {
-  const characters = [...text];
-  while (new TextEncoder().encode(characters.join('')).length > maxByteCount) characters.pop();
-  return characters.join('');
-}
-
-/** Follows EPC069-12. The two empty fields are the purpose code and the structured reference. */
-function buildSepaPayload(
-  { holderName, iban, bic }: SepaAccount,
-  { amount, message }: PaymentRequest,
-): string {
-  const isTransferable = amount > 0 && amount <= MAX_SEPA_AMOUNT && amount % MILLIUNITS_PER_CENT === 0;
-  const fields = [
-    'BCD',
-    '002',
-    '1',
-    'SCT',
-    bic,
-    truncateToBytes(holderName, MAX_SEPA_NAME_BYTES),
-    iban,
-    isTransferable ? `EUR${toUnits(amount).toFixed(2)}` : '',
-    '',
-    '',
-    truncateToBytes(message, MAX_SEPA_MESSAGE_BYTES),
-  ];
-  return fields.join('\n').trimEnd();
-}
-
 /** An amount that the scheme cannot express, such as a fraction of a dong, is omitted instead of rounded. */
 export function buildPaymentPayload(account: BankAccount, request: PaymentRequest): string {
   return account.scheme === 'sepa'
-    ? buildSepaPayload(account, request)
-    : buildVietQrPayload(account, request);
+    ? buildSepaPayload({ ...account, ...request })
+    : buildVietQrPayload({ ...account, ...request });
 }
 
 /** Returns the SVG path of the dark modules, and the side length in modules including the quiet zone. */

@@ -2,6 +2,7 @@ import { GENERATION_DAY_COUNT } from '../constants/limits';
 import {
   addDays,
   type DateRange,
+  DAYS_PER_WEEK,
   getEarlierDate,
   getLaterDate,
   getWeekday,
@@ -52,5 +53,8 @@ export function countAddedPastOccurrences(
 }
 
 export function listWeekdays(firstWeekday: Weekday): Weekday[] {
-  return Array.from({ length: 7 }, (_, index) => ((firstWeekday + index) % 7) as Weekday);
+  return Array.from(
+    { length: DAYS_PER_WEEK },
+    (_, index) => ((firstWeekday + index) % DAYS_PER_WEEK) as Weekday,
+  );
 }

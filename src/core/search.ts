@@ -1,17 +1,21 @@
-const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+import { containsCjk } from './names';
+import { foldJapanese, removeDiacritics, removeInvisibleCharacters } from './textFolding';
 
-/** Folds case, width, Latin diacritics and kana script, none of which SQLite can do without ICU. */
-export function normalizeSearchText(text: string): string {
+/** Japanese and Korean names are written both with and without a space. */
+function normalizeSpaces(text: string): string {
   return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC')
-    .replace(/đ/g, 'd')
-    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET))
-    .replace(/\u2019/g, "'")
-    .replace(/\s+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/\s+/g, (_spaces, index: number, trimmedText: string) =>
+      containsCjk(trimmedText.charAt(index - 1)) ? '' : ' ',
+    );
+}
+
+/** Folds case, width, Latin diacritics, kana script and the punctuation of a phone number. SQLite can fold none of them. */
+export function normalizeSearchText(text: string): string {
+  const lowerCaseText = removeInvisibleCharacters(text).normalize('NFKC').toLowerCase();
+  return normalizeSpaces(foldJapanese(removeDiacritics(lowerCaseText)))
+    .replaceAll('’', "'")
+    .replace(/(\d)[ ()./-]+(?=\d)/g, '$1');
 }
 
 export function matchesSearch(text: string, query: string): boolean {
@@ -26,5 +30,5 @@ interface SearchableStudent {
 }
 
 export function buildStudentSearchText({ name, guardianName, phone, email }: SearchableStudent): string {
-  return [name, guardianName, phone, phone.replace(/\D/g, ''), email].map(normalizeSearchText).join('\n');
+  return [name, guardianName, phone, email].map(normalizeSearchText).join('\n');
 }

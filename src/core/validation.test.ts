@@ -14,12 +14,15 @@ test.each(['12345', 'call me', '600 000 000 / 600 000 001'])('%s is not a phone 
   expect(() => parseInput(phoneSchema, text)).toThrow('invalidPhone');
 });
 
-test('an email is trimmed before it is checked', () => {
-  expect(parseInput(emailSchema, ' ana@example.com ')).toBe('ana@example.com');
-});
+test.each([' ana@example.com ', '\u200bana@example.com', 'mailto:ana@example.com', 'Ana <ana@example.com>'])(
+  '%j is stored as the bare address',
+  (text) => {
+    expect(parseInput(emailSchema, text)).toBe('ana@example.com');
+  },
+);
 
-test('a name of only spaces is missing', () => {
-  expect(() => parseInput(nameSchema, ' \u3000 ')).toThrow('required');
+test.each([' \u3000 ', '\u200b'])('the blank name %j is missing', (text) => {
+  expect(() => parseInput(nameSchema, text)).toThrow('required');
 });
 
 test('a decomposed name is stored composed', () => {

@@ -11,9 +11,12 @@ import {
 } from '../constants/limits';
 import { isCurrencyCode } from './currencies';
 import { AppError, type ErrorCode } from './errors';
-import { MAX_AMOUNT, toMoney } from './money';
+import { MAX_AMOUNT, toMoney, ZERO_AMOUNT } from './money';
+import { removeInvisibleCharacters } from './textFolding';
 
 // Field schemas shared by forms and commands. The message of every issue is an ErrorCode.
+
+const MAX_EMAIL_LENGTH = 254;
 
 /** Type-checks `code` where zod accepts any string. */
 export function withCode(code: ErrorCode, field?: string): { error: ErrorCode; path?: string[] } {
@@ -37,12 +40,19 @@ function normalizeText(text: string): string {
 }
 
 function normalizePhone(text: string): string {
-  // Numbers copied from a contact card carry invisible direction marks.
-  return text
+  return removeInvisibleCharacters(text)
     .normalize('NFKC')
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
     .replace(/[\u2010-\u2015\u2212\u30fc]/g, '-')
     .trim();
+}
+
+/** Takes the address out of `Elena <elena@example.com>` and `mailto:elena@example.com`. */
+function normalizeEmail(text: string): string {
+  return removeInvisibleCharacters(text)
+    .normalize('NFKC')
+    .trim()
+    .replace(/^[^<@]*<([^<>]+)>$/, '$1')
+    .replace(/^mailto:/i, '');
 }
 
 function isPhone(text: string): boolean {
@@ -68,7 +78,7 @@ export function createIntegerSchema(min: number, max: number, code: ErrorCode): 
 
 const singleLineSchema = z
   .string(withCode('required'))
-  .overwrite((text) => normalizeText(text).replace(/[\t\n ]+/g, ' '))
+  .overwrite((text) => normalizeText(removeInvisibleCharacters(text)).replace(/[\t\n ]+/g, ' '))
   .max(MAX_NAME_LENGTH, withCode('nameTooLong'));
 
 export const idSchema = z.string(withCode('required')).min(1, withCode('required'));
@@ -89,8 +99,8 @@ export const phoneSchema = z
 
 export const emailSchema = z
   .string()
-  .overwrite((text) => text.normalize('NFKC').trim())
-  .max(254, withCode('invalidEmail'))
+  .overwrite(normalizeEmail)
+  .max(MAX_EMAIL_LENGTH, withCode('invalidEmail'))
   .refine(
     (text) => text === '' || /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/.test(text),
     withCode('invalidEmail'),
@@ -100,7 +110,7 @@ export const emailSchema = z
 export const amountSchema = createIntegerSchema(0, MAX_AMOUNT, 'invalidAmount').transform(toMoney);
 export const positiveAmountSchema = amountSchema.refine((amount) => amount > 0, withCode('amountIsZero'));
 /** An empty field means zero. */
-export const optionalAmountSchema = amountSchema.nullish().transform((amount) => amount ?? toMoney(0));
+export const optionalAmountSchema = amountSchema.nullish().transform((amount) => amount ?? ZERO_AMOUNT);
 export const currencySchema = z.string(withCode('required')).refine(isCurrencyCode, withCode('required'));
 
 export const durationSchema = createIntegerSchema(

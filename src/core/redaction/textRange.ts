@@ -1,0 +1,5 @@
+export interface TextRange {
+  startIndex: number;
+  /** Exclusive. */
+  endIndex: number;
+}
