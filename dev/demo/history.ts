@@ -1,12 +1,5 @@
 import type { Mark } from '../../src/core/attendance';
-import {
-  addDays,
-  getTimePart,
-  joinDateTime,
-  type LocalDate,
-  type LocalTime,
-  parseLocalDateTime,
-} from '../../src/core/dates';
+import { addDays, getMonthPart, getTimePart, type LocalTime } from '../../src/core/dates';
 import { requireRecord } from '../../src/core/errors';
 import { fromUnits } from '../../src/core/money';
 import { scheduleMakeup } from '../../src/db/absences/scheduleMakeup';
@@ -22,6 +15,8 @@ import { savePayment } from '../../src/db/payments/savePayment';
 import { absences } from '../../src/db/schema';
 import { startsWithin } from '../../src/db/sessions/getSession';
 import { listSessions } from '../../src/db/sessions/listSessions';
+import { withDate } from './context';
+import { billMonthlyFees } from './monthlyFees';
 import type { DemoRecords } from './records';
 
 /** Whole weeks, so that the classes of the first day also meet today. */
@@ -41,10 +36,6 @@ const LESSONS: Record<string, { topics: string[]; homework: string }> = {
   Chemistry: { topics: ['Alkanes', 'Isomers', 'Titration'], homework: 'Revise the reaction map' },
 };
 
-export function atDate(context: DatabaseContext, date: LocalDate): DatabaseContext {
-  return { ...context, getCurrentInstant: () => parseLocalDateTime(joinDateTime(date, '08:00')) };
-}
-
 function chooseMark({ studentIds }: DemoRecords, studentId: string, daysAgo: number): Mark {
   const excusedDaysAgo = { [studentIds.haruto]: 5, [studentIds.pablo]: 6 };
   if (excusedDaysAgo[studentId] === daysAgo) return 'absent_excused';
@@ -53,7 +44,12 @@ function chooseMark({ studentIds }: DemoRecords, studentId: string, daysAgo: num
   return phase % 13 === 5 ? 'late' : 'present';
 }
 
-function teachDay(context: DatabaseContext, records: DemoRecords, daysAgo: number, endTime: LocalTime): void {
+function markDaySessions(
+  context: DatabaseContext,
+  records: DemoRecords,
+  daysAgo: number,
+  endTime: LocalTime,
+): void {
   const date = getToday(context);
   for (const { id, name, roster, startsAt } of listSessions(context, {
     filter: startsWithin({ startDate: date, endDate: date }),
@@ -71,7 +67,7 @@ function teachDay(context: DatabaseContext, records: DemoRecords, daysAgo: numbe
   }
 }
 
-function sendDraft(context: DatabaseContext, studentId: string, isPaid: boolean): void {
+function issueOpenDraft(context: DatabaseContext, studentId: string, isPaid: boolean): void {
   const draft = findOpenDraft(context, studentId);
   if (!draft) return;
   issueInvoice(context, draft.id);
@@ -85,7 +81,11 @@ function sendDraft(context: DatabaseContext, studentId: string, isPaid: boolean)
     });
 }
 
-function billDay(context: DatabaseContext, { studentIds, templateIds }: DemoRecords, daysAgo: number): void {
+function billStudents(
+  context: DatabaseContext,
+  { studentIds, templateIds }: DemoRecords,
+  daysAgo: number,
+): void {
   const { lucia, minh, haruto, jiwoo, sofia, oliver, emma } = studentIds;
   // Minh's last package is not renewed, so that he has no sessions left today.
   for (const studentId of daysAgo > 10 ? [lucia, jiwoo, minh] : [lucia, jiwoo]) {
@@ -96,11 +96,11 @@ function billDay(context: DatabaseContext, { studentIds, templateIds }: DemoReco
       sessionCount: 10,
       price: fromUnits(225),
     });
-    sendDraft(context, studentId, daysAgo > 10 || studentId === lucia);
+    issueOpenDraft(context, studentId, daysAgo > 10 || studentId === lucia);
   }
   if (daysAgo % 28 === 10)
     for (const studentId of [haruto, sofia, oliver, emma])
-      sendDraft(context, studentId, daysAgo > 10 || studentId !== haruto);
+      issueOpenDraft(context, studentId, daysAgo > 10 || studentId !== haruto);
 }
 
 function seedOverdueInvoice(context: DatabaseContext, studentId: string): void {
@@ -122,11 +122,13 @@ function seedOverdueInvoice(context: DatabaseContext, studentId: string): void {
 export function seedHistory(context: DatabaseContext, records: DemoRecords): void {
   const today = getToday(context);
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 0; daysAgo -= 1) {
-    const dayContext = atDate(context, addDays(today, -daysAgo));
+    const dayContext = withDate(context, addDays(today, -daysAgo));
     if (daysAgo % 28 === 0) generateSessions(dayContext);
     if (daysAgo === 17) seedOverdueInvoice(dayContext, records.studentIds.lucia);
-    billDay(dayContext, records, daysAgo);
-    teachDay(dayContext, records, daysAgo, daysAgo === 0 ? '16:00' : '23:59');
+    // This month's fee stays due.
+    if (getMonthPart(getToday(dayContext)) < getMonthPart(today)) billMonthlyFees(dayContext);
+    billStudents(dayContext, records, daysAgo);
+    markDaySessions(dayContext, records, daysAgo, daysAgo === 0 ? '16:00' : '23:59');
   }
   const absence = context.db
     .select()

@@ -7,9 +7,9 @@ import type { DeviceServices } from '../../src/device';
 import { openActiveNotebook } from '../../src/workflows/notebook';
 import { seedBranding } from './branding';
 import { seedBusiness } from './business';
+import { withDate } from './context';
 import { seedExpenses } from './expenses';
-import { atDate, HISTORY_DAY_COUNT, seedHistory } from './history';
-import { seedMonthlyFees } from './monthlyFees';
+import { HISTORY_DAY_COUNT, seedHistory } from './history';
 import { seedOpeningPosition } from './openingPosition';
 import { seedPlans } from './plans';
 import { seedSchedule } from './schedule';
@@ -18,11 +18,11 @@ import { seedTeacherPay } from './teacherPay';
 
 function seedDemo(context: DatabaseContext): void {
   runCommand(withConfirmation(context), (transaction) => {
-    const records = seedBusiness(atDate(transaction, addDays(getToday(transaction), -HISTORY_DAY_COUNT)));
+    const records = seedBusiness(withDate(transaction, addDays(getToday(transaction), -HISTORY_DAY_COUNT)));
     seedHistory(transaction, records);
     seedBranding(transaction);
     seedExpenses(transaction);
-    for (const seed of [seedMonthlyFees, seedOpeningPosition, seedPlans, seedSchedule, seedTeacherPay])
+    for (const seed of [seedOpeningPosition, seedPlans, seedSchedule, seedTeacherPay])
       seed(transaction, records);
   });
 }
