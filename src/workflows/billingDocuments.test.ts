@@ -64,17 +64,21 @@ describe('a draft', () => {
     },
   );
 
-  test('keeps its number when shared again, and the next invoice takes the following one', async () => {
+  test('keeps its number when shared again', async () => {
+    const draftId = createDraftInvoice(context, studentId, 100_000);
+    await shareInvoicePdf(context, draftId);
+
+    expect(await shareAndReadInvoice(draftId)).toContain('INV-0001');
+  });
+
+  test('that was shared twice has used up one number', async () => {
     const draftId = createDraftInvoice(context, studentId, 100_000);
     await shareInvoicePdf(context, draftId);
     await shareInvoicePdf(context, draftId);
 
-    createIssuedInvoice(context, studentId, 35_000);
+    const nextInvoiceId = createIssuedInvoice(context, studentId, 35_000);
 
-    expect(listStudentInvoices(context, studentId).map(({ number }) => number)).toEqual([
-      'INV-0001',
-      'INV-0002',
-    ]);
+    expect(getInvoice(context, nextInvoiceId).number).toBe('INV-0002');
   });
 
   test('that is empty prevents the numbering of those shared with it', async () => {
@@ -113,14 +117,20 @@ describe('an invoice', () => {
     );
   });
 
-  test('shows an earlier debt apart from its own total, and no later one', async () => {
+  test('shows an earlier debt apart from its own total', async () => {
     const invoiceId = createIssuedInvoice(context, studentId, 100_000);
     createIssuedInvoice(context, studentId, 30_000, { issueDate: '2026-12-01' });
-    createIssuedInvoice(context, studentId, 7_000);
 
     expect(await shareAndReadInvoice(invoiceId)).toContain(
       'Amount due €100.00 Also unpaid from earlier €30.00',
     );
+  });
+
+  test('does not show the debt of a later invoice', async () => {
+    const invoiceId = createIssuedInvoice(context, studentId, 100_000);
+    createIssuedInvoice(context, studentId, 7_000);
+
+    expect(await shareAndReadInvoice(invoiceId)).not.toContain('Also unpaid');
   });
 
   test('shows a discount only up to its subtotal', async () => {
@@ -129,12 +139,20 @@ describe('an invoice', () => {
     expect(await shareAndReadInvoice(invoiceId)).toContain('Subtotal €30.00 Discount −€30.00 Total €0.00');
   });
 
-  test('that is void says so and asks for nothing', async () => {
-    saveSepaAccount(context, SEPA_ACCOUNT);
+  test('that is void says so', async () => {
     const invoiceId = createIssuedInvoice(context, studentId, 100_000);
     voidInvoice(withConfirmation(context), invoiceId);
 
     expect(await shareAndReadInvoice(invoiceId)).toContain('This invoice is void.');
+  });
+
+  test('that is void asks for no payment', async () => {
+    saveSepaAccount(context, SEPA_ACCOUNT);
+    const invoiceId = createIssuedInvoice(context, studentId, 100_000);
+    voidInvoice(withConfirmation(context), invoiceId);
+
+    await shareInvoicePdf(context, invoiceId);
+
     expect(readSharedHtml(context)).not.toMatch(/Amount due|IBAN|<svg/);
   });
 

@@ -41,9 +41,14 @@ test('a missing image file is reported by its cause', async () => {
   await expect(loadBranding(context)).rejects.toThrow('brandingImageUnreadable');
 });
 
-test('the sample invoice shows the next number without using it up', async () => {
+test('the sample invoice shows the next number', async () => {
   await previewSampleInvoice(context);
 
   expect(readFileText(context.phone, context.phone.printedUris[0])).toContain('INV-0001');
+});
+
+test('the sample invoice uses up no number', async () => {
+  await previewSampleInvoice(context);
+
   expect(getProfile(context).nextInvoiceNumber).toBe(1);
 });

@@ -46,17 +46,37 @@ test('payments in the range are listed with refunds negative', async () => {
   ]);
 });
 
-test('invoices omit drafts, and a void one has no amounts', async () => {
-  const context = await createWorkflowContext();
-  const studentId = createStudent(context);
-  voidInvoice(withConfirmation(context), createIssuedInvoice(context, studentId, 70_000));
-  createPayment(context, studentId, 40_000, { invoiceId: createIssuedInvoice(context, studentId, 100_000) });
-  createDraftInvoice(context, studentId, 10_000, { issueDate: '2027-01-11' });
+describe('invoices', () => {
+  let context;
+  let studentId;
+  beforeEach(async () => {
+    context = await createWorkflowContext();
+    studentId = createStudent(context);
+  });
 
-  expect((await exportLines(context, 'invoices')).slice(1)).toEqual([
-    'INV-0001,2027-01-11,2027-01-25,Ana Ruiz,,Void,,,,,EUR',
-    'INV-0002,2027-01-11,2027-01-25,Ana Ruiz,,Part paid,0.00,100.00,40.00,60.00,EUR',
-  ]);
+  test('an issued one has its total, paid and outstanding amounts', async () => {
+    createPayment(context, studentId, 40_000, {
+      invoiceId: createIssuedInvoice(context, studentId, 100_000),
+    });
+
+    expect((await exportLines(context, 'invoices')).slice(1)).toEqual([
+      'INV-0001,2027-01-11,2027-01-25,Ana Ruiz,,Part paid,0.00,100.00,40.00,60.00,EUR',
+    ]);
+  });
+
+  test('a void one has no amounts', async () => {
+    voidInvoice(withConfirmation(context), createIssuedInvoice(context, studentId, 70_000));
+
+    expect((await exportLines(context, 'invoices')).slice(1)).toEqual([
+      'INV-0001,2027-01-11,2027-01-25,Ana Ruiz,,Void,,,,,EUR',
+    ]);
+  });
+
+  test('a draft is omitted', async () => {
+    createDraftInvoice(context, studentId, 10_000, { issueDate: '2027-01-11' });
+
+    expect((await exportLines(context, 'invoices')).slice(1)).toEqual([]);
+  });
 });
 
 test('expenses use the headers and separators of the language', async () => {

@@ -86,19 +86,29 @@ test('deleting an expense deletes its receipt', async () => {
   expect(listImages(context)).toEqual([]);
 });
 
-test('an interrupted pick is recovered once, with its target', async () => {
+/** Leaves the picker open, as when Android destroys the activity. */
+async function createInterruptedContext() {
   const context = await createContext();
   context.device.images.getPendingImage = async () => 'file:///picked.png';
   await new Promise((notifyPickerOpened) => {
     context.device.images.pickImage = () => new Promise(() => notifyPickerOpened());
     void pickAndStoreImage(context, 'receipt', 'expense-1');
   });
+  return context;
+}
 
-  expect(await takePendingImage(context)).toEqual({
+test('an interrupted pick is recovered with its target', async () => {
+  expect(await takePendingImage(await createInterruptedContext())).toEqual({
     kind: 'receipt',
     expenseId: 'expense-1',
     uri: 'file:///picked.png',
   });
+});
+
+test('an interrupted pick is recovered only once', async () => {
+  const context = await createInterruptedContext();
+  await takePendingImage(context);
+
   expect(await takePendingImage(context)).toBeNull();
 });
 

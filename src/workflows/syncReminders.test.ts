@@ -86,7 +86,15 @@ test('a completed plan loses its reminder', async () => {
   await syncReminders(context);
   setPlanDone(context, planId, true);
   await syncReminders(context);
-  expect([listTitles(), getNotificationId()]).toEqual([[], null]);
+  expect(listTitles()).toEqual([]);
+});
+
+test('a completed plan loses its notification id', async () => {
+  const planId = createPlan();
+  await syncReminders(context);
+  setPlanDone(context, planId, true);
+  await syncReminders(context);
+  expect(getNotificationId()).toBeNull();
 });
 
 test('storing notification ids is not an unexported change', async () => {

@@ -83,17 +83,24 @@ test('a foreign file gets an error that says so', async () => {
   expect(await screen.findByText(/^That file is not a Chalkbook backup/)).toBeOnTheScreen();
 });
 
-test('declining a restore keeps the notebook and deletes the picked copy', async () => {
+async function declineRestore() {
   const context = await createContextWithThreeStudents();
   setPickedText(context, FIXTURE_TEXT);
   await renderApp(context);
   await openBackups();
   await tap('Restore from a file');
   await screen.findByText('Fixture Academy');
-
   await tap('Cancel');
+  return context;
+}
 
-  expect(await listStudentNames(context)).toEqual(['Ana', 'Ben', 'Chi']);
+test('declining a restore keeps the notebook', async () => {
+  expect(await listStudentNames(await declineRestore())).toEqual(['Ana', 'Ben', 'Chi']);
+});
+
+test('declining a restore deletes the picked copy', async () => {
+  const context = await declineRestore();
+
   expect(context.device.files.listNames(context.device.files.cacheDirectory)).toEqual([]);
 });
 
