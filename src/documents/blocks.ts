@@ -1,3 +1,5 @@
+import type { Money } from '../core/money';
+import type { Localization } from '../i18n';
 import { type Html, html, type HtmlValue } from './html';
 
 interface Column {
@@ -6,9 +8,12 @@ interface Column {
   isFigure?: boolean;
 }
 
-export interface TotalRow {
+export interface LabelledValue {
   label: string;
   value: string;
+}
+
+export interface TotalRow extends LabelledValue {
   emphasis?: 'strong' | 'highlight';
 }
 
@@ -49,6 +54,15 @@ export function renderTable(columns: Column[], rows: HtmlValue[][]): Html {
       ${rows.map(renderRow)}
     </tbody>
   </table>`;
+}
+
+export function buildTotalRow(
+  { formatter }: Localization,
+  label: string,
+  amount: Money,
+  emphasis?: TotalRow['emphasis'],
+): TotalRow {
+  return { label, value: formatter.formatAmount(amount), emphasis };
 }
 
 export function renderTotals(rows: TotalRow[]): Html {

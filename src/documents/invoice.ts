@@ -1,9 +1,9 @@
 import type { LineGroup } from '../core/lineGroups';
-import { type Money, negateAmount } from '../core/money';
+import { negateAmount } from '../core/money';
 import type { PaymentRequest } from '../core/paymentQr';
 import type { InvoiceDocument } from '../db/documents/invoiceDocument';
 import type { Localization } from '../i18n';
-import { renderItem, renderTable, type TotalRow } from './blocks';
+import { buildTotalRow, renderItem, renderTable, type TotalRow } from './blocks';
 import type { Html } from './html';
 import type { DocumentContent } from './layout';
 import { buildAddressee, formatLineDetail } from './phrases';
@@ -33,15 +33,6 @@ export function renderLineTable(localization: Localization, lines: LineGroup[]):
       formatter.formatAmount(line.amount),
     ]),
   );
-}
-
-export function buildTotalRow(
-  { formatter }: Localization,
-  label: string,
-  amount: Money,
-  emphasis?: TotalRow['emphasis'],
-): TotalRow {
-  return { label, value: formatter.formatAmount(amount), emphasis };
 }
 
 /** Returns the subtotal and discount, or no row if there is no discount. */

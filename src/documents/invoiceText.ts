@@ -5,27 +5,16 @@ import { joinDetails } from '../i18n/phrases';
 import { formatInvoiceNotes, listInvoiceTotals, type PrintableInvoice } from './invoice';
 import { type Branding, getSenderName } from './layout';
 import { formatPaymentDetails } from './paymentDetails';
-import { formatAddresseeName, formatLineDetail } from './phrases';
+import { formatAddresseeName, formatInvoiceName, formatLineDetail } from './phrases';
+import { formatField, joinParagraphs } from './plainText';
 
 export type Sender = Pick<Branding, 'displayName' | 'businessName' | 'paymentQr' | 'paymentDetails'>;
-
-/** Joins the non-empty lines of each paragraph, and the non-empty paragraphs with a blank line. */
-function joinParagraphs(...paragraphs: (string | false)[][]): string {
-  return paragraphs
-    .map((lines) => lines.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n');
-}
-
-function formatField({ t }: Localization, label: string, value: string): string {
-  return t('documents.text.field', { label, value });
-}
 
 function formatLine(localization: Localization, line: LineGroup): string {
   const { formatAmount } = localization.formatter;
   const calculation = line.quantity > 1 ? `${line.quantity} × ${formatAmount(line.unitPrice)} = ` : '';
   const label = joinDetails(line.description, formatLineDetail(localization, line));
-  return `• ${formatField(localization, label, calculation + formatAmount(line.amount))}`;
+  return `• ${formatField(localization, { label, value: calculation + formatAmount(line.amount) })}`;
 }
 
 function listPaymentLines(
@@ -50,18 +39,19 @@ export function formatInvoiceText(
     [t('documents.text.greeting', { name: formatAddresseeName(localization, invoice) })],
     [
       joinDetails(
-        `${t('documents.invoice.title')} ${invoice.number}`,
+        formatInvoiceName(localization, invoice.number),
         invoice.billedStudentName,
         invoice.status === 'void' && t('common.invoiceStatuses.void'),
       ),
       ...invoice.lines.map((line) => formatLine(localization, line)),
     ],
     [
-      ...listInvoiceTotals(localization, invoice).map(({ label, value }) =>
-        formatField(localization, label, value),
-      ),
+      ...listInvoiceTotals(localization, invoice).map((row) => formatField(localization, row)),
       invoice.dueAmount > 0 &&
-        formatField(localization, t('documents.invoice.dueDate'), formatter.formatDate(invoice.dueDate)),
+        formatField(localization, {
+          label: t('documents.invoice.dueDate'),
+          value: formatter.formatDate(invoice.dueDate),
+        }),
     ],
     [formatInvoiceNotes(localization, invoice)],
     listPaymentLines(localization, sender, invoice),

@@ -1,6 +1,12 @@
 import { EMPTY_PAYMENT_REQUEST, type PaymentRequest } from '../core/paymentQr';
 import type { Localization } from '../i18n';
-import { renderMultilineText, renderTextSection, renderTotals, type TotalRow } from './blocks';
+import {
+  type LabelledValue,
+  renderMultilineText,
+  renderTextSection,
+  renderTotals,
+  type TotalRow,
+} from './blocks';
 import { type Html, html, type HtmlValue } from './html';
 import { type PaymentOptions, renderPaymentBlock } from './paymentDetails';
 import { DOCUMENT_STYLES } from './styles';
@@ -23,7 +29,7 @@ export interface DocumentContent {
   stamp?: string;
   addressee?: { label: string; name: string; detail?: string };
   /** Labelled values opposite the addressee, such as dates. */
-  facts?: { label: string; value: string }[];
+  facts?: LabelledValue[];
   /** Built with the `html` tag or the functions in blocks.ts. */
   body: HtmlValue;
   totals?: TotalRow[];

@@ -28,6 +28,10 @@ export function buildAddressee(
   };
 }
 
+export function formatInvoiceName({ t }: Localization, invoiceNumber: string | null): string {
+  return `${t('documents.invoice.title')} ${invoiceNumber ?? ''}`.trim();
+}
+
 /** Names each month once: "Dec 14, 16 · Jan 4". */
 function formatLessonDates({ t, formatter }: Localization, dates: LocalDate[]): string {
   const months = [...groupBy(dates, getMonthPart)].map(([month, monthDates]) =>

@@ -1,10 +1,10 @@
 import type { InvoiceReceipt, PaymentReceipt } from '../db/documents/receiptDocument';
 import type { Localization } from '../i18n';
-import { renderItem, renderTable } from './blocks';
+import { buildTotalRow, renderItem, renderTable } from './blocks';
 import { type Html, html } from './html';
-import { buildTotalRow, listDiscountRows, renderLineTable } from './invoice';
+import { listDiscountRows, renderLineTable } from './invoice';
 import type { DocumentContent } from './layout';
-import { buildAddressee } from './phrases';
+import { buildAddressee, formatInvoiceName } from './phrases';
 
 export function buildPaymentReceiptContent(
   localization: Localization,
@@ -12,7 +12,7 @@ export function buildPaymentReceiptContent(
 ): DocumentContent {
   const { t, formatter } = localization;
   const { kind, amount, date, method, invoiceNumber } = receipt;
-  const invoiceName = invoiceNumber === null ? '' : `${t('documents.invoice.title')} ${invoiceNumber}`;
+  const invoiceName = invoiceNumber === null ? '' : formatInvoiceName(localization, invoiceNumber);
   return {
     title: t(`documents.receipt.${kind}.title`),
     addressee: buildAddressee(localization, t(`documents.receipt.${kind}.party`), receipt),

@@ -1,14 +1,15 @@
 import type { Statement, StatementEntry } from '../db/documents/statementDocument';
 import type { Localization } from '../i18n';
 import { joinDetails } from '../i18n/phrases';
-import { renderItem, renderTable } from './blocks';
+import { buildTotalRow, renderItem, renderTable } from './blocks';
 import type { Html } from './html';
-import { buildTotalRow } from './invoice';
 import type { DocumentContent } from './layout';
+import { formatInvoiceName } from './phrases';
 
-function formatEntryTitle({ t }: Localization, entry: StatementEntry): string {
+function formatEntryTitle(localization: Localization, entry: StatementEntry): string {
+  const { t } = localization;
   return entry.kind === 'invoice'
-    ? `${t('documents.invoice.title')} ${entry.number}`
+    ? formatInvoiceName(localization, entry.number)
     : joinDetails(t(`documents.statement.entries.${entry.kind}`), t(`common.paymentMethods.${entry.method}`));
 }
 

@@ -1,7 +1,7 @@
 import { THEME_COLORS } from '../constants/theme';
 import { html } from './html';
 
-const { text, textSecondary, primary, danger, border } = THEME_COLORS.light;
+const { text, textSecondary, primary, danger, border, background } = THEME_COLORS.light;
 
 /** Page margins are left to the printer service, because iOS and Android take them differently. */
 export const DOCUMENT_STYLES = html`<style>
@@ -24,6 +24,9 @@ export const DOCUMENT_STYLES = html`<style>
     -webkit-text-size-adjust: none;
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
+  }
+  body:lang(ko) {
+    word-break: keep-all;
   }
   article + article {
     break-before: page;
@@ -49,12 +52,23 @@ export const DOCUMENT_STYLES = html`<style>
     letter-spacing: 0.06em;
     text-transform: uppercase;
   }
+  h2:lang(ja),
+  h2:lang(ko),
+  th:lang(ja),
+  th:lang(ko) {
+    font-size: 9.5pt;
+  }
   h2 {
     margin-bottom: 3pt;
     break-after: avoid;
   }
   section {
     margin-top: 14pt;
+  }
+  .card {
+    padding: 1pt 16pt 15pt;
+    border-radius: 10pt;
+    background: ${background};
   }
   .multiline {
     white-space: pre-wrap;
@@ -133,10 +147,14 @@ export const DOCUMENT_STYLES = html`<style>
   td + td {
     padding-left: 26pt;
   }
+  .figure,
+  .total dd {
+    font-variant-numeric: tabular-nums;
+    white-space: nowrap;
+  }
   .figure {
     width: 1%;
     text-align: right;
-    white-space: nowrap;
   }
   .settlement {
     margin-top: 14pt;
@@ -152,7 +170,8 @@ export const DOCUMENT_STYLES = html`<style>
     flex: none;
     width: 112pt;
     height: 112pt;
-    margin-left: -7pt;
+    /* Offsets the quiet zone, so that the code lines up with the text. */
+    margin-left: -9pt;
   }
   .payment img {
     flex: none;
@@ -179,9 +198,6 @@ export const DOCUMENT_STYLES = html`<style>
   }
   .total dt {
     color: ${textSecondary};
-  }
-  .total dd {
-    white-space: nowrap;
   }
   .total.strong dd {
     font-weight: 700;

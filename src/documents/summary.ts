@@ -1,14 +1,11 @@
 import type { LessonSummary } from '../core/lessonSummary';
-import { redactNames } from '../core/nameRedaction';
+import { redactNames } from '../core/redaction/redactNames';
 import type { Localization } from '../i18n';
 import { formatSessionName, formatTimeRange, joinDetails } from '../i18n/phrases';
-import { renderTextSection } from './blocks';
+import { type LabelledValue, renderTextSection } from './blocks';
+import { html } from './html';
 import { type Branding, renderDocument } from './layout';
-
-interface LabelledValue {
-  label: string;
-  value: string;
-}
+import { formatField, joinParagraphs } from './plainText';
 
 interface SummaryContent {
   name: string;
@@ -66,18 +63,13 @@ export function renderSummaryText(
 ): string {
   const { t } = localization;
   const { name, schedule, facts, sections } = buildSummaryContent(localization, summary);
-  const formatLine = ({ label, value }: LabelledValue): string =>
-    t('sessions.summary.line', { label, value });
-  const paragraphs = [
+  const formatLine = (field: LabelledValue): string => formatField(localization, field);
+  return joinParagraphs(
     [joinDetails(t('sessions.summary.title'), name), schedule],
-    summary.student === null ? [] : [summary.student.name, ...facts.map(formatLine)],
+    [summary.student !== null && summary.student.name, ...facts.map(formatLine)],
     sections.map(formatLine),
     [senderName],
-  ];
-  return paragraphs
-    .filter((lines) => lines.length > 0)
-    .map((lines) => lines.join('\n'))
-    .join('\n\n');
+  );
 }
 
 export function renderSummaryDocument(
@@ -94,6 +86,8 @@ export function renderSummaryDocument(
         ? { label: t('common.fields.class'), name, detail: schedule }
         : { label: t('common.fields.student'), name: summary.student.name, detail: `${name}\n${schedule}` },
     facts,
-    body: sections.map(({ label, value }) => renderTextSection(label, value)),
+    body:
+      sections.length > 0 &&
+      html`<div class="card">${sections.map(({ label, value }) => renderTextSection(label, value))}</div>`,
   });
 }
