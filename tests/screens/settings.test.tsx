@@ -142,8 +142,10 @@ test('a notebook in dong takes a VietQR account', async () => {
 test('the recovery screen shows an error if the backups cannot be listed', async () => {
   const context = await createWorkflowContext();
   jest.spyOn(context.device.databases, 'openDatabase').mockRejectedValue(new Error('Disk I/O error'));
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => undefined);
 
   await renderApp(context);
 
   expect(await screen.findByText(context.t('errors.storageFailed'))).toBeOnTheScreen();
+  warn.mockRestore();
 });

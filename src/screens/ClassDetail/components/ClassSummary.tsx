@@ -20,7 +20,6 @@ function DetailLine({ icon, text }: { icon: IconName; text: string | null }): Re
 export function ClassSummary({ detail }: { detail: ClassDetail }): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;
-
   const today = useToday();
   const { startDate, endDate } = detail;
   return (

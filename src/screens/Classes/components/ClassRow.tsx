@@ -13,7 +13,6 @@ export function ClassRow({ classItem }: { classItem: ClassListItem }): ReactNode
   const navigation = useNavigation();
   const localization = useLocalization();
   const { t } = localization;
-
   const today = useToday();
   const hasEnded = classItem.endDate !== null && classItem.endDate < today;
   return (

@@ -41,11 +41,8 @@ export function PackageSummary({ studentPackage }: { studentPackage: PackageDeta
       <RowGroup>
         {invoice && (
           <Row
-            title={formatter.formatAmount(price)}
-            subtitle={joinDetails(
-              invoice.number,
-              t('packages.detail.purchase', { date: formatter.formatDate(purchaseDate) }),
-            )}
+            title={joinDetails(invoice.number, formatter.formatAmount(price))}
+            subtitle={t('packages.detail.purchase', { date: formatter.formatDate(purchaseDate) })}
             leading={<IconTile icon="document-text-outline" />}
             trailing={<InvoiceStatusChip invoice={invoice} />}
             onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
