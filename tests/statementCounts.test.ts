@@ -1,24 +1,25 @@
-import { SCREEN_QUERIES } from '../bench/queries';
-import { selectSample } from '../bench/sample';
+import { createSample } from '../bench/sample';
+import { SCREEN_QUERIES } from '../bench/screenQueries';
 import { seedSynthetic } from '../dev/demo/synthetic';
 import { listLedgerViolations } from '../src/db/backups/verifyLedger';
 import { createTestContext, withSequentialIds } from './support/context';
 import { createPayment } from './support/records';
+import { getSqlite } from './support/sqlite';
 
-let smallContext;
-let largeContext;
+let smallDataset;
+let largeDataset;
 
-function createSeededContext(size) {
+function createDataset(size) {
   const context = withSequentialIds(createTestContext());
   seedSynthetic(context, size, 1);
+  const sample = createSample(context);
   // The sampled student is in credit at both sizes, so that the queries take the same branches.
-  createPayment(context, selectSample(context).studentId, 10_000_000);
-  return context;
+  createPayment(context, sample.studentId, 10_000_000);
+  return { context, sample };
 }
 
-function countStatements(context, query) {
-  const sample = selectSample(context);
-  const prepareStatement = jest.spyOn(context.db.$client, 'prepareSync');
+function countStatements({ context, sample }, query) {
+  const prepareStatement = jest.spyOn(getSqlite().Database.prototype, 'prepare');
   query(context, sample);
   const statementCount = prepareStatement.mock.calls.length;
   prepareStatement.mockRestore();
@@ -26,17 +27,17 @@ function countStatements(context, query) {
 }
 
 beforeAll(() => {
-  smallContext = createSeededContext({ studentCount: 10, classCount: 10, yearCount: 1 });
-  largeContext = createSeededContext({ studentCount: 40, classCount: 10, yearCount: 2 });
+  smallDataset = createDataset({ studentCount: 10, classCount: 10, yearCount: 1 });
+  largeDataset = createDataset({ studentCount: 40, classCount: 10, yearCount: 2 });
 });
 
 test('the synthetic records satisfy the invariants', () => {
-  expect(listLedgerViolations(largeContext)).toEqual([]);
+  expect(listLedgerViolations(largeDataset.context)).toEqual([]);
 });
 
 test.each(Object.entries(SCREEN_QUERIES))(
   '%s runs no more statements on eight times the rows',
   (_name, query) => {
-    expect(countStatements(largeContext, query)).toBeLessThanOrEqual(countStatements(smallContext, query));
+    expect(countStatements(largeDataset, query)).toBeLessThanOrEqual(countStatements(smallDataset, query));
   },
 );

@@ -1,9 +1,16 @@
 import { CLASS_COLORS } from '../../src/constants/theme';
 import { groupBy, splitIntoBatches } from '../../src/core/collections';
-import { addMonths, getMonthPart } from '../../src/core/dates';
-import { addDays, getDatePart, type LocalDate, toLocalTime, type Weekday } from '../../src/core/dates';
+import {
+  addDays,
+  addMonths,
+  getDatePart,
+  getMonthPart,
+  type LocalDate,
+  toLocalTime,
+  type Weekday,
+} from '../../src/core/dates';
 import { requireRecord } from '../../src/core/errors';
-import { type Money, multiplyAmount } from '../../src/core/money';
+import { fromUnits, multiplyAmount } from '../../src/core/money';
 import { saveClass } from '../../src/db/classes/saveClass';
 import { saveStudentRate } from '../../src/db/classes/saveStudentRate';
 import { getToday, type Transaction } from '../../src/db/context';
@@ -27,6 +34,7 @@ export interface Lesson {
   usesPackages: boolean;
 }
 
+export const PRICE = fromUnits(30);
 const GIVEN_NAMES = ['Ana', 'Ben', 'Chloé', 'Dũng', 'Eun-ji', 'Felipe', 'Gina', 'Haruka', 'Iván', 'Jun'];
 const FAMILY_NAMES = ['Ruiz', 'Cole', 'Trần', 'Kim', 'Tanaka', 'Muñoz', 'Lee', 'Đặng', 'Mori', 'Silva'];
 const SUBJECTS = ['Maths', 'English', 'Physics', 'Piano', 'Spanish'];
@@ -42,7 +50,6 @@ export function seedRoster(
   transaction: Transaction,
   random: Random,
   { studentCount, classCount, yearCount }: Record<'studentCount' | 'classCount' | 'yearCount', number>,
-  price: Money,
 ): { studentIds: string[]; lessons: Lesson[] } {
   const chooseIndex = (length: number): number => Math.floor(random() * length);
   const chooseOne = <Item>(items: readonly Item[]): Item => requireRecord(items[chooseIndex(items.length)]);
@@ -57,12 +64,12 @@ export function seedRoster(
   for (const siblingIds of splitIntoBatches(studentIds.slice(0, studentCount / 5), 2))
     linkSiblings(transaction, siblingIds);
   const teacherIds = Array.from({ length: Math.ceil(classCount / 25) + 1 }, () =>
-    saveTeacher(transaction, { name: chooseOne(GIVEN_NAMES), payRate: price }),
+    saveTeacher(transaction, { name: chooseOne(GIVEN_NAMES), payRate: PRICE }),
   );
   savePackageTemplate(transaction, {
     name: '10 sessions',
     sessionCount: 10,
-    price: multiplyAmount(price, 10),
+    price: multiplyAmount(PRICE, 10),
   });
 
   const studentGroups = groupBy([...studentIds.entries()], ([index]) => index % classCount);
@@ -74,7 +81,7 @@ export function seedRoster(
       teacherId: chooseOne(teacherIds),
       studentIds: group.map(([, id]) => id),
       durationMinutes: 60,
-      pricePerSession: price,
+      pricePerSession: PRICE,
       weekdays,
       startTime: toLocalTime((8 + chooseIndex(13)) * 60),
       startDate,
@@ -85,7 +92,7 @@ export function seedRoster(
         classId,
         studentId,
         mode: 'monthly_fee',
-        amount: price,
+        amount: PRICE,
         startMonth: addMonths(getMonthPart(today), 1),
       });
   }

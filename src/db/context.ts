@@ -1,11 +1,13 @@
 import { type LocalDate, type LocalDateTime, toLocalDate, toLocalDateTime } from '../core/dates';
 import { ConfirmationRequiredError, type Consequence } from '../core/errors';
+import { recordUnexportedChange } from './backups/unexportedChanges';
 import { type Database, withStorageErrors } from './database';
-import { unexportedChanges } from './schema';
+import { createRecordIdGenerator } from './recordIds';
 
 export interface DatabaseContext {
   db: Database;
   getCurrentInstant: () => Date;
+  /** Returns a random UUID or, in a Transaction, a record id. */
   createId: () => string;
   /** The user has accepted the command's consequences. */
   isConfirmed?: boolean;
@@ -39,6 +41,12 @@ export function withConfirmation(context: DatabaseContext): DatabaseContext {
   return { ...context, isConfirmed: true };
 }
 
+/** The caller begins and ends the SQL transaction. */
+export function createTransaction(context: DatabaseContext): Transaction {
+  const createId = createRecordIdGenerator(context.getCurrentInstant(), context.createId());
+  return { ...context, createId, consequences: [] };
+}
+
 /**
  * Runs `body` atomically, joining the caller's transaction if there is one. If `body` reports
  * consequences that are not confirmed, it is rolled back with a ConfirmationRequiredError.
@@ -47,7 +55,7 @@ export function runTransaction<Result>(context: DatabaseContext, body: Synchrono
   if (isTransaction(context)) return body(context);
   return withStorageErrors(() =>
     context.db.transaction(() => {
-      const transaction: Transaction = { ...context, consequences: [] };
+      const transaction = createTransaction(context);
       const result = body(transaction);
       if (transaction.consequences.length > 0 && !context.isConfirmed) {
         throw new ConfirmationRequiredError(transaction.consequences);
@@ -61,11 +69,7 @@ export function runTransaction<Result>(context: DatabaseContext, body: Synchrono
 export function runCommand<Result>(context: DatabaseContext, body: SynchronousBody<Result>): Result {
   if (isTransaction(context)) return body(context);
   return runTransaction<Result>(context, (transaction) => {
-    transaction.db
-      .insert(unexportedChanges)
-      .values({ id: 1, firstChangeDate: getToday(context) })
-      .onConflictDoNothing()
-      .run();
+    recordUnexportedChange(transaction, getToday(transaction));
     return body(transaction);
   });
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import type { DatabaseContext, Transaction } from './context';
+import { createTransaction, type DatabaseContext, type Transaction } from './context';
 import { withStorageErrors } from './database';
 
 /** Runs `body` and rolls it back, so that a preview comes from the same code as the save. */
@@ -11,7 +11,7 @@ export function simulateCommand<Result>(
   return withStorageErrors(() => {
     context.db.run(sql`begin`);
     try {
-      return body({ ...context, consequences: [] });
+      return body(createTransaction(context));
     } finally {
       context.db.run(sql`rollback`);
     }

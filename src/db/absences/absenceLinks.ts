@@ -2,7 +2,9 @@ import { eq, sql } from 'drizzle-orm';
 
 import { requireRecord } from '../../core/errors';
 import type { DatabaseContext, Transaction } from '../context';
+import { hasRows } from '../rowCounts';
 import { absences, attendances, sessions } from '../schema';
+import { hasMarks } from '../sessions/getSession';
 import { getRoster, refreshSessionStatuses } from '../sessions/roster';
 
 /** Returns, by student id, the lesson that each student makes up for at `makeupSessionId`. */
@@ -21,18 +23,9 @@ export function getMissedSessionIds({ db }: DatabaseContext, makeupSessionId: st
 }
 
 export function cancelMakeupIfEmpty(transaction: Transaction, makeupSessionId: string): void {
-  const { db } = transaction;
-  const rowCounts = [
-    db.select({ id: absences.id }).from(absences).where(eq(absences.makeupSessionId, makeupSessionId)).all()
-      .length,
-    db
-      .select({ id: attendances.id })
-      .from(attendances)
-      .where(eq(attendances.sessionId, makeupSessionId))
-      .all().length,
-  ];
-  if (rowCounts.every((count) => count === 0))
-    db.update(sessions).set({ status: 'cancelled' }).where(eq(sessions.id, makeupSessionId)).run();
+  const hasAbsences = hasRows(transaction, absences, eq(absences.makeupSessionId, makeupSessionId));
+  if (hasAbsences || hasMarks(transaction, makeupSessionId)) return;
+  transaction.db.update(sessions).set({ status: 'cancelled' }).where(eq(sessions.id, makeupSessionId)).run();
 }
 
 /** Updates a make-up after an absence was taken off it. */

@@ -7,7 +7,7 @@ import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
 import { type Page, toPage } from '../page';
 import { absences, attendances, classes, sessions, students } from '../schema';
-import { sessionName } from '../sessions/getSession';
+import { sessionName } from '../sessions/sessionExpressions';
 import { isVisibleStudent } from '../students/getStudent';
 
 export const ABSENCE_FILTERS = ['open', 'scheduled', 'history'] as const;

@@ -2,27 +2,22 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { type Account, allocatePayments, getReceivedAmount } from '../../core/allocation';
 import type { LocalDate } from '../../core/dates';
-import { AppError, requireRecord } from '../../core/errors';
+import { AppError } from '../../core/errors';
 import { getIssuedStatus, type InvoiceStatus, ISSUED_STATUSES } from '../../core/invoices';
 import { type Money, ZERO_AMOUNT } from '../../core/money';
 import type { DatabaseContext, Transaction } from '../context';
 import { invoices, payments, students } from '../schema';
+import { getStudentIncludingDeleted } from '../students/getStudent';
 
 interface StoredAccount extends Account {
   issuedInvoices: (Account['issuedInvoices'][number] & { status: InvoiceStatus; paidAmount: Money })[];
 }
 
-export function getAccount({ db }: DatabaseContext, studentId: string): StoredAccount {
+export function getAccount(context: DatabaseContext, studentId: string): StoredAccount {
+  const { db } = context;
   const { id, sequence, totalAmount, paidAmount, status } = invoices;
-  const { openingBalance } = requireRecord(
-    db
-      .select({ openingBalance: students.openingBalance })
-      .from(students)
-      .where(eq(students.id, studentId))
-      .get(),
-  );
   return {
-    openingBalance,
+    openingBalance: getStudentIncludingDeleted(context, studentId).openingBalance,
     issuedInvoices: db
       .select({
         id,

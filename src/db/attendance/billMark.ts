@@ -1,11 +1,10 @@
-import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
-import { groupBy } from '../../core/collections';
 import { requireRecord } from '../../core/errors';
-import type { DatabaseContext, Transaction } from '../context';
-import { appendDraftLine, getOrCreateOpenDraft, removeDraftLines } from '../invoices/drafts';
+import type { Transaction } from '../context';
+import { appendDraftLine, getOrCreateOpenDraft } from '../invoices/drafts';
 import { refreshPackageUsage } from '../packages/packageUsage';
-import { type Attendance, attendances, invoiceLines, invoices, sessions } from '../schema';
+import { type Attendance, attendances, sessions } from '../schema';
 import { type BillingPlan, type BillingRequest, planBilling } from './billingPlan';
 
 type BillableMark = BillingRequest & { id: string };
@@ -73,53 +72,4 @@ export function rebillMarks(transaction: Transaction, marks: Attendance[]): void
     .orderBy(sessions.startsAt)
     .all();
   billMarks(transaction, sortedMarks);
-}
-
-/** Returns the student's marks that are charged on a draft, oldest lesson first. */
-export function listDraftCharges(
-  { db }: DatabaseContext,
-  studentId: string,
-): { mark: Attendance; invoiceId: string; lineId: string }[] {
-  return db
-    .select({ mark: attendances, invoiceId: invoices.id, lineId: invoiceLines.id })
-    .from(invoices)
-    .innerJoin(invoiceLines, eq(invoiceLines.invoiceId, invoices.id))
-    .innerJoin(attendances, eq(attendances.invoiceLineId, invoiceLines.id))
-    .where(and(eq(invoices.studentId, studentId), eq(invoices.status, 'draft')))
-    .orderBy(invoiceLines.serviceDate, invoiceLines.position)
-    .all();
-}
-
-/** Moves lessons that are charged on a draft to a package, as far as the student's packages allow. */
-export function coverChargedLessons(transaction: Transaction, studentId: string): void {
-  const charges = listDraftCharges(transaction, studentId);
-  if (charges.length === 0) return;
-  const plans = planBilling(
-    transaction,
-    charges.map(({ mark }) => mark),
-  );
-  const coveredCharges = charges.flatMap((charge, index) => {
-    const { decision } = requireRecord(plans[index]);
-    return decision.source === 'package' ? { ...charge, packageId: decision.packageId } : [];
-  });
-
-  for (const [studentPackageId, group] of groupBy(coveredCharges, ({ packageId }) => packageId)) {
-    transaction.db
-      .update(attendances)
-      .set({ billingSource: 'package', studentPackageId, invoiceLineId: null })
-      .where(
-        inArray(
-          attendances.id,
-          group.map(({ mark }) => mark.id),
-        ),
-      )
-      .run();
-    refreshPackageUsage(transaction, studentPackageId);
-  }
-  for (const [invoiceId, group] of groupBy(coveredCharges, (charge) => charge.invoiceId))
-    removeDraftLines(
-      transaction,
-      invoiceId,
-      group.map(({ lineId }) => lineId),
-    );
 }

@@ -7,7 +7,7 @@ import { type BillingDecision, decideBilling, findRateOnDate } from '../../core/
 import type { DatabaseContext } from '../context';
 import { getUnusedPackages } from '../packages/packageUsage';
 import { type Attendance, classes, sessions, studentRates } from '../schema';
-import { sessionName } from '../sessions/getSession';
+import { sessionName } from '../sessions/sessionExpressions';
 
 export type BillingRequest = Pick<Attendance, 'sessionId' | 'studentId' | 'missedSessionId'>;
 

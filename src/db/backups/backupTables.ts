@@ -32,3 +32,9 @@ export const BACKUP_TABLES: BackupTable[] = Object.values<unknown>(schema)
   .filter((value) => is(value, SQLiteTable))
   .filter((table) => !EXCLUDED_TABLES.includes(table))
   .map(describeTable);
+
+export function getBackupTable(tableName: string): BackupTable {
+  const backupTable = BACKUP_TABLES.find(({ name }) => name === tableName);
+  if (!backupTable) throw new Error('A section names a table that is not in BACKUP_TABLES');
+  return backupTable;
+}

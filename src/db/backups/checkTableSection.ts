@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { isImageName, type TableSection } from '../../core/backupFormat';
 import { isCurrencyCode } from '../../core/currencies';
 import { getDatePart, getTimePart } from '../../core/dates';
-import { BACKUP_TABLES, type BackupTable } from './backupTables';
+import { colorSchema } from '../classes/saveClass';
+import { getBackupTable } from './backupTables';
 
 // Wider than the years that a form accepts, since expiry dates and a wrong clock exceed those.
 const YEAR_PATTERN = /^(19[6-9]|2[01]\d)\d-/;
@@ -28,6 +29,7 @@ const TEXT_FORMATS: [namePattern: RegExp, isValid: (text: string) => boolean][] 
   ],
   [/^createdAt$/, (text) => timestampSchema.safeParse(text).success],
   [/^currency$/, isCurrencyCode],
+  [/^color$/, (text) => colorSchema.safeParse(text).success],
   [/FileName$/, isImageName],
   [/^weekdays$/, (text) => weekdaysSchema.safeParse(JSON.parse(text)).success],
 ];
@@ -43,12 +45,6 @@ function createValueCheck(column: SQLiteColumn): (value: unknown) => boolean {
     // iOS truncates SQLite text at NUL.
     return typeof value === 'string' && !value.includes('\0') && (isValidText?.(value) ?? true);
   };
-}
-
-export function getBackupTable(tableName: string): BackupTable {
-  const backupTable = BACKUP_TABLES.find(({ name }) => name === tableName);
-  if (!backupTable) throw new Error('A section names a table that is not in BACKUP_TABLES');
-  return backupTable;
 }
 
 /** Throws unless the section has the columns of its table and a valid value in each of them. */

@@ -1,9 +1,8 @@
-import { count, eq, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq } from 'drizzle-orm';
 
-import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
 import { listReferencedImageNames } from '../images';
+import { countRows } from '../rowCounts';
 import { classes, invoices, payments, sessions, students } from '../schema';
 
 /** The figures by which a user recognises a backup. */
@@ -17,14 +16,12 @@ export interface RecordCounts {
 }
 
 export function countRecords(context: DatabaseContext): RecordCounts {
-  const countRows = (table: SQLiteTable, filter?: SQL): number =>
-    requireRecord(context.db.select({ rowCount: count() }).from(table).where(filter).get()).rowCount;
   return {
-    studentCount: countRows(students, eq(students.isDeleted, false)),
-    classCount: countRows(classes),
-    sessionCount: countRows(sessions),
-    invoiceCount: countRows(invoices),
-    paymentCount: countRows(payments),
+    studentCount: countRows(context, students, eq(students.isDeleted, false)),
+    classCount: countRows(context, classes),
+    sessionCount: countRows(context, sessions),
+    invoiceCount: countRows(context, invoices),
+    paymentCount: countRows(context, payments),
     imageCount: listReferencedImageNames(context).length,
   };
 }

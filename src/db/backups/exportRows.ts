@@ -1,7 +1,7 @@
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
-import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
+import { countRows } from '../rowCounts';
 import { BACKUP_TABLES, type BackupTable } from './backupTables';
 
 export interface RowBatch {
@@ -14,11 +14,8 @@ export interface RowBatch {
 const MAX_BATCH_ROW_COUNT = 2500;
 const MAX_BATCH_LENGTH = 2_000_000;
 
-export function countBackupRows({ db }: DatabaseContext): number {
-  return BACKUP_TABLES.reduce(
-    (sum, { table }) => sum + requireRecord(db.select({ rowCount: count() }).from(table).get()).rowCount,
-    0,
-  );
+export function countBackupRows(context: DatabaseContext): number {
+  return BACKUP_TABLES.reduce((sum, { table }) => sum + countRows(context, table), 0);
 }
 
 /** Returns the number of rows that this connection has written. Equal counts enclose a consistent read. */

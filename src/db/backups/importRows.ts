@@ -3,10 +3,7 @@ import { type SQL, sql } from 'drizzle-orm';
 import type { TableSection } from '../../core/backupFormat';
 import { AppError } from '../../core/errors';
 import type { DatabaseContext } from '../context';
-import { profiles } from '../schema';
-import { getBackupTable } from './checkTableSection';
-
-const IMPORT_CACHE_KIBIBYTES = 32_768;
+import { getBackupTable } from './backupTables';
 
 /** Returns the message of the error that SQLite raised, which Drizzle and the driver have wrapped. */
 function getRootMessage(error: unknown): string {
@@ -34,7 +31,8 @@ export function prepareImport({ db }: DatabaseContext): string[] {
   // A database whose import fails or is interrupted is deleted, so it needs no journal.
   db.run(sql`pragma journal_mode = off`);
   db.run(sql`pragma synchronous = off`);
-  db.run(sql.raw(`pragma cache_size = -${IMPORT_CACHE_KIBIBYTES}`));
+  // A row may refer to one in a later section; listForeignKeyViolations checks references at the end.
+  db.run(sql`pragma foreign_keys = off`);
   const indexes = db.values<[string, string]>(
     sql`select name, sql from sqlite_schema where type = 'index' and sql is not null`,
   );
@@ -43,12 +41,10 @@ export function prepareImport({ db }: DatabaseContext): string[] {
 }
 
 /** Inserts a section that passed checkTableSection, in one statement with one parameter. */
-export function insertRows(context: DatabaseContext, section: TableSection): void {
+export function importTableSection(context: DatabaseContext, section: TableSection): void {
   const { table, columnNames } = getBackupTable(section.table);
   const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
   const values = sql.raw(columnNames.map((_, index) => `jsonb_extract(value, '$[${index}]')`).join(', '));
-  // A row may refer to one in a later section; listForeignKeyViolations checks references at the end.
-  context.db.run(sql`pragma foreign_keys = off`);
   runImportStatement(
     context,
     sql`insert into ${table} (${columns}) select ${values} from jsonb_each(${JSON.stringify(section.rows)})`,
@@ -59,11 +55,4 @@ export function insertRows(context: DatabaseContext, section: TableSection): voi
 export function createIndex(context: DatabaseContext, definition: string): void {
   context.db.run(sql`pragma synchronous = full`);
   runImportStatement(context, sql.raw(definition));
-}
-
-/** Never lowers the counter, so that a number that was sent to a family is not used again. */
-export function raiseInvoiceCounter({ db }: DatabaseContext, nextInvoiceNumber: number): void {
-  db.update(profiles)
-    .set({ nextInvoiceNumber: sql`max(${profiles.nextInvoiceNumber}, ${nextInvoiceNumber})` })
-    .run();
 }

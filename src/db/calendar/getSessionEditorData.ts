@@ -4,9 +4,8 @@ import type { LocalDate } from '../../core/dates';
 import { hasNotEndedBefore } from '../classes/enrollments';
 import type { DatabaseContext } from '../context';
 import { type Class, classes, enrollments, type Session } from '../schema';
-import { getSession } from '../sessions/getSession';
+import { getSession, hasMarks } from '../sessions/getSession';
 import { getRoster } from '../sessions/roster';
-import { hasMarks } from '../sessions/saveSession';
 
 export interface SessionEditorData {
   /** Null while a one-off session is being created. */

@@ -6,10 +6,8 @@ import { findCoveringDayOff } from '../../core/daysOff';
 import { getGenerationEndDate, listOccurrenceDates } from '../../core/recurrence';
 import { type DatabaseContext, getToday, runTransaction, type Transaction } from '../context';
 import { listDaysOff } from '../daysOff/listDaysOff';
+import { INSERT_BATCH_SIZE } from '../insertRows';
 import { type Class, classes, sessions } from '../schema';
-
-// Keeps one insert below SQLite's limit of 32,766 variables.
-const INSERT_BATCH_SIZE = 500;
 
 /** Inserts a session for each of the ascending `dates` that never had one. Those on a day off start cancelled. */
 export function insertOccurrences(transaction: Transaction, classRecord: Class, dates: LocalDate[]): void {

@@ -9,7 +9,7 @@ import {
 } from '../../core/recurrence';
 import { getNow, getToday, type Transaction } from '../context';
 import { type Class, classes, type Session, sessions } from '../schema';
-import { isUnmarkedSession } from '../sessions/getSession';
+import { isUnmarkedSession } from '../sessions/sessionExpressions';
 import { insertOccurrences } from './generateSessions';
 
 export function isFutureUnmarked(transaction: Transaction, classId: string): SQL | undefined {

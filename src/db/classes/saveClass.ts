@@ -22,12 +22,14 @@ import { generateClassSessions } from './generateSessions';
 import { getClass } from './getClass';
 import { insertEarlierSessions, rescheduleClass } from './rescheduleClass';
 
+export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/);
+
 export const classSchema = z
   .object({
     id: optionalIdSchema,
     name: nameSchema,
     subject: optionalNameSchema,
-    color: z.string().regex(/^#[0-9a-f]{6}$/),
+    color: colorSchema,
     teacherId: optionalIdSchema,
     studentIds: z.array(idSchema),
     durationMinutes: durationSchema,

@@ -1,10 +1,13 @@
-import { and, count, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, ne, type SQL } from 'drizzle-orm';
 
 import type { Mark } from '../../core/attendance';
 import type { DateRange, LocalDateTime } from '../../core/dates';
+import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
 import type { Expense } from '../expenses/getExpense';
+import { INVOICE_NUMBER_ORDER } from '../invoices/numberOrder';
 import { isInDateRange } from '../rangeConditions';
+import { countRows } from '../rowCounts';
 import {
   attendances,
   classes,
@@ -19,6 +22,8 @@ import {
   students,
   teachers,
 } from '../schema';
+import { startsWithin } from '../sessions/getSession';
+import { sessionName } from '../sessions/sessionExpressions';
 import { signedPaymentAmount } from '../statistics/cashFlow';
 import { isVisibleStudent } from '../students/getStudent';
 
@@ -71,7 +76,7 @@ export function listInvoiceExportRows({ db }: DatabaseContext, range: DateRange)
     .select()
     .from(invoices)
     .where(isExportedInvoice(range))
-    .orderBy(invoices.issueDate, invoices.number)
+    .orderBy(invoices.issueDate, ...INVOICE_NUMBER_ORDER)
     .all();
 }
 
@@ -91,7 +96,7 @@ export function listAttendanceExportRows({ db }: DatabaseContext, range: DateRan
       startsAt,
       durationMinutes,
       isMakeup,
-      name: sql<string>`coalesce(${classes.name}, ${sessions.title})`,
+      name: sessionName,
       teacherName: teachers.name,
       studentName: students.name,
       mark: attendances.mark,
@@ -101,7 +106,7 @@ export function listAttendanceExportRows({ db }: DatabaseContext, range: DateRan
     .innerJoin(students, eq(students.id, attendances.studentId))
     .leftJoin(classes, eq(classes.id, sessions.classId))
     .leftJoin(teachers, eq(teachers.id, sessions.teacherId))
-    .where(isInDateRange(startsAt, range))
+    .where(startsWithin(range))
     .orderBy(startsAt, sessions.id, students.name)
     .all();
 }
@@ -117,21 +122,21 @@ export function listStudentExportRows({ db }: DatabaseContext): (Student & { fam
     .map(({ student, familyName }) => ({ ...student, familyName }));
 }
 
-export function countExportRows({ db }: DatabaseContext, range: DateRange): Record<ExportKind, number> {
-  const selection = { rowCount: count() };
-  const getCount = (query: { get: () => { rowCount: number } | undefined }): number =>
-    query.get()?.rowCount ?? 0;
+function countMarks({ db }: DatabaseContext, range: DateRange): number {
+  const query = db
+    .select({ markCount: count() })
+    .from(sessions)
+    .innerJoin(attendances, eq(attendances.sessionId, sessions.id))
+    .where(startsWithin(range));
+  return requireRecord(query.get()).markCount;
+}
+
+export function countExportRows(context: DatabaseContext, range: DateRange): Record<ExportKind, number> {
   return {
-    payments: getCount(db.select(selection).from(payments).where(isInDateRange(payments.date, range))),
-    invoices: getCount(db.select(selection).from(invoices).where(isExportedInvoice(range))),
-    expenses: getCount(db.select(selection).from(expenses).where(isInDateRange(expenses.date, range))),
-    attendance: getCount(
-      db
-        .select(selection)
-        .from(sessions)
-        .innerJoin(attendances, eq(attendances.sessionId, sessions.id))
-        .where(isInDateRange(sessions.startsAt, range)),
-    ),
-    students: getCount(db.select(selection).from(students).where(isVisibleStudent)),
+    payments: countRows(context, payments, isInDateRange(payments.date, range)),
+    invoices: countRows(context, invoices, isExportedInvoice(range)),
+    expenses: countRows(context, expenses, isInDateRange(expenses.date, range)),
+    attendance: countMarks(context, range),
+    students: countRows(context, students, isVisibleStudent),
   };
 }

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { splitIntoBatches } from '../../core/collections';
 import { requireRecord } from '../../core/errors';
 import { buildStudentSearchText } from '../../core/search';
 import { type CsvStudent, csvStudentSchema } from '../../core/studentCsv';
@@ -8,11 +7,9 @@ import { planImport, type StoredStudent } from '../../core/studentImport';
 import { parseInput } from '../../core/validation';
 import { type DatabaseContext, getTimestamp, runCommand } from '../context';
 import { linkSiblings } from '../families/linkSiblings';
+import { insertRows } from '../insertRows';
 import { students } from '../schema';
 import { isVisibleStudent } from '../students/getStudent';
-
-/** Stays well below SQLite's limit of 32,766 variables in a statement. */
-const INSERT_BATCH_SIZE = 500;
 
 /** Includes archived students. */
 export function listStoredStudents({ db }: DatabaseContext): StoredStudent[] {
@@ -47,8 +44,7 @@ export function importStudents(context: DatabaseContext, input: CsvStudent[]): n
     const rows = new Map(
       newStudents.map((student) => [student, toStudentRow(student, transaction.createId(), createdAt)]),
     );
-    for (const batch of splitIntoBatches([...rows.values()], INSERT_BATCH_SIZE))
-      transaction.db.insert(students).values(batch).run();
+    insertRows(transaction, students, [...rows.values()]);
 
     for (const group of siblingGroups) {
       const newIds = group.newStudents.map((student) => requireRecord(rows.get(student)).id);

@@ -6,6 +6,7 @@ import { addMinutes, getDatePart, getEarlierDate, joinDateTime, type LocalDateTi
 import type { DatabaseContext } from '../context';
 import type { Page } from '../page';
 import { listDuePlans, type PlanSummary } from '../plans/listPlans';
+import { hasRows } from '../rowCounts';
 import { classes, sessions, students } from '../schema';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
 import { listUpcomingSessions } from '../sessions/listUpcomingSessions';
@@ -27,19 +28,17 @@ export interface Dashboard {
 }
 
 export function getDashboard(context: DatabaseContext, now: LocalDateTime): Dashboard {
-  const { db } = context;
   const today = getDatePart(now);
   // A session that started before midnight can still be current.
   const earliestStart = getEarlierDate(today, addMinutes(now, -MAX_DURATION_MINUTES - MARKING_GRACE_MINUTES));
   const recentSessions = listSessions(context, {
     filter: between(sessions.startsAt, earliestStart, joinDateTime(today, '23:59')),
   });
-  const [nextSession] = listUpcomingSessions(context, now, 1);
   return {
-    hasClasses: db.select({ id: classes.id }).from(classes).limit(1).get() !== undefined,
-    hasStudents:
-      db.select({ id: students.id }).from(students).where(isVisibleStudent).limit(1).get() !== undefined,
-    featuredSession: findCurrentSession(recentSessions, now) ?? nextSession ?? null,
+    hasClasses: hasRows(context, classes),
+    hasStudents: hasRows(context, students, isVisibleStudent),
+    featuredSession:
+      findCurrentSession(recentSessions, now) ?? listUpcomingSessions(context, now, 1)[0] ?? null,
     todaySessions: recentSessions.filter(({ startsAt }) => getDatePart(startsAt) === today),
     plans: listDuePlans(context, today, MAX_PLAN_COUNT),
     attentionGroups: listAttentionGroups(context, now, MAX_UNGROUPED_ITEM_COUNT),

@@ -1,10 +1,11 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt, lte, sql } from 'drizzle-orm';
 
 import type { LocalDateTime } from '../../core/dates';
 import type { DatabaseContext } from '../context';
+import { definePreparedQuery } from '../preparedQuery';
 import { absences, attendances, classes, sessions, students } from '../schema';
-import { sessionName } from '../sessions/getSession';
 import { hasRoster } from '../sessions/roster';
+import { isScheduledSession, sessionEndsAt, sessionName } from '../sessions/sessionExpressions';
 import { isVisibleStudent } from '../students/getStudent';
 
 export interface UnmarkedSession {
@@ -28,27 +29,20 @@ export interface OpenAbsence {
 
 const totalCount = sql<number>`count(*) over ()`;
 
-/** Returns the ended sessions that have a student left to mark, oldest first. */
-export function listUnmarkedSessions(
-  { db }: DatabaseContext,
-  now: LocalDateTime,
-  limit: number,
-): UnmarkedSession[] {
+const getUnmarkedSessionsQuery = definePreparedQuery((db) => {
   const { id, isMakeup, startsAt, durationMinutes } = sessions;
-  const hasEnded = sql`strftime('%Y-%m-%dT%H:%M', ${startsAt}, ${durationMinutes} || ' minutes') <= ${now}`;
+  const now = sql.placeholder('now');
   return db
     .select({ id, isMakeup, startsAt, durationMinutes, totalCount, name: sessionName })
     .from(sessions)
     .leftJoin(classes, eq(classes.id, sessions.classId))
-    .where(and(eq(sessions.status, 'scheduled'), lt(startsAt, now), hasEnded, hasRoster))
+    .where(and(isScheduledSession, lt(startsAt, now), lte(sessionEndsAt, now), hasRoster))
     .orderBy(startsAt)
-    .limit(limit)
-    .all();
-}
+    .limit(sql.placeholder('limit'));
+});
 
-/** Returns the absences that have no make-up, oldest first. */
-export function listOpenAbsences({ db }: DatabaseContext, limit: number): OpenAbsence[] {
-  return db
+const getOpenAbsencesQuery = definePreparedQuery((db) =>
+  db
     .select({
       id: absences.id,
       studentName: students.name,
@@ -63,6 +57,19 @@ export function listOpenAbsences({ db }: DatabaseContext, limit: number): OpenAb
     .leftJoin(classes, eq(classes.id, sessions.classId))
     .where(and(eq(absences.state, 'open'), isVisibleStudent))
     .orderBy(sessions.startsAt)
-    .limit(limit)
-    .all();
+    .limit(sql.placeholder('limit')),
+);
+
+/** Returns the ended sessions that have a student left to mark, oldest first. */
+export function listUnmarkedSessions(
+  { db }: DatabaseContext,
+  now: LocalDateTime,
+  limit: number,
+): UnmarkedSession[] {
+  return getUnmarkedSessionsQuery(db).all({ now, limit });
+}
+
+/** Returns the absences that have no make-up, oldest first. */
+export function listOpenAbsences({ db }: DatabaseContext, limit: number): OpenAbsence[] {
+  return getOpenAbsencesQuery(db).all({ limit });
 }

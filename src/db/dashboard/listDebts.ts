@@ -5,6 +5,7 @@ import type { LocalDate } from '../../core/dates';
 import { UNPAID_STATUSES } from '../../core/invoices';
 import { type Money, ZERO_AMOUNT } from '../../core/money';
 import type { DatabaseContext } from '../context';
+import { definePreparedQuery } from '../preparedQuery';
 import { invoices, students } from '../schema';
 import { isVisibleStudent } from '../students/getStudent';
 
@@ -21,8 +22,7 @@ export interface Debt {
   includesOpeningBalance: boolean;
 }
 
-/** Returns one debt for each student with a negative balance, archived or not, earliest due first. */
-export function listDebts({ db }: DatabaseContext): Debt[] {
+const getDebtorsQuery = definePreparedQuery((db) => {
   // With a single min(), SQLite takes the other invoice columns from the row that holds the minimum.
   const unpaid = db
     .select({
@@ -54,7 +54,12 @@ export function listDebts({ db }: DatabaseContext): Debt[] {
     .from(students)
     .leftJoin(unpaid, eq(unpaid.studentId, students.id))
     .where(and(isVisibleStudent, lt(students.balance, ZERO_AMOUNT)))
-    .orderBy(sql`${unpaid.dueDate} nulls last`, students.balance)
+    .orderBy(sql`${unpaid.dueDate} nulls last`, students.balance);
+});
+
+/** Returns one debt for each student with a negative balance, archived or not, earliest due first. */
+export function listDebts({ db }: DatabaseContext): Debt[] {
+  return getDebtorsQuery(db)
     .all()
     .map(({ balance, invoiceId, outstandingAmount, ...row }) => {
       const amount = getDebtAmount(balance);

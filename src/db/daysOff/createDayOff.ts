@@ -1,14 +1,16 @@
-import { and, count, eq, inArray, not, type SQL } from 'drizzle-orm';
+import { and, inArray, not, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { DateRange } from '../../core/dates';
 import { dateSchema, idSchema, optionalNameSchema, parseInput, withCode } from '../../core/validation';
 import { getClass } from '../classes/getClass';
 import { type DatabaseContext, runCommand } from '../context';
+import { countRows } from '../rowCounts';
 import { dayOffClasses, daysOff, sessions } from '../schema';
 import { cancelMakeups } from '../sessions/cancelMakeups';
-import { isUnmarkedSession, startsWithin } from '../sessions/getSession';
+import { startsWithin } from '../sessions/getSession';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
+import { isScheduledSession, isUnmarkedSession } from '../sessions/sessionExpressions';
 
 const MAX_LISTED_SESSION_COUNT = 3;
 
@@ -35,20 +37,16 @@ function isCoveredSession(range: DateRange, classIds: string[]): SQL | undefined
 }
 
 function isAffectedSession(range: DateRange, classIds: string[]): SQL | undefined {
-  return and(eq(sessions.status, 'scheduled'), isCoveredSession(range, classIds), isUnmarkedSession);
-}
-
-function countSessions({ db }: DatabaseContext, filter: SQL | undefined): number {
-  return db.select({ sessionCount: count() }).from(sessions).where(filter).get()?.sessionCount ?? 0;
+  return and(isScheduledSession, isCoveredSession(range, classIds), isUnmarkedSession);
 }
 
 export function previewDayOff(context: DatabaseContext, range: DateRange, classIds: string[]): DayOffPreview {
   const isKept = and(isCoveredSession(range, classIds), not(isUnmarkedSession));
   const keptSessions = listSessions(context, { filter: isKept, limit: MAX_LISTED_SESSION_COUNT });
   return {
-    cancelledCount: countSessions(context, isAffectedSession(range, classIds)),
+    cancelledCount: countRows(context, sessions, isAffectedSession(range, classIds)),
     keptSessions,
-    unlistedKeptCount: countSessions(context, isKept) - keptSessions.length,
+    unlistedKeptCount: countRows(context, sessions, isKept) - keptSessions.length,
   };
 }
 

@@ -92,15 +92,24 @@ test('removal reinstates only the sessions that the day off cancelled', () => {
   expect(listCancelledDates(context, classId)).toEqual(['2027-01-13']);
 });
 
-test('a session stays cancelled until the last day off that covers it is removed', () => {
+test('removing a day off keeps a session cancelled if another day off covers it', () => {
+  const { context, classId } = createClassFixture();
+  const firstId = createDayOff(context, RANGE);
+  createDayOff(context, { startDate: '2027-01-18', endDate: '2027-01-18' });
+
+  removeDayOff(withConfirmation(context), firstId);
+
+  expect(listCancelledDates(context, classId)).toEqual(['2027-01-18']);
+});
+
+test('removing the last day off that covers a session reinstates it', () => {
   const { context, classId } = createClassFixture();
   const firstId = createDayOff(context, RANGE);
   const secondId = createDayOff(context, { startDate: '2027-01-18', endDate: '2027-01-18' });
-
   removeDayOff(withConfirmation(context), firstId);
-  expect(listCancelledDates(context, classId)).toEqual(['2027-01-18']);
 
   removeDayOff(withConfirmation(context), secondId);
+
   expect(listCancelledDates(context, classId)).toEqual([]);
 });
 

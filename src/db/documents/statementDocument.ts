@@ -7,6 +7,7 @@ import { AppError } from '../../core/errors';
 import { ISSUED_STATUSES } from '../../core/invoices';
 import { type Money, negateAmount, sumAmounts, ZERO_AMOUNT } from '../../core/money';
 import type { DatabaseContext } from '../context';
+import { INVOICE_NUMBER_ORDER } from '../invoices/numberOrder';
 import { invoices, payments, students } from '../schema';
 
 export interface StatementRequest {
@@ -49,7 +50,7 @@ function listLedgerEntries({ db }: DatabaseContext, studentIds: string[]): Ledge
     .innerJoin(invoices, eq(invoices.studentId, students.id))
     // The unary plus keeps SQLite from scanning the status index instead of the student's invoices.
     .where(and(inArray(students.id, studentIds), inArray(sql`+${invoices.status}`, ISSUED_STATUSES)))
-    .orderBy(invoices.number)
+    .orderBy(...INVOICE_NUMBER_ORDER)
     .all()
     .map((invoice): LedgerEntry => ({ ...invoice, kind: 'invoice', amount: negateAmount(invoice.amount) }));
   const paymentEntries = db

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { AppError, requireRecord } from '../../core/errors';
 import { idSchema, nameSchema, optionalNameSchema, parseInput } from '../../core/validation';
 import { type DatabaseContext, runCommand } from '../context';
+import { countRows } from '../rowCounts';
 import { families, type Student, students } from '../schema';
 import { getStudent } from '../students/getStudent';
 import { saveStudent } from '../students/saveStudent';
@@ -58,12 +59,8 @@ export function unlinkSibling(context: DatabaseContext, studentId: string): { is
     const { familyId } = getStudent(transaction, studentId);
     if (familyId === null) return { isFamilyDeleted: false };
     db.update(students).set({ familyId: null }).where(eq(students.id, studentId)).run();
-    const members = db
-      .select({ id: students.id })
-      .from(students)
-      .where(eq(students.familyId, familyId))
-      .all();
-    const isFamilyDeleted = members.length < MIN_MEMBER_COUNT;
+    const isFamilyDeleted =
+      countRows(transaction, students, eq(students.familyId, familyId)) < MIN_MEMBER_COUNT;
     if (isFamilyDeleted) db.delete(families).where(eq(families.id, familyId)).run();
     return { isFamilyDeleted };
   });

@@ -21,7 +21,7 @@ import { assignInvoiceNumber, issueInvoice } from './issueInvoice';
 import { writeDraft } from './saveInvoice';
 import { setVoidStatus, voidInvoice } from './voidInvoice';
 
-export const correctionSchema = invoiceContentSchema.safeExtend({ id: idSchema });
+const correctionSchema = invoiceContentSchema.safeExtend({ id: idSchema });
 
 /** Copies the lines to `targetId` and moves what depends on them. Returns the new line ids by old id. */
 function transferLines(transaction: Transaction, sourceId: string, targetId: string): Map<string, string> {

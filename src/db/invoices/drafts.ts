@@ -2,9 +2,9 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { AppError } from '../../core/errors';
 import { getInvoiceTotal, getSubtotal } from '../../core/invoices';
-import { MAX_AMOUNT } from '../../core/money';
+import { MAX_AMOUNT, type Money } from '../../core/money';
 import type { DatabaseContext, Transaction } from '../context';
-import { type Invoice, invoiceLines, invoices } from '../schema';
+import { type Invoice, type InvoiceLine, invoiceLines, invoices } from '../schema';
 import { selectNextSequence } from '../sequence';
 import { getInvoice, listInvoiceLines } from './getInvoice';
 
@@ -30,10 +30,18 @@ export function getOrCreateOpenDraft(transaction: Transaction, studentId: string
   return findOpenDraft(transaction, studentId) ?? createDraft(transaction, studentId);
 }
 
+/** Throws totalTooLarge if the subtotal of `lines` exceeds MAX_AMOUNT. */
+export function calculateDraftTotal(
+  lines: Pick<InvoiceLine, 'quantity' | 'unitPrice'>[],
+  discountAmount: Money,
+): Money {
+  if (getSubtotal(lines) > MAX_AMOUNT) throw new AppError('totalTooLarge');
+  return getInvoiceTotal(lines, discountAmount);
+}
+
 export function refreshDraftTotal(transaction: Transaction, invoiceId: string): void {
   const lines = listInvoiceLines(transaction, invoiceId);
-  if (getSubtotal(lines) > MAX_AMOUNT) throw new AppError('totalTooLarge');
-  const totalAmount = getInvoiceTotal(lines, getInvoice(transaction, invoiceId).discountAmount);
+  const totalAmount = calculateDraftTotal(lines, getInvoice(transaction, invoiceId).discountAmount);
   transaction.db.update(invoices).set({ totalAmount }).where(eq(invoices.id, invoiceId)).run();
 }
 

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
 import { getInvoiceDocument, type InvoiceDocument } from '../documents/invoiceDocument';
 import type { Page } from '../page';
 import { listPayments, type PaymentListItem } from '../payments/listPayments';
-import { invoices, students } from '../schema';
+import { invoices } from '../schema';
+import { getStudentIncludingDeleted } from '../students/getStudent';
 
 export interface InvoiceDetail {
   invoice: InvoiceDocument;
@@ -23,13 +23,7 @@ export function getInvoiceDetail(
 ): InvoiceDetail {
   const { db } = context;
   const invoice = getInvoiceDocument(context, invoiceId);
-  const { isDeleted } = requireRecord(
-    db
-      .select({ isDeleted: students.isDeleted })
-      .from(students)
-      .where(eq(students.id, invoice.studentId))
-      .get(),
-  );
+  const { isDeleted } = getStudentIncludingDeleted(context, invoice.studentId);
   const replacement = db
     .select({ id: invoices.id, number: invoices.number })
     .from(invoices)

@@ -1,4 +1,4 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { AppError } from '../../core/errors';
@@ -6,6 +6,7 @@ import { findRateOnDate } from '../../core/lessonBilling';
 import { type Money, subtractAmount, ZERO_AMOUNT } from '../../core/money';
 import { getClass } from '../classes/getClass';
 import { type DatabaseContext, getToday } from '../context';
+import { countRows } from '../rowCounts';
 import { attendances, type Invoice, type InvoiceLine, type Student, studentRates } from '../schema';
 import { simulateCommand } from '../simulateCommand';
 import { getStudent } from '../students/getStudent';
@@ -57,12 +58,11 @@ function simulateSave(
 ): { chargeCount: number; totalAmount: Money } {
   return simulateCommand(context, (transaction) => {
     const { totalAmount } = getInvoice(transaction, saveOrCorrectInvoice(transaction, input) ?? '');
-    const charges = transaction.db
-      .select({ count: count() })
-      .from(attendances)
-      .where(and(eq(attendances.studentId, input.studentId), eq(attendances.billingSource, 'invoice_line')))
-      .get();
-    return { chargeCount: charges?.count ?? 0, totalAmount };
+    const isCharged = and(
+      eq(attendances.studentId, input.studentId),
+      eq(attendances.billingSource, 'invoice_line'),
+    );
+    return { chargeCount: countRows(transaction, attendances, isCharged), totalAmount };
   });
 }
 

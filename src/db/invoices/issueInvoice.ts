@@ -1,12 +1,13 @@
 import { eq } from 'drizzle-orm';
 
 import type { LocalDate } from '../../core/dates';
-import { AppError, requireRecord } from '../../core/errors';
+import { AppError } from '../../core/errors';
 import { formatInvoiceNumber, isIssued, resolveInvoiceDates } from '../../core/invoices';
 import { settleAccount } from '../accounts/settleAccount';
 import { type DatabaseContext, getToday, runCommand } from '../context';
 import { getProfile } from '../profile/profile';
-import { type Invoice, invoices, profiles, students } from '../schema';
+import { type Invoice, invoices, profiles } from '../schema';
+import { getStudentIncludingDeleted } from '../students/getStudent';
 import { getInvoice, listInvoiceLines } from './getInvoice';
 
 interface IssueFields {
@@ -18,9 +19,7 @@ interface IssueFields {
 
 /** Returns the dates and names that `draft` would have if it were issued now. */
 export function getIssueFields(context: DatabaseContext, draft: Invoice): IssueFields {
-  const student = requireRecord(
-    context.db.select().from(students).where(eq(students.id, draft.studentId)).get(),
-  );
+  const student = getStudentIncludingDeleted(context, draft.studentId);
   return {
     ...resolveInvoiceDates(draft, getToday(context), getProfile(context).paymentTermDays),
     billedStudentName: student.name,

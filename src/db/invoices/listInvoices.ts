@@ -8,6 +8,7 @@ import { normalizeSearchText } from '../../core/search';
 import type { DatabaseContext } from '../context';
 import { type Page, toPage } from '../page';
 import { type InvoiceLine, invoiceLines, invoices, students } from '../schema';
+import { INVOICE_NUMBER_ORDER } from './numberOrder';
 
 export interface InvoiceFilter {
   studentId?: string;
@@ -84,7 +85,7 @@ export function listInvoices(
   const datedInvoices = selectInvoices(
     context,
     and(filter, ne(invoices.status, 'draft')),
-    [desc(invoices.issueDate), desc(invoices.number)],
+    [invoices.issueDate, ...INVOICE_NUMBER_ORDER].map(desc),
     status === 'draft' ? 0 : limit + 1 - drafts.length,
   );
   const lines = context.db

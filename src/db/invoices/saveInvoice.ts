@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 import { AppError } from '../../core/errors';
 import { dateSchema, idSchema, optionalIdSchema, parseInput, textSchema } from '../../core/validation';
-import { coverChargedLessons, rebillMarks } from '../attendance/billMark';
+import { rebillMarks } from '../attendance/billMark';
+import { coverChargedLessons } from '../attendance/draftCharges';
 import { type DatabaseContext, getToday, runCommand, type Transaction } from '../context';
 import { type Invoice, invoices } from '../schema';
 import { getStudent } from '../students/getStudent';

@@ -7,7 +7,7 @@ CREATE TABLE `absences` (
 	FOREIGN KEY (`attendance_id`) REFERENCES `attendances`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`makeup_session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE no action,
-	CONSTRAINT "absences_state" CHECK("absences"."state" in ('open', 'scheduled', 'completed', 'waived')),
+	CONSTRAINT "absences_state" CHECK("absences"."state" = 'open' or "absences"."state" = 'scheduled' or "absences"."state" = 'completed' or "absences"."state" = 'waived'),
 	CONSTRAINT "absences_makeup" CHECK("absences"."state" = 'waived' or ("absences"."state" = 'open') = ("absences"."makeup_session_id" is null))
 );
 --> statement-breakpoint
@@ -29,8 +29,8 @@ CREATE TABLE `attendances` (
 	FOREIGN KEY (`student_package_id`) REFERENCES `student_packages`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`invoice_line_id`) REFERENCES `invoice_lines`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`missed_session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE set null,
-	CONSTRAINT "attendances_mark" CHECK("attendances"."mark" in ('present', 'late', 'absent_excused', 'absent_unexcused')),
-	CONSTRAINT "attendances_billing_source" CHECK("attendances"."billing_source" in ('package', 'invoice_line', 'monthly_fee', 'waiver')),
+	CONSTRAINT "attendances_mark" CHECK("attendances"."mark" = 'present' or "attendances"."mark" = 'late' or "attendances"."mark" = 'absent_excused' or "attendances"."mark" = 'absent_unexcused'),
+	CONSTRAINT "attendances_billing_source" CHECK("attendances"."billing_source" = 'package' or "attendances"."billing_source" = 'invoice_line' or "attendances"."billing_source" = 'monthly_fee' or "attendances"."billing_source" = 'waiver'),
 	CONSTRAINT "attendances_billable" CHECK(("attendances"."mark" = 'absent_excused') = ("attendances"."billing_source" is null)),
 	CONSTRAINT "attendances_package_source" CHECK(("attendances"."billing_source" is 'package') = ("attendances"."student_package_id" is not null)),
 	CONSTRAINT "attendances_line_source" CHECK(("attendances"."billing_source" is 'invoice_line') = ("attendances"."invoice_line_id" is not null))
@@ -39,9 +39,9 @@ CREATE TABLE `attendances` (
 CREATE UNIQUE INDEX `attendances_session_student` ON `attendances` (`session_id`,`student_id`);--> statement-breakpoint
 CREATE INDEX `attendances_session_mark` ON `attendances` (`session_id`,`mark`);--> statement-breakpoint
 CREATE INDEX `attendances_student` ON `attendances` (`student_id`);--> statement-breakpoint
-CREATE INDEX `attendances_package` ON `attendances` (`student_package_id`);--> statement-breakpoint
-CREATE UNIQUE INDEX `attendances_invoice_line` ON `attendances` (`invoice_line_id`);--> statement-breakpoint
-CREATE INDEX `attendances_missed_session` ON `attendances` (`missed_session_id`);--> statement-breakpoint
+CREATE INDEX `attendances_package` ON `attendances` (`student_package_id`) WHERE "attendances"."student_package_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX `attendances_invoice_line` ON `attendances` (`invoice_line_id`) WHERE "attendances"."invoice_line_id" is not null;--> statement-breakpoint
+CREATE INDEX `attendances_missed_session` ON `attendances` (`missed_session_id`) WHERE "attendances"."missed_session_id" is not null;--> statement-breakpoint
 CREATE TABLE `classes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -151,13 +151,13 @@ CREATE TABLE `invoice_lines` (
 	FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`template_id`) REFERENCES `package_templates`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`class_id`) REFERENCES `classes`(`id`) ON UPDATE no action ON DELETE set null,
-	CONSTRAINT "invoice_lines_kind" CHECK("invoice_lines"."kind" in ('package', 'prepaid_session', 'session', 'monthly_fee', 'custom')),
+	CONSTRAINT "invoice_lines_kind" CHECK("invoice_lines"."kind" = 'package' or "invoice_lines"."kind" = 'prepaid_session' or "invoice_lines"."kind" = 'session' or "invoice_lines"."kind" = 'monthly_fee' or "invoice_lines"."kind" = 'custom'),
 	CONSTRAINT "invoice_lines_quantity" CHECK("invoice_lines"."quantity" between 1 and 999),
 	CONSTRAINT "invoice_lines_unit_price" CHECK("invoice_lines"."unit_price" between 0 and 9999999999000)
 );
 --> statement-breakpoint
 CREATE INDEX `invoice_lines_invoice` ON `invoice_lines` (`invoice_id`,`position`);--> statement-breakpoint
-CREATE INDEX `invoice_lines_class` ON `invoice_lines` (`class_id`);--> statement-breakpoint
+CREATE INDEX `invoice_lines_class` ON `invoice_lines` (`class_id`) WHERE "invoice_lines"."class_id" is not null;--> statement-breakpoint
 CREATE TABLE `invoices` (
 	`id` text PRIMARY KEY NOT NULL,
 	`number` text,
@@ -176,7 +176,7 @@ CREATE TABLE `invoices` (
 	`billing_month` text,
 	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`replaced_invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE no action,
-	CONSTRAINT "invoices_status" CHECK("invoices"."status" in ('draft', 'issued', 'partially_paid', 'paid', 'void')),
+	CONSTRAINT "invoices_status" CHECK("invoices"."status" = 'draft' or "invoices"."status" = 'issued' or "invoices"."status" = 'partially_paid' or "invoices"."status" = 'paid' or "invoices"."status" = 'void'),
 	CONSTRAINT "invoices_dates" CHECK("invoices"."due_date" >= "invoices"."issue_date"),
 	CONSTRAINT "invoices_issued" CHECK("invoices"."status" = 'draft' or ("invoices"."number" is not null and "invoices"."issue_date" is not null and "invoices"."due_date" is not null)),
 	CONSTRAINT "invoices_paid" CHECK("invoices"."paid_amount" between 0 and "invoices"."total_amount"),
@@ -189,7 +189,7 @@ CREATE INDEX `invoices_student` ON `invoices` (`student_id`,`sequence`);--> stat
 CREATE INDEX `invoices_issue_date` ON `invoices` (`issue_date`,`number`,`student_id`,`status`);--> statement-breakpoint
 CREATE INDEX `invoices_status_issue_date` ON `invoices` (`status`,`issue_date`,`number`);--> statement-breakpoint
 CREATE INDEX `invoices_billing_month` ON `invoices` (`billing_month`,`status`);--> statement-breakpoint
-CREATE INDEX `invoices_replaced` ON `invoices` (`replaced_invoice_id`);--> statement-breakpoint
+CREATE INDEX `invoices_replaced` ON `invoices` (`replaced_invoice_id`) WHERE "invoices"."replaced_invoice_id" is not null;--> statement-breakpoint
 CREATE TABLE `monthly_fee_charges` (
 	`id` text PRIMARY KEY NOT NULL,
 	`class_id` text NOT NULL,
@@ -215,8 +215,8 @@ CREATE TABLE `payments` (
 	`note` text DEFAULT '' NOT NULL,
 	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`invoice_id`) REFERENCES `invoices`(`id`) ON UPDATE no action ON DELETE no action,
-	CONSTRAINT "payments_kind" CHECK("payments"."kind" in ('payment', 'refund')),
-	CONSTRAINT "payments_method" CHECK("payments"."method" in ('cash', 'transfer', 'qr', 'other')),
+	CONSTRAINT "payments_kind" CHECK("payments"."kind" = 'payment' or "payments"."kind" = 'refund'),
+	CONSTRAINT "payments_method" CHECK("payments"."method" = 'cash' or "payments"."method" = 'transfer' or "payments"."method" = 'qr' or "payments"."method" = 'other'),
 	CONSTRAINT "payments_amount" CHECK("payments"."amount" between 1 and 9999999999000),
 	CONSTRAINT "payments_refund" CHECK("payments"."kind" = 'payment' or "payments"."invoice_id" is null)
 );
@@ -250,7 +250,7 @@ CREATE TABLE `student_packages` (
 	FOREIGN KEY (`student_id`) REFERENCES `students`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`template_id`) REFERENCES `package_templates`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`invoice_line_id`) REFERENCES `invoice_lines`(`id`) ON UPDATE no action ON DELETE no action,
-	CONSTRAINT "student_packages_kind" CHECK("student_packages"."kind" in ('package', 'prepaid_session', 'opening')),
+	CONSTRAINT "student_packages_kind" CHECK("student_packages"."kind" = 'package' or "student_packages"."kind" = 'prepaid_session' or "student_packages"."kind" = 'opening'),
 	CONSTRAINT "student_packages_session_count" CHECK("student_packages"."session_count" between 1 and 200),
 	CONSTRAINT "student_packages_usage" CHECK("student_packages"."used_session_count" between 0 and "student_packages"."session_count"),
 	CONSTRAINT "student_packages_origin" CHECK(("student_packages"."kind" = 'opening') = ("student_packages"."invoice_line_id" is null)),
@@ -319,7 +319,7 @@ CREATE TABLE `teachers` (
 	`created_at` text NOT NULL,
 	CONSTRAINT "teachers_name" CHECK("teachers"."name" <> ''),
 	CONSTRAINT "teachers_pay_rate" CHECK("teachers"."pay_rate" between 0 and 9999999999000),
-	CONSTRAINT "teachers_pay_rate_unit" CHECK("teachers"."pay_rate_unit" in ('hour', 'session'))
+	CONSTRAINT "teachers_pay_rate_unit" CHECK("teachers"."pay_rate_unit" = 'hour' or "teachers"."pay_rate_unit" = 'session')
 );
 --> statement-breakpoint
 CREATE TABLE `plans` (
@@ -364,7 +364,7 @@ CREATE TABLE `profiles` (
 	`next_invoice_number` integer DEFAULT 1 NOT NULL,
 	`reminder_lead_minutes` integer DEFAULT 30 NOT NULL,
 	CONSTRAINT "profiles_single_row" CHECK("profiles"."id" between 1 and 1),
-	CONSTRAINT "profiles_payment_qr_source" CHECK("profiles"."payment_qr_source" in ('image', 'generated')),
+	CONSTRAINT "profiles_payment_qr_source" CHECK("profiles"."payment_qr_source" = 'image' or "profiles"."payment_qr_source" = 'generated'),
 	CONSTRAINT "profiles_payment_term_days" CHECK("profiles"."payment_term_days" between 0 and 365),
 	CONSTRAINT "profiles_next_invoice_number" CHECK("profiles"."next_invoice_number" between 1 and 999999999),
 	CONSTRAINT "profiles_reminder_lead_minutes" CHECK("profiles"."reminder_lead_minutes" between 0 and 10080)
@@ -403,7 +403,7 @@ CREATE TABLE `sessions` (
 	FOREIGN KEY (`class_id`) REFERENCES `classes`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`teacher_id`) REFERENCES `teachers`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`day_off_id`) REFERENCES `days_off`(`id`) ON UPDATE no action ON DELETE set null,
-	CONSTRAINT "sessions_status" CHECK("sessions"."status" in ('scheduled', 'done', 'cancelled')),
+	CONSTRAINT "sessions_status" CHECK("sessions"."status" = 'scheduled' or "sessions"."status" = 'done' or "sessions"."status" = 'cancelled'),
 	CONSTRAINT "sessions_duration" CHECK("sessions"."duration_minutes" between 15 and 480),
 	CONSTRAINT "sessions_price" CHECK("sessions"."price" between 0 and 9999999999000)
 );
@@ -411,6 +411,6 @@ CREATE TABLE `sessions` (
 CREATE UNIQUE INDEX `sessions_occurrence` ON `sessions` (`class_id`,`occurrence_date`);--> statement-breakpoint
 CREATE INDEX `sessions_start` ON `sessions` (`starts_at`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_class_start` ON `sessions` (`class_id`,`starts_at`);--> statement-breakpoint
-CREATE INDEX `sessions_status_start` ON `sessions` (`status`,`starts_at`);--> statement-breakpoint
+CREATE INDEX `sessions_scheduled_start` ON `sessions` (`starts_at`) WHERE "sessions"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX `sessions_teacher_start` ON `sessions` (`teacher_id`,`starts_at`,`id`,`duration_minutes`);--> statement-breakpoint
-CREATE INDEX `sessions_day_off` ON `sessions` (`day_off_id`);
+CREATE INDEX `sessions_day_off` ON `sessions` (`day_off_id`) WHERE "sessions"."day_off_id" is not null;

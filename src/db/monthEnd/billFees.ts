@@ -1,28 +1,24 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { splitIntoBatches } from '../../core/collections';
 import type { Transaction } from '../context';
+import { insertRows } from '../insertRows';
 import { invoiceLines, monthlyFeeCharges } from '../schema';
 import { selectNextSequence } from '../sequence';
 import type { DueFee } from './dueFees';
 
-/** Keeps one insert below SQLite's limit on bound parameters. */
-const INSERT_BATCH_SIZE = 500;
-
 /** Records the fees as no longer due. A fee without `invoiceLineId` is waived. */
 export function insertFeeCharges(
-  { db, createId }: Transaction,
+  transaction: Transaction,
   fees: (DueFee & { invoiceLineId?: string })[],
 ): void {
   const rows = fees.map(({ studentId, classId, month, invoiceLineId }) => ({
-    id: createId(),
+    id: transaction.createId(),
     studentId,
     classId,
     month,
     invoiceLineId,
   }));
-  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE))
-    db.insert(monthlyFeeCharges).values(batch).run();
+  insertRows(transaction, monthlyFeeCharges, rows);
 }
 
 /** Appends each fee to its draft `invoiceId` and records it as billed. The caller refreshes the totals. */
@@ -40,7 +36,6 @@ export function insertFeeLines(transaction: Transaction, fees: (DueFee & { invoi
     classId,
     serviceDate: `${month}-01`,
   }));
-  for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE))
-    transaction.db.insert(invoiceLines).values(batch).run();
+  insertRows(transaction, invoiceLines, rows);
   insertFeeCharges(transaction, billedFees);
 }

@@ -1,7 +1,9 @@
-import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { groupBy } from '../../core/collections';
 import { getEarlierDate, getMonthPart, type LocalDate, type LocalMonth } from '../../core/dates';
+import { requireRecord } from '../../core/errors';
+import type { StudentRate } from '../../core/lessonBilling';
 import type { Money } from '../../core/money';
 import { findMonthlyFee, intersectPeriods, listMonths, type MembershipPeriod } from '../../core/monthlyFees';
 import type { DatabaseContext } from '../context';
@@ -25,12 +27,11 @@ function getMemberKey({ studentId, classId }: Member): string {
   return `${studentId}:${classId}`;
 }
 
-/** Returns the enrolments that have ever had a monthly fee, limited to the dates on which their class runs. */
+/** A subquery for the student and class of each member who has ever had a monthly fee. */
+const feeMembers = sql`(select ${studentRates.studentId}, ${studentRates.classId} from ${studentRates} where ${studentRates.monthlyFee} is not null)`;
+
+/** Returns the enrolments of `feeMembers`, limited to the dates on which their class runs. */
 function listMemberships({ db }: DatabaseContext): Membership[] {
-  const monthlyMembers = db
-    .select({ studentId: studentRates.studentId, classId: studentRates.classId })
-    .from(studentRates)
-    .where(isNotNull(studentRates.monthlyFee));
   const lastSessionDate = db
     .select({ date: sql`substr(max(${sessions.startsAt}), 1, 10)` })
     .from(sessions)
@@ -49,14 +50,21 @@ function listMemberships({ db }: DatabaseContext): Membership[] {
     .from(enrollments)
     .innerJoin(classes, eq(classes.id, enrollments.classId))
     .innerJoin(students, eq(students.id, enrollments.studentId))
-    .where(
-      and(isVisibleStudent, sql`(${enrollments.studentId}, ${enrollments.classId}) in ${monthlyMembers}`),
-    )
+    .where(and(isVisibleStudent, sql`(${enrollments.studentId}, ${enrollments.classId}) in ${feeMembers}`))
     .all()
     .map(({ enrollment, classStartDate: startDate, classEndDate: endDate, ...member }) => ({
       ...member,
       ...intersectPeriods(enrollment, { startDate, endDate }),
     }));
+}
+
+function listFeeMemberRates({ db }: DatabaseContext): (Member & StudentRate)[] {
+  const { studentId, classId, startDate, sessionPrice, monthlyFee } = studentRates;
+  return db
+    .select({ studentId, classId, startDate, sessionPrice, monthlyFee })
+    .from(studentRates)
+    .where(sql`(${studentId}, ${classId}) in ${feeMembers}`)
+    .all();
 }
 
 function getBilledMonths({ db }: DatabaseContext): Map<string, Set<LocalMonth>> {
@@ -71,30 +79,23 @@ function getBilledMonths({ db }: DatabaseContext): Map<string, Set<LocalMonth>> 
 
 /** Returns the monthly fees up to `lastMonth` that have been neither billed nor waived. */
 export function listDueFees(context: DatabaseContext, lastMonth: LocalMonth): DueFee[] {
-  const memberships = listMemberships(context);
-  const studentIds = [...new Set(memberships.map(({ studentId }) => studentId))];
-  const rates = context.db
-    .select()
-    .from(studentRates)
-    .where(inArray(studentRates.studentId, studentIds))
-    .all();
+  const rates = listFeeMemberRates(context);
   const ratesByMember = groupBy(rates, getMemberKey);
   const billedMonthsByMember = getBilledMonths(context);
-  const firstDate = memberships.map(({ startDate }) => startDate).reduce(getEarlierDate, lastMonth);
-  const months = listMonths(getMonthPart(firstDate), lastMonth);
+  const firstRateDate = rates.map((rate) => rate.startDate).reduce(getEarlierDate, lastMonth);
+  const months = listMonths(getMonthPart(firstRateDate), lastMonth);
 
-  const fees: DueFee[] = [];
-  for (const [key, periods] of groupBy(memberships, getMemberKey)) {
-    const [membership] = periods;
-    if (!membership) continue;
-    const { studentId, classId, className } = membership;
+  return [...groupBy(listMemberships(context), getMemberKey)].flatMap(([key, periods]) => {
+    const { studentId, classId, className } = requireRecord(periods[0]);
     const billedMonths = billedMonthsByMember.get(key);
-    for (const month of months.filter((item) => !billedMonths?.has(item))) {
-      const amount = findMonthlyFee(periods, ratesByMember.get(key) ?? [], month);
-      if (amount !== null) fees.push({ studentId, classId, className, month, amount });
-    }
-  }
-  return fees;
+    const memberRates = ratesByMember.get(key) ?? [];
+    return months
+      .filter((month) => !billedMonths?.has(month))
+      .flatMap((month) => {
+        const amount = findMonthlyFee(periods, memberRates, month);
+        return amount === null ? [] : { studentId, classId, className, month, amount };
+      });
+  });
 }
 
 export function listFeesOfMonth(context: DatabaseContext, month: LocalMonth): DueFee[] {

@@ -5,9 +5,11 @@ import { addMonths, getEarlierDate, getMonthPart, type LocalMonth } from '../../
 import { getInvoiceTotal, ISSUED_STATUSES, type LineKind } from '../../core/invoices';
 import { type Money, sumAmounts, ZERO_AMOUNT } from '../../core/money';
 import { type DatabaseContext, getNow, getToday } from '../context';
+import { countRows } from '../rowCounts';
 import { families, invoices, sessions, students } from '../schema';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
 import { hasRoster } from '../sessions/roster';
+import { isScheduledSession } from '../sessions/sessionExpressions';
 import { isVisibleStudent } from '../students/getStudent';
 import { type DueFee, listDueFees, listFeesOfMonth } from './dueFees';
 import { isDueDraft, listSplitDrafts, type SplitDraft } from './splitDrafts';
@@ -120,20 +122,15 @@ export function getMonthEndReview(context: DatabaseContext, month: LocalMonth): 
   const dueFees = listDueFees(context, month);
   const fees = dueFees.filter((fee) => fee.month === month);
   const isUnmarked = and(
-    eq(sessions.status, 'scheduled'),
+    isScheduledSession,
     lt(sessions.startsAt, getEarlierDate(getNow(context), addMonths(month, 1))),
     hasRoster,
   );
-  const unmarked = context.db
-    .select({ count: sql<number>`count(*)` })
-    .from(sessions)
-    .where(isUnmarked)
-    .get();
   return {
     bills: listBills(context, month, fees),
     dueFeeCount: fees.length,
     unbilledMonths: [...new Set(dueFees.map((fee) => fee.month))].filter((item) => item < month).sort(),
-    unmarkedSessionCount: unmarked?.count ?? 0,
+    unmarkedSessionCount: countRows(context, sessions, isUnmarked),
     unmarkedSessions: listSessions(context, {
       filter: isUnmarked,
       isNewestFirst: true,

@@ -2,12 +2,10 @@ import { eq, inArray, sql } from 'drizzle-orm';
 
 import { groupBy } from '../../core/collections';
 import type { LocalMonth } from '../../core/dates';
-import { AppError } from '../../core/errors';
-import { getInvoiceTotal, getSubtotal } from '../../core/invoices';
-import { MAX_AMOUNT, sumAmounts } from '../../core/money';
+import { sumAmounts } from '../../core/money';
 import { monthSchema, parseInput } from '../../core/validation';
 import { type DatabaseContext, runCommand, type Transaction } from '../context';
-import { createDraft } from '../invoices/drafts';
+import { calculateDraftTotal, createDraft } from '../invoices/drafts';
 import { invoiceLines, invoices } from '../schema';
 import { selectNextSequence } from '../sequence';
 import { insertFeeCharges, insertFeeLines } from './billFees';
@@ -63,9 +61,7 @@ function deferLaterLines(transaction: Transaction, drafts: SplitDraft[]): void {
 
 function refreshTotals({ db }: Transaction, drafts: SplitDraft[]): void {
   for (const draft of drafts) {
-    const lines = [...draft.dueLines, ...draft.laterLines];
-    if (getSubtotal(lines) > MAX_AMOUNT) throw new AppError('totalTooLarge');
-    const totalAmount = getInvoiceTotal(lines, draft.discountAmount);
+    const totalAmount = calculateDraftTotal([...draft.dueLines, ...draft.laterLines], draft.discountAmount);
     if (totalAmount !== draft.totalAmount)
       db.update(invoices).set({ totalAmount }).where(eq(invoices.id, draft.id)).run();
   }

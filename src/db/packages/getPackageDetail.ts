@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { MAX_PACKAGE_SESSION_COUNT } from '../../constants/limits';
 import { requireRecord } from '../../core/errors';
-import { listDraftCharges } from '../attendance/billMark';
+import { listDraftCharges } from '../attendance/draftCharges';
 import type { DatabaseContext } from '../context';
 import { listClassOptions, type RecordOption } from '../options';
 import { attendances, type Invoice, invoiceLines, invoices, studentPackages } from '../schema';

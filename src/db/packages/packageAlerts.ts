@@ -3,6 +3,7 @@ import { and, desc, eq, exists, gte, isNull, ne, or, sql } from 'drizzle-orm';
 import { groupBy } from '../../core/collections';
 import { getPackageAlertReason, type PackageAlertReason } from '../../core/packageAlerts';
 import { type DatabaseContext, getToday, runCommand } from '../context';
+import { definePreparedQuery } from '../preparedQuery';
 import { packageTemplates, studentPackages, students } from '../schema';
 import { getStudent, isVisibleStudent } from '../students/getStudent';
 import { hasUnusedSessions } from './packageUsage';
@@ -17,10 +18,8 @@ export interface PackageAlert {
 
 const isAlertPackage = ne(studentPackages.kind, 'prepaid_session');
 
-/** Returns at most one alert for each unarchived student who has bought a package. */
-export function listPackageAlerts(context: DatabaseContext): PackageAlert[] {
-  const { db } = context;
-  const today = getToday(context);
+/** Selects the unarchived students who have bought a package. */
+const getPurchasersQuery = definePreparedQuery((db) => {
   const isOwnPackage = and(eq(studentPackages.studentId, students.id), isAlertPackage);
   const lastTemplateId = db
     .select({ id: packageTemplates.id })
@@ -32,7 +31,7 @@ export function listPackageAlerts(context: DatabaseContext): PackageAlert[] {
     .where(isOwnPackage)
     .orderBy(desc(studentPackages.sequence))
     .limit(1);
-  const buyers = db
+  return db
     .select({
       studentId: students.id,
       studentName: students.name,
@@ -47,21 +46,38 @@ export function listPackageAlerts(context: DatabaseContext): PackageAlert[] {
         exists(db.select({ id: studentPackages.id }).from(studentPackages).where(isOwnPackage)),
       ),
     )
-    .orderBy(students.searchText)
-    .all();
+    .orderBy(students.searchText);
+});
 
+const getUsablePackagesQuery = definePreparedQuery((db) => {
   const { id, studentId, sessionCount, usedSessionCount, purchaseDate, expiryDate } = studentPackages;
-  const usablePackages = db
+  return db
     .select({ id, studentId, sessionCount, usedSessionCount, purchaseDate, expiryDate })
     .from(studentPackages)
-    .where(and(hasUnusedSessions, isAlertPackage, or(isNull(expiryDate), gte(expiryDate, today))))
-    .all();
-  const packagesByStudentId = groupBy(usablePackages, (item) => item.studentId);
+    .where(
+      and(
+        hasUnusedSessions,
+        isAlertPackage,
+        or(isNull(expiryDate), gte(expiryDate, sql.placeholder('today'))),
+      ),
+    );
+});
 
-  return buyers.flatMap(({ isDismissed, ...buyer }) => {
-    const reason = getPackageAlertReason(packagesByStudentId.get(buyer.studentId) ?? [], today);
-    return reason === null || (isDismissed && reason.type === 'exhausted') ? [] : { ...buyer, reason };
-  });
+/** Returns at most one alert for each unarchived student who has bought a package. */
+export function listPackageAlerts(context: DatabaseContext): PackageAlert[] {
+  const { db } = context;
+  const today = getToday(context);
+  const packagesByStudentId = groupBy(
+    getUsablePackagesQuery(db).all({ today }),
+    ({ studentId }) => studentId,
+  );
+
+  return getPurchasersQuery(db)
+    .all()
+    .flatMap(({ isDismissed, ...purchaser }) => {
+      const reason = getPackageAlertReason(packagesByStudentId.get(purchaser.studentId) ?? [], today);
+      return reason === null || (isDismissed && reason.type === 'exhausted') ? [] : { ...purchaser, reason };
+    });
 }
 
 /** Hides or shows the student's `exhausted` alert. The next package sale shows it again. */

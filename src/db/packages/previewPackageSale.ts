@@ -1,10 +1,9 @@
-import { and, eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { type Money, subtractAmount, sumAmounts } from '../../core/money';
+import { listDraftCharges } from '../attendance/draftCharges';
 import type { DatabaseContext } from '../context';
 import { getInvoice } from '../invoices/getInvoice';
-import { invoiceLines, invoices } from '../schema';
 import { simulateCommand } from '../simulateCommand';
 import { getRemainingSessionCount } from './packageUsage';
 import { type packageSaleSchema, sellPackage } from './sellPackage';
@@ -25,16 +24,8 @@ export interface SalePreview extends Omit<SaleOutcome, 'chargePrices'> {
   coverableAmount: Money;
 }
 
-function listChargePrices({ db }: DatabaseContext, studentId: string): Money[] {
-  return db
-    .select({ unitPrice: invoiceLines.unitPrice })
-    .from(invoices)
-    .innerJoin(invoiceLines, eq(invoiceLines.invoiceId, invoices.id))
-    .where(
-      and(eq(invoices.studentId, studentId), eq(invoices.status, 'draft'), eq(invoiceLines.kind, 'session')),
-    )
-    .all()
-    .map(({ unitPrice }) => unitPrice);
+function listChargePrices(context: DatabaseContext, studentId: string): Money[] {
+  return listDraftCharges(context, studentId).map(({ price }) => price);
 }
 
 function simulateSale(context: DatabaseContext, sale: PackageSale): SaleOutcome {

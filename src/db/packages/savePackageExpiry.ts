@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { getDatePart, getEarlierDate, getLaterDate, type LocalDate } from '../../core/dates';
 import { AppError } from '../../core/errors';
 import { idSchema, optionalDateSchema, parseInput } from '../../core/validation';
-import { coverChargedLessons } from '../attendance/billMark';
+import { coverChargedLessons } from '../attendance/draftCharges';
 import { type DatabaseContext, runCommand } from '../context';
 import { studentPackages } from '../schema';
 import { getPackageDetail, type PackageDetail } from './getPackageDetail';

@@ -11,9 +11,9 @@ import {
   textSchema,
 } from '../../core/validation';
 import { type DatabaseContext, runCommand } from '../context';
+import { MAX_PAYMENT_TERM_DAYS } from '../schema';
 import { getProfile, updateProfile } from './profile';
 
-const MAX_PAYMENT_TERM_DAYS = 365;
 const MAX_INVOICE_NUMBER = 99_999_999;
 
 export const TEXT_SETTING_SCHEMAS = {

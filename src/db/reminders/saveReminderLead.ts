@@ -1,13 +1,10 @@
 import { createIntegerSchema, parseInput } from '../../core/validation';
-import { type DatabaseContext, runCommand } from '../context';
-import { profiles } from '../schema';
+import type { DatabaseContext } from '../context';
+import { updateProfile } from '../profile/profile';
+import { MAX_REMINDER_LEAD_MINUTES } from '../schema';
 
-const MAX_LEAD_MINUTES = 10_080;
-const leadMinutesSchema = createIntegerSchema(0, MAX_LEAD_MINUTES, 'invalidValue');
+const leadMinutesSchema = createIntegerSchema(0, MAX_REMINDER_LEAD_MINUTES, 'invalidValue');
 
 export function saveReminderLead(context: DatabaseContext, leadMinutes: number): void {
-  const reminderLeadMinutes = parseInput(leadMinutesSchema, leadMinutes);
-  runCommand(context, ({ db }) => {
-    db.update(profiles).set({ reminderLeadMinutes }).run();
-  });
+  updateProfile(context, { reminderLeadMinutes: parseInput(leadMinutesSchema, leadMinutes) });
 }

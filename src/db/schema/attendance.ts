@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { check, index, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { ABSENCE_STATES, MARKS } from '../../core/attendance';
 import { BILLING_SOURCES } from '../../core/lessonBilling';
-import { checkEnum, idColumn } from './columns';
+import { checkEnum, createSparseIndex, idColumn } from './columns';
 import { invoiceLines } from './invoices';
 import { studentPackages } from './packages';
 import { students } from './people';
@@ -30,9 +30,9 @@ export const attendances = sqliteTable(
     uniqueIndex('attendances_session_student').on(table.sessionId, table.studentId),
     index('attendances_session_mark').on(table.sessionId, table.mark),
     index('attendances_student').on(table.studentId),
-    index('attendances_package').on(table.studentPackageId),
-    uniqueIndex('attendances_invoice_line').on(table.invoiceLineId),
-    index('attendances_missed_session').on(table.missedSessionId),
+    createSparseIndex('attendances_package', table.studentPackageId),
+    uniqueIndex('attendances_invoice_line').on(table.invoiceLineId).where(isNotNull(table.invoiceLineId)),
+    createSparseIndex('attendances_missed_session', table.missedSessionId),
     checkEnum('attendances_mark', table.mark),
     checkEnum('attendances_billing_source', table.billingSource),
     check('attendances_billable', sql`(${table.mark} = 'absent_excused') = (${table.billingSource} is null)`),

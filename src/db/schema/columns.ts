@@ -1,5 +1,14 @@
-import { type SQL, sql } from 'drizzle-orm';
-import { type AnySQLiteColumn, check, type CheckBuilder, integer, text } from 'drizzle-orm/sqlite-core';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  type AnySQLiteColumn,
+  check,
+  type CheckBuilder,
+  index,
+  type IndexBuilder,
+  integer,
+  type SQLiteColumn,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 import { MAX_AMOUNT, type Money } from '../../core/money';
 
@@ -17,7 +26,13 @@ export function checkAmount(name: string, column: AnySQLiteColumn): CheckBuilder
   return checkRange(name, column, 0, MAX_AMOUNT);
 }
 
+/** Written with OR, because SQLite builds a temporary index of a CHECK's IN list for every row that it writes. */
 export function checkEnum(name: string, column: AnySQLiteColumn): CheckBuilder {
-  const values: SQL = sql.raw((column.enumValues ?? []).map((value) => `'${value}'`).join(', '));
-  return check(name, sql`${column} in (${values})`);
+  const comparisons = (column.enumValues ?? []).map((value) => sql`${column} = '${sql.raw(value)}'`);
+  return check(name, sql.join(comparisons, sql` or `));
+}
+
+/** Leaves out the rows in which `column` is null. Equality lookups and foreign key checks still use it. */
+export function createSparseIndex(name: string, column: SQLiteColumn): IndexBuilder {
+  return index(name).on(column).where(isNotNull(column));
 }

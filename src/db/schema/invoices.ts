@@ -14,7 +14,15 @@ import { PAYMENT_KINDS, PAYMENT_METHODS } from '../../core/allocation';
 import { INVOICE_STATUSES, LINE_KINDS } from '../../core/invoices';
 import { MAX_AMOUNT, ZERO_AMOUNT } from '../../core/money';
 import { classes } from './classes';
-import { checkAmount, checkEnum, checkRange, idColumn, moneyColumn, optionalTextColumn } from './columns';
+import {
+  checkAmount,
+  checkEnum,
+  checkRange,
+  createSparseIndex,
+  idColumn,
+  moneyColumn,
+  optionalTextColumn,
+} from './columns';
 import { packageTemplates } from './packageTemplates';
 import { students } from './people';
 
@@ -52,7 +60,7 @@ export const invoices = sqliteTable(
     index('invoices_issue_date').on(table.issueDate, table.number, table.studentId, table.status),
     index('invoices_status_issue_date').on(table.status, table.issueDate, table.number),
     index('invoices_billing_month').on(table.billingMonth, table.status),
-    index('invoices_replaced').on(table.replacedInvoiceId),
+    createSparseIndex('invoices_replaced', table.replacedInvoiceId),
     checkEnum('invoices_status', table.status),
     check('invoices_dates', sql`${table.dueDate} >= ${table.issueDate}`),
     check(
@@ -88,7 +96,7 @@ export const invoiceLines = sqliteTable(
   },
   (table) => [
     index('invoice_lines_invoice').on(table.invoiceId, table.position),
-    index('invoice_lines_class').on(table.classId),
+    createSparseIndex('invoice_lines_class', table.classId),
     checkEnum('invoice_lines_kind', table.kind),
     checkRange('invoice_lines_quantity', table.quantity, 1, MAX_LINE_QUANTITY),
     checkAmount('invoice_lines_unit_price', table.unitPrice),

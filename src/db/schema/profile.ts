@@ -2,6 +2,9 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { checkEnum, checkRange, optionalTextColumn } from './columns';
 
+export const MAX_PAYMENT_TERM_DAYS = 365;
+export const MAX_REMINDER_LEAD_MINUTES = 10_080;
+
 /** Holds one row once the first run is complete. */
 export const profiles = sqliteTable(
   'profiles',
@@ -31,9 +34,9 @@ export const profiles = sqliteTable(
   (table) => [
     checkRange('profiles_single_row', table.id, 1, 1),
     checkEnum('profiles_payment_qr_source', table.paymentQrSource),
-    checkRange('profiles_payment_term_days', table.paymentTermDays, 0, 365),
+    checkRange('profiles_payment_term_days', table.paymentTermDays, 0, MAX_PAYMENT_TERM_DAYS),
     checkRange('profiles_next_invoice_number', table.nextInvoiceNumber, 1, 999_999_999),
-    checkRange('profiles_reminder_lead_minutes', table.reminderLeadMinutes, 0, 10_080),
+    checkRange('profiles_reminder_lead_minutes', table.reminderLeadMinutes, 0, MAX_REMINDER_LEAD_MINUTES),
   ],
 );
 

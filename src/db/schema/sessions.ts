@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { MAX_DURATION_MINUTES, MIN_DURATION_MINUTES } from '../../constants/limits';
@@ -7,6 +8,7 @@ import {
   checkAmount,
   checkEnum,
   checkRange,
+  createSparseIndex,
   flagColumn,
   idColumn,
   moneyColumn,
@@ -42,9 +44,11 @@ export const sessions = sqliteTable(
     // The trailing columns let statistics and teacher pay read the index alone.
     index('sessions_start').on(table.startsAt, table.id),
     index('sessions_class_start').on(table.classId, table.startsAt),
-    index('sessions_status_start').on(table.status, table.startsAt),
+    index('sessions_scheduled_start')
+      .on(table.startsAt)
+      .where(sql`${table.status} = 'scheduled'`),
     index('sessions_teacher_start').on(table.teacherId, table.startsAt, table.id, table.durationMinutes),
-    index('sessions_day_off').on(table.dayOffId),
+    createSparseIndex('sessions_day_off', table.dayOffId),
     checkEnum('sessions_status', table.status),
     checkRange('sessions_duration', table.durationMinutes, MIN_DURATION_MINUTES, MAX_DURATION_MINUTES),
     checkAmount('sessions_price', table.price),

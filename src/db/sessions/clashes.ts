@@ -1,4 +1,4 @@
-import { and, gt, inArray, lt, ne, or, type SQL, sql } from 'drizzle-orm';
+import { and, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_DURATION_MINUTES } from '../../constants/limits';
 import { addMinutes, type LocalDateTime } from '../../core/dates';
@@ -7,6 +7,7 @@ import type { DatabaseContext } from '../context';
 import { listTeacherOptions } from '../options';
 import { sessions } from '../schema';
 import { listSessions, type SessionSummary } from './listSessions';
+import { sessionEndsAt } from './sessionExpressions';
 
 export interface Booking {
   /** Null or out of range while a form is incomplete, which yields no clashes. */
@@ -27,15 +28,20 @@ export interface Clash {
   names: string[];
 }
 
-const endsAt = sql`strftime('%Y-%m-%dT%H:%M', ${sessions.startsAt}, ${sessions.durationMinutes} || ' minutes')`;
-
-function overlapsInterval(startsAt: LocalDateTime, durationMinutes: number): SQL | undefined {
-  return and(
-    // Implied by the last condition, but it bounds the index scan.
-    gt(sessions.startsAt, addMinutes(startsAt, -MAX_DURATION_MINUTES)),
-    lt(sessions.startsAt, addMinutes(startsAt, durationMinutes)),
-    gt(endsAt, startsAt),
-  );
+/** A subquery for the ids of the sessions that overlap the `durationMinutes` from any of `startTimes`. */
+function selectOverlappingIds(startTimes: LocalDateTime[], durationMinutes: number): SQL {
+  const intervals = startTimes.map((startsAt) => ({
+    startsAt,
+    endsAt: addMinutes(startsAt, durationMinutes),
+    // No session that starts earlier can reach `startsAt`. It bounds the index scan.
+    scanStart: addMinutes(startsAt, -MAX_DURATION_MINUTES),
+  }));
+  // A cross join searches the index once per interval. With one OR per interval, SQLite scans every session.
+  return sql`(
+    select ${sessions.id} from json_each(${JSON.stringify(intervals)}) cross join ${sessions}
+    where ${sessions.startsAt} > value ->> 'scanStart' and ${sessions.startsAt} < value ->> 'endsAt'
+      and ${sessionEndsAt} > value ->> 'startsAt'
+  )`;
 }
 
 /**
@@ -50,9 +56,7 @@ export function listClashes(
 ): Clash[] {
   const duration = durationSchema.safeParse(durationMinutes);
   if (!duration.success || startTimes.length === 0) return [];
-  const overlaps = or(...startTimes.map((startsAt) => overlapsInterval(startsAt, duration.data)));
-  // In the ordered outer query, SQLite would scan the whole index instead of each interval.
-  const overlappingIds = context.db.select({ id: sessions.id }).from(sessions).where(overlaps);
+  const overlappingIds = selectOverlappingIds(startTimes, duration.data);
   const teacher = listTeacherOptions(context).find(({ id }) => id === teacherId);
 
   return listSessions(context, {

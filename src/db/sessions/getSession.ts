@@ -1,28 +1,28 @@
-import { eq, notExists, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
-import { isAttendedMark, MARKS } from '../../core/attendance';
 import type { DateRange } from '../../core/dates';
 import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
+import { definePreparedQuery } from '../preparedQuery';
 import { isInDateRange } from '../rangeConditions';
-import { attendances, classes, type Session, sessions } from '../schema';
-
-/** The class's name, or the title of a session without a class. Requires a left join with classes. */
-export const sessionName = sql<string>`coalesce(${classes.name}, ${sessions.title})`;
-
-export const isUnmarkedSession = notExists(
-  sql`(select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id})`,
-);
-
-/** A session is held, or taught, once someone is marked present or late. */
-export const isHeldSession = sql`exists (
-  select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id} and ${attendances.mark} in ${MARKS.filter(isAttendedMark)}
-)`;
+import { hasRows } from '../rowCounts';
+import { attendances, type Session, sessions } from '../schema';
 
 export function startsWithin(range: DateRange): SQL {
   return isInDateRange(sessions.startsAt, range);
 }
 
+const getSessionQuery = definePreparedQuery((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+
 export function getSession({ db }: DatabaseContext, sessionId: string): Session {
-  return requireRecord(db.select().from(sessions).where(eq(sessions.id, sessionId)).get());
+  return requireRecord(getSessionQuery(db).get({ sessionId }));
+}
+
+export function hasMarks(context: DatabaseContext, sessionId: string): boolean {
+  return hasRows(context, attendances, eq(attendances.sessionId, sessionId));
 }

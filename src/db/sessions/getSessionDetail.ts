@@ -4,7 +4,7 @@ import { requireRecord } from '../../core/errors';
 import { type AttendanceEntry, listAttendanceEntries } from '../attendance/listAttendanceEntries';
 import type { DatabaseContext } from '../context';
 import { classes, daysOff, type Session, sessions, teachers } from '../schema';
-import { sessionName } from './getSession';
+import { sessionName } from './sessionExpressions';
 
 export type PreviousLesson = Pick<Session, 'startsAt' | 'topic' | 'homework'>;
 

@@ -1,11 +1,11 @@
-import { asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { asc, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { SessionStatus } from '../../core/attendance';
 import type { LocalDateTime } from '../../core/dates';
 import type { DatabaseContext } from '../context';
 import { classes, sessions } from '../schema';
-import { sessionName } from './getSession';
 import { getRosters, type RosterEntry } from './roster';
+import { sessionName } from './sessionExpressions';
 
 export interface SessionSummary {
   id: string;
@@ -57,10 +57,7 @@ export function listSessions(
     .all();
   const rosters = getRosters(
     context,
-    inArray(
-      id,
-      rows.map((row) => row.id),
-    ),
+    rows.map((row) => row.id),
   );
   return rows.map((row) => ({ ...row, roster: rosters.get(row.id) ?? [] }));
 }

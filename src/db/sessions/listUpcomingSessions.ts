@@ -3,8 +3,8 @@ import { and, gt, sql } from 'drizzle-orm';
 import type { LocalDateTime } from '../../core/dates';
 import type { DatabaseContext } from '../context';
 import { sessions } from '../schema';
-import { isHeldSession } from './getSession';
 import { listSessions, type SessionSummary } from './listSessions';
+import { isHeldSession } from './sessionExpressions';
 
 // A future session is `done` once its whole roster is marked, which usually means that everyone gave notice.
 const isTakingPlace = sql`case ${sessions.status} when 'done' then ${isHeldSession} else ${sessions.status} = 'scheduled' end`;

@@ -1,9 +1,12 @@
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Mark } from '../../core/attendance';
 import { groupBy } from '../../core/collections';
 import type { DatabaseContext, Transaction } from '../context';
+import { definePreparedQuery } from '../preparedQuery';
 import { absences, attendances, enrollments, sessions, sessionStudents, students } from '../schema';
+import { isVisibleStudent } from '../students/getStudent';
+import { sessionDate } from './sessionExpressions';
 
 export interface RosterEntry {
   sessionId: string;
@@ -11,8 +14,6 @@ export interface RosterEntry {
   studentName: string;
   mark: Mark | null;
 }
-
-const sessionDate = sql`substr(${sessions.startsAt}, 1, 10)`;
 
 /**
  * A subquery, correlated with `sessions`, for the ids on a session's roster: those enrolled on its
@@ -29,12 +30,8 @@ export const rosterStudentIds = sql`(
 
 export const hasRoster = sql`exists (select 1 from ${students} where ${students.id} in ${rosterStudentIds} and not ${students.isDeleted})`;
 
-/** Returns the rosters of the sessions that match `sessionFilter`, by session id, in one statement. */
-export function getRosters(
-  { db }: DatabaseContext,
-  sessionFilter: SQL | undefined,
-): Map<string, RosterEntry[]> {
-  const entries = db
+const getRosterQuery = definePreparedQuery((db) =>
+  db
     .select({
       sessionId: sessions.id,
       studentId: students.id,
@@ -42,19 +39,29 @@ export function getRosters(
       mark: attendances.mark,
     })
     .from(sessions)
-    // A cross join fixes SQLite's join order, so that it starts from the filtered sessions.
+    // A cross join fixes SQLite's join order, so that it starts from the sessions.
     .crossJoin(students)
     .leftJoin(
       attendances,
       and(eq(attendances.sessionId, sessions.id), eq(attendances.studentId, students.id)),
     )
-    .where(and(sessionFilter, sql`${students.id} in ${rosterStudentIds}`, eq(students.isDeleted, false)))
-    .all();
+    .where(
+      and(
+        inArray(sessions.id, sql`(select value from json_each(${sql.placeholder('sessionIdsJson')}))`),
+        sql`${students.id} in ${rosterStudentIds}`,
+        isVisibleStudent,
+      ),
+    ),
+);
+
+/** Returns the rosters by session id, in one statement. */
+export function getRosters({ db }: DatabaseContext, sessionIds: string[]): Map<string, RosterEntry[]> {
+  const entries = getRosterQuery(db).all({ sessionIdsJson: JSON.stringify(sessionIds) });
   return groupBy(entries, (entry) => entry.sessionId);
 }
 
 export function getRoster(context: DatabaseContext, sessionId: string): RosterEntry[] {
-  return getRosters(context, eq(sessions.id, sessionId)).get(sessionId) ?? [];
+  return getRosters(context, [sessionId]).get(sessionId) ?? [];
 }
 
 /** Sets `done` on the matching sessions that have a mark and a fully marked roster, and `scheduled` on the rest. */

@@ -16,10 +16,10 @@ import {
 } from '../../core/validation';
 import { getClass } from '../classes/getClass';
 import { type DatabaseContext, runCommand, type Transaction } from '../context';
-import { attendances, type Session, sessions, sessionStudents } from '../schema';
+import { type Session, sessions, sessionStudents } from '../schema';
 import { getStudent } from '../students/getStudent';
 import { cancelSession, reinstateSession } from './cancelSession';
-import { getSession } from './getSession';
+import { getSession, hasMarks } from './getSession';
 import { getRoster, refreshSessionStatuses } from './roster';
 
 export const sessionSchema = z
@@ -51,13 +51,6 @@ function toSessionFields(classId: string | null, values: SessionValues): Session
     price,
     teacherId,
   };
-}
-
-export function hasMarks({ db }: DatabaseContext, sessionId: string): boolean {
-  return (
-    db.select({ id: attendances.id }).from(attendances).where(eq(attendances.sessionId, sessionId)).get() !==
-    undefined
-  );
 }
 
 function replaceStudents(transaction: Transaction, sessionId: string, studentIds: string[]): void {

@@ -1,6 +1,6 @@
-import { eq, inArray, min, type SQL, sql } from 'drizzle-orm';
+import { eq, min, type SQL, sql } from 'drizzle-orm';
 
-import { isAttendedMark, type Mark, MARKS } from '../../core/attendance';
+import { type Mark, MARKS } from '../../core/attendance';
 import {
   type DateRange,
   getDatePart,
@@ -12,8 +12,9 @@ import {
 import { splitRange } from '../../core/periods';
 import { filterByRange, getWeeklyAverage, type MarkCounts } from '../../core/statistics';
 import { type DatabaseContext, getToday } from '../context';
-import { isInDateRange } from '../rangeConditions';
 import { attendances, sessions } from '../schema';
+import { startsWithin } from '../sessions/getSession';
+import { isAttended, sessionDate } from '../sessions/sessionExpressions';
 
 export interface SessionStatistics {
   heldCount: number;
@@ -42,20 +43,17 @@ function sumCounts(days: readonly DailyCounts[], key: Mark | 'heldCount'): numbe
 
 /** Counts sessions and marks in one statement, because looking up the marks dominates the time. */
 function listDailyCounts({ db }: DatabaseContext, range: DateRange): DailyCounts[] {
-  const date = sql<LocalDate>`substr(${sessions.startsAt}, 1, 10)`;
-  const isAttended = inArray(attendances.mark, MARKS.filter(isAttendedMark));
   return db
     .select({
-      date,
-      // A session is held when someone was present or late.
+      date: sessionDate,
       heldCount: sql<number>`count(distinct ${sessions}.rowid) filter (where ${isAttended})`,
       ...mapMarks((mark): SQL<number> => sql`count(*) filter (where ${eq(attendances.mark, mark)})`),
     })
     .from(sessions)
     .innerJoin(attendances, eq(attendances.sessionId, sessions.id))
-    .where(isInDateRange(sessions.startsAt, range))
-    .groupBy(date)
-    .orderBy(date)
+    .where(startsWithin(range))
+    .groupBy(sessionDate)
+    .orderBy(sessionDate)
     .all();
 }
 

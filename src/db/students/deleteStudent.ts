@@ -24,6 +24,7 @@ import {
   students,
 } from '../schema';
 import { refreshSessionStatuses, rosterStudentIds } from '../sessions/roster';
+import { isScheduledSession } from '../sessions/sessionExpressions';
 import { getStudent } from './getStudent';
 
 /** The codes with which deleteStudent refuses. Archiving is the alternative. */
@@ -82,10 +83,7 @@ function removeFromRosters(transaction: Transaction, studentId: string): void {
     .run();
   refreshSessionStatuses(
     transaction,
-    and(
-      eq(sessions.status, 'scheduled'),
-      or(inArray(sessions.classId, classIds), inArray(sessions.id, oneOffIds)),
-    ),
+    and(isScheduledSession, or(inArray(sessions.classId, classIds), inArray(sessions.id, oneOffIds))),
   );
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, ne } from 'drizzle-orm';
 
 import { requireRecord } from '../../core/errors';
-import { listDraftCharges } from '../attendance/billMark';
+import { listDraftCharges } from '../attendance/draftCharges';
 import type { DatabaseContext } from '../context';
 import { listCurrentPackages } from '../packages/listStudentPackages';
 import { type Class, type Student, type StudentPackage, students } from '../schema';

@@ -4,7 +4,7 @@ import type { Mark } from '../../core/attendance';
 import type { LocalDateTime } from '../../core/dates';
 import type { DatabaseContext } from '../context';
 import { attendances, classes, sessions } from '../schema';
-import { sessionName } from '../sessions/getSession';
+import { sessionName } from '../sessions/sessionExpressions';
 
 export interface MarkedLesson {
   /** The id of the mark. */

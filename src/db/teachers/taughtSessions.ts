@@ -3,7 +3,7 @@ import { and, asc, desc, eq, type SQL } from 'drizzle-orm';
 import { getMonthPart, type LocalMonth } from '../../core/dates';
 import type { DatabaseContext } from '../context';
 import { sessions } from '../schema';
-import { isHeldSession } from '../sessions/getSession';
+import { isHeldSession } from '../sessions/sessionExpressions';
 
 export function isTaughtBy(teacherId: string): SQL | undefined {
   return and(eq(sessions.teacherId, teacherId), isHeldSession);

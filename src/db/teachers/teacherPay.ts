@@ -2,14 +2,15 @@ import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { getEarlierDate, getMonthRange, type LocalMonth } from '../../core/dates';
-import { AppError, requireRecord } from '../../core/errors';
+import { AppError } from '../../core/errors';
 import type { Money } from '../../core/money';
 import { calculateTeacherPay, type Workload } from '../../core/teacherPay';
 import { idSchema, monthSchema, nameSchema, parseInput } from '../../core/validation';
 import { type DatabaseContext, getToday, runCommand } from '../context';
 import { getExpense } from '../expenses/getExpense';
 import { saveExpense } from '../expenses/saveExpense';
-import { expenses, profiles, sessions, type Teacher, teacherPayouts } from '../schema';
+import { getProfile } from '../profile/profile';
+import { expenses, sessions, type Teacher, teacherPayouts } from '../schema';
 import { startsWithin } from '../sessions/getSession';
 import { getTeacher } from './getTeacher';
 import { isTaughtBy } from './taughtSessions';
@@ -26,12 +27,13 @@ const payoutSchema = z.object({ teacherId: idSchema, month: monthSchema, categor
 
 /** Returns the months from `firstMonth` to `lastMonth` in which the teacher taught, latest first. */
 export function listTeacherMonths(
-  { db }: DatabaseContext,
+  context: DatabaseContext,
   teacher: Teacher,
   firstMonth: LocalMonth,
   lastMonth: LocalMonth,
 ): TeacherMonth[] {
-  const { currency } = requireRecord(db.select({ currency: profiles.currency }).from(profiles).get());
+  const { db } = context;
+  const { currency } = getProfile(context);
   const payoutRows = db
     .select({ month: teacherPayouts.month, expenseId: expenses.id, amount: expenses.amount })
     .from(teacherPayouts)

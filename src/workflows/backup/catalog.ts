@@ -1,7 +1,9 @@
 import { joinUri } from '../../core/filePaths';
+import { applyMigrations } from '../../db/applyMigrations';
 import { listBackups } from '../../db/catalog/backups';
+import { CATALOG_MIGRATIONS } from '../../db/catalog/migrations';
 import { findSafetyCopy } from '../../db/catalog/notebooks';
-import { type Backup, type NotebookEntry, prepareCatalog } from '../../db/catalog/schema';
+import type { Backup, NotebookEntry } from '../../db/catalog/schema';
 import { createDatabase, type Database } from '../../db/database';
 import type { DeviceServices } from '../../device';
 import { runDeviceOperation } from '../context';
@@ -20,7 +22,7 @@ export function withCatalog<Result>(
     const connection = await device.databases.openDatabase('catalog.db');
     try {
       const catalog = createDatabase(connection);
-      prepareCatalog(catalog);
+      applyMigrations(catalog, CATALOG_MIGRATIONS);
       return operation(catalog);
     } finally {
       connection.close();

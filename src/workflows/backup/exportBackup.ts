@@ -1,5 +1,5 @@
 import { AppError } from '../../core/errors';
-import { clearExportedChanges } from '../../db/backups/exportReminder';
+import { clearExportedChanges } from '../../db/backups/unexportedChanges';
 import { markBackupExported } from '../../db/catalog/backups';
 import type { Backup } from '../../db/catalog/schema';
 import type { DeviceServices } from '../../device';

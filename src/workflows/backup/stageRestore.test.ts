@@ -69,6 +69,7 @@ test.each(
     ['an impossible date', editFixtureValue('payments', 'date', '2027-02-30'), 'backupCorrupt'],
     ['an impossible time', editFixtureValue('sessions', 'starts_at', '2027-01-04T25:00'), 'backupCorrupt'],
     ['an impossible weekday', editFixtureValue('classes', 'weekdays', '[7]'), 'backupCorrupt'],
+    ['an invalid class colour', editFixtureValue('classes', 'color', 'url(x)'), 'backupCorrupt'],
     ['an unknown currency', editFixtureValue('profiles', 'currency', 'ZZZ'), 'backupCorrupt'],
     ['an unknown mark', editFixtureValue('attendances', 'mark', 'asleep'), 'backupCorrupt'],
     ['an amount as text', editFixtureValue('expenses', 'amount', '80000'), 'backupCorrupt'],

@@ -3,8 +3,8 @@ import { toLocalDate } from '../../core/dates';
 import { AppError } from '../../core/errors';
 import { joinUri } from '../../core/filePaths';
 import { countRecords, type RecordCounts } from '../../db/backups/countRecords';
-import { recordUnexportedChange } from '../../db/backups/exportReminder';
-import { createIndex, insertRows, prepareImport } from '../../db/backups/importRows';
+import { createIndex, importTableSection, prepareImport } from '../../db/backups/importRows';
+import { recordUnexportedChange } from '../../db/backups/unexportedChanges';
 import { addUnusedNotebook } from '../../db/catalog/notebooks';
 import { listReferencedImageNames } from '../../db/images';
 import { getProfile } from '../../db/profile/profile';
@@ -47,7 +47,7 @@ async function fillNotebook(
   const header = await readBackupFile(files, uri, scaleProgress(reportProgress, 0, 0.55), (section) =>
     'image' in section
       ? files.write(joinUri(imageDirectory, section.image), section.base64, { encoding: 'base64' })
-      : insertRows(context, section),
+      : importTableSection(context, section),
   );
 
   const reportIndexProgress = scaleProgress(reportProgress, 0.55, 0.85);

@@ -1,6 +1,6 @@
 import { requireRecord } from '../../core/errors';
-import { raiseInvoiceCounter } from '../../db/backups/importRows';
 import { findSafetyCopy, switchActiveNotebook } from '../../db/catalog/notebooks';
+import { raiseInvoiceCounter } from '../../db/invoices/raiseInvoiceCounter';
 import { findProfile, getProfile } from '../../db/profile/profile';
 import type { DeviceServices } from '../../device';
 import { runDeviceOperation } from '../context';
