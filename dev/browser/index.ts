@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 import { parseLocalDateTime } from '../../src/core/dates';
 import { createPasscodeRecord } from '../../src/core/lock';
 import type { DeviceServices } from '../../src/device';
@@ -15,6 +17,10 @@ import { resizeImageBytes } from './resizeImage';
 
 const DEMO_PASSCODE = '1234';
 
+// React Native has these, and Safari does not.
+window.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+window.cancelIdleCallback ??= window.clearTimeout.bind(window);
+
 /** Applies the URL parameters that the README lists. */
 function applyParameters(phone: PhoneState, parameters: URLSearchParams): void {
   const deniedPermissions = parameters.get('deny')?.split(',') ?? [];
@@ -25,6 +31,8 @@ function applyParameters(phone: PhoneState, parameters: URLSearchParams): void {
   phone.isAuthenticationAccepted = parameters.get('biometrics') === 'accept';
   phone.locale.regionCode = parameters.get('region') ?? phone.locale.regionCode;
   phone.locale.uses24HourClock = parameters.get('clock') !== '12';
+  // react-native-web has no font scale. This sets the layouts for one, and the gallery enlarges the text.
+  Object.assign(Dimensions.get('window'), { fontScale: Number(parameters.get('fontScale') ?? 1) });
   for (const key of [SETTINGS_KEYS.language, SETTINGS_KEYS.theme]) {
     const value = parameters.get(key);
     if (value !== null) phone.settings.set(key, value);

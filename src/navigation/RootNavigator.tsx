@@ -15,7 +15,7 @@ import { TabNavigator } from './TabNavigator';
 const RootStack = createNativeStackNavigator<AppParamList>();
 
 // ScreenMap has already matched each component to its route's parameters.
-const STACK_SCREEN_ENTRIES = Object.entries(STACK_SCREENS) as [keyof AppParamList, ComponentType][];
+const STACK_SCREEN_ENTRIES = Object.entries(STACK_SCREENS) as [keyof AppParamList, () => ComponentType][];
 
 export function RootNavigator(): ReactNode {
   const { notebookStore } = useRuntime();
@@ -37,8 +37,8 @@ export function RootNavigator(): ReactNode {
           {hasProfile ? (
             <>
               <RootStack.Screen name="Tabs" component={TabNavigator} />
-              {STACK_SCREEN_ENTRIES.map(([name, component]) => (
-                <RootStack.Screen key={name} name={name} component={component} />
+              {STACK_SCREEN_ENTRIES.map(([name, getComponent]) => (
+                <RootStack.Screen key={name} name={name} getComponent={getComponent} />
               ))}
             </>
           ) : (

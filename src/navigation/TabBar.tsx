@@ -9,6 +9,7 @@ import { ANIMATION_DURATION_MS, DASHED_OUTLINE, SPACING, TAB_BAR_HEIGHT } from '
 import { useLocalization } from '../hooks/useLocalization';
 import { createStyleHook, useTheme } from '../hooks/useTheme';
 import type { TabParamList } from './params';
+import { useTabPreloading } from './useTabPreloading';
 
 type TabName = keyof TabParamList;
 
@@ -68,6 +69,7 @@ function Tab({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { background } = useTheme().colors;
+  useTabPreloading({ state, navigation });
 
   function selectTab(route: (typeof state.routes)[number]): void {
     const { defaultPrevented } = navigation.emit({

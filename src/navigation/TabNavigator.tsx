@@ -18,11 +18,11 @@ export function TabNavigator(): ReactNode {
   usePendingImageRecovery();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-      <Tabs.Screen name="Calendar" component={CalendarScreen} />
-      <Tabs.Screen name="Students" component={StudentsScreen} />
-      <Tabs.Screen name="Invoices" component={InvoicesScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
+      <Tabs.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+      <Tabs.Screen name="Calendar" getComponent={() => CalendarScreen} />
+      <Tabs.Screen name="Students" getComponent={() => StudentsScreen} />
+      <Tabs.Screen name="Invoices" getComponent={() => InvoicesScreen} />
+      <Tabs.Screen name="More" getComponent={() => MoreScreen} />
     </Tabs.Navigator>
   );
 }

@@ -35,8 +35,9 @@ export type AppParamList = {
 
 export type RouteProps<Name extends keyof AppParamList> = NativeStackScreenProps<AppParamList, Name>;
 
+/** Getters, because the bundler loads a screen's modules only when it is first referenced. */
 export type ScreenMap<ParamList> = {
-  [Name in keyof ParamList & keyof AppParamList]: ComponentType<RouteProps<Name>>;
+  [Name in keyof ParamList & keyof AppParamList]: () => ComponentType<RouteProps<Name>>;
 };
 
 // Types useNavigation() everywhere, as React Navigation documents.

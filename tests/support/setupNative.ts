@@ -6,3 +6,7 @@ jest.mock(
 );
 
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// Node has no idle periods, so a test mounts only the tabs that it visits.
+globalThis.requestIdleCallback = () => 0;
+globalThis.cancelIdleCallback = () => undefined;

@@ -6,5 +6,5 @@ export type BackupParamList = {
 };
 
 export const BACKUP_SCREENS: ScreenMap<BackupParamList> = {
-  Backups: BackupsScreen,
+  Backups: () => BackupsScreen,
 };

@@ -13,8 +13,8 @@ export type BillingParamList = {
 };
 
 export const BILLING_SCREENS: ScreenMap<BillingParamList> = {
-  InvoiceDetail: InvoiceDetailScreen,
-  InvoiceEditor: InvoiceEditorScreen,
-  PaymentEditor: PaymentEditorScreen,
-  MonthEnd: MonthEndScreen,
+  InvoiceDetail: () => InvoiceDetailScreen,
+  InvoiceEditor: () => InvoiceEditorScreen,
+  PaymentEditor: () => PaymentEditorScreen,
+  MonthEnd: () => MonthEndScreen,
 };

@@ -23,10 +23,10 @@ export type FinanceParamList = {
 };
 
 export const FINANCE_SCREENS: ScreenMap<FinanceParamList> = {
-  Expenses: ExpensesScreen,
-  ExpenseEditor: ExpenseEditorScreen,
-  ReceiptViewer: ReceiptViewerScreen,
-  Statistics: StatisticsScreen,
-  CsvExports: CsvExportsScreen,
-  StudentImport: StudentImportScreen,
+  Expenses: () => ExpensesScreen,
+  ExpenseEditor: () => ExpenseEditorScreen,
+  ReceiptViewer: () => ReceiptViewerScreen,
+  Statistics: () => StatisticsScreen,
+  CsvExports: () => CsvExportsScreen,
+  StudentImport: () => StudentImportScreen,
 };

@@ -6,5 +6,5 @@ export type LockParamList = {
 };
 
 export const LOCK_SCREENS: ScreenMap<LockParamList> = {
-  LockSettings: LockSettingsScreen,
+  LockSettings: () => LockSettingsScreen,
 };

@@ -11,7 +11,7 @@ export type PlanningParamList = {
 };
 
 export const PLANNING_SCREENS: ScreenMap<PlanningParamList> = {
-  Attention: AttentionScreen,
-  Planner: PlannerScreen,
-  PlanEditor: PlanEditorScreen,
+  Attention: () => AttentionScreen,
+  Planner: () => PlannerScreen,
+  PlanEditor: () => PlanEditorScreen,
 };

@@ -15,9 +15,9 @@ export type ScheduleParamList = {
 };
 
 export const SCHEDULE_SCREENS: ScreenMap<ScheduleParamList> = {
-  SessionEditor: SessionEditorScreen,
-  DaysOff: DaysOffScreen,
-  Classes: ClassesScreen,
-  ClassDetail: ClassDetailScreen,
-  ClassEditor: ClassEditorScreen,
+  SessionEditor: () => SessionEditorScreen,
+  DaysOff: () => DaysOffScreen,
+  Classes: () => ClassesScreen,
+  ClassDetail: () => ClassDetailScreen,
+  ClassEditor: () => ClassEditorScreen,
 };

@@ -8,6 +8,6 @@ export type SettingsParamList = {
 };
 
 export const SETTINGS_SCREENS: ScreenMap<SettingsParamList> = {
-  Settings: SettingsScreen,
-  Branding: BrandingScreen,
+  Settings: () => SettingsScreen,
+  Branding: () => BrandingScreen,
 };

@@ -16,10 +16,10 @@ export type StudentParamList = {
 };
 
 export const STUDENT_SCREENS: ScreenMap<StudentParamList> = {
-  StudentDetail: StudentDetailScreen,
-  StudentEditor: StudentEditorScreen,
-  FamilyDetail: FamilyDetailScreen,
-  PackageTemplates: PackageTemplatesScreen,
-  PackageDetail: PackageDetailScreen,
-  SellPackage: SellPackageScreen,
+  StudentDetail: () => StudentDetailScreen,
+  StudentEditor: () => StudentEditorScreen,
+  FamilyDetail: () => FamilyDetailScreen,
+  PackageTemplates: () => PackageTemplatesScreen,
+  PackageDetail: () => PackageDetailScreen,
+  SellPackage: () => SellPackageScreen,
 };

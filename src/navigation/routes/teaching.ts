@@ -16,10 +16,10 @@ export type TeachingParamList = {
 };
 
 export const TEACHING_SCREENS: ScreenMap<TeachingParamList> = {
-  SessionDetail: SessionDetailScreen,
-  Absences: AbsencesScreen,
-  MakeupEditor: MakeupEditorScreen,
-  Teachers: TeachersScreen,
-  TeacherDetail: TeacherDetailScreen,
-  TeacherEditor: TeacherEditorScreen,
+  SessionDetail: () => SessionDetailScreen,
+  Absences: () => AbsencesScreen,
+  MakeupEditor: () => MakeupEditorScreen,
+  Teachers: () => TeachersScreen,
+  TeacherDetail: () => TeacherDetailScreen,
+  TeacherEditor: () => TeacherEditorScreen,
 };
