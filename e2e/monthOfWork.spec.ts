@@ -191,6 +191,8 @@ async function correctInvoicedMark(app) {
   await app.tap('Save');
   await expect(app.getText('INV-0003 is voided and replaced')).toBeVisible();
   await app.tap('Continue');
+  await expect(app.getText('INV-0005 · Leo Ruiz')).toBeVisible();
+  await app.tap('Not now');
 
   await expect(app.getText('−€112.50')).toBeVisible();
 }

@@ -35,11 +35,6 @@ export function createMemoryFiles(entries: FileEntries, rootUri: string): FileSe
     entries.set(uri, chunks);
   }
 
-  function copyFile(sourceUri: string, targetUri: string): void {
-    if (entries.has(targetUri)) throw new Error(`File ${targetUri} already exists`);
-    setFile(targetUri, [readFileBytes(entries, sourceUri)]);
-  }
-
   return {
     documentDirectory,
     cacheDirectory,
@@ -75,10 +70,10 @@ export function createMemoryFiles(entries: FileEntries, rootUri: string): FileSe
       };
     },
     async move(sourceUri, targetUri) {
-      copyFile(sourceUri, targetUri);
+      if (entries.has(targetUri)) throw new Error(`File ${targetUri} already exists`);
+      setFile(targetUri, [readFileBytes(entries, sourceUri)]);
       entries.delete(sourceUri);
     },
-    copy: async (sourceUri, targetUri) => copyFile(sourceUri, targetUri),
     getImageUri: (uri) =>
       `data:image/${uri.endsWith('.png') ? 'png' : 'jpeg'};base64,${entries.has(uri) ? encodeFile(uri) : ''}`,
   };

@@ -1,4 +1,5 @@
 // Usage: tsx e2e/gallery/capture.ts [--only <name pattern>] [--variants light,dark] [--output <directory>] [--jobs <count>]
+import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
 import { chromium } from '@playwright/test';
@@ -8,54 +9,29 @@ import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from '../support/browser';
 import { createDriver } from '../support/driver';
 import startPreviewServer from '../support/previewServer';
 import { GALLERY_ENTRIES } from '.';
+import { LAUNCHES } from './variants';
 
-const VARIANTS = {
-  light: {},
-  dark: { theme: 'dark' },
-  es: { language: 'es', region: 'ES' },
-  vi: { language: 'vi', region: 'VN' },
-  ja: { language: 'ja', region: 'JP' },
-  ko: { language: 'ko', region: 'KR' },
-  narrow: { language: 'es', region: 'ES', viewport: { width: 320, height: 640 } },
-  largeText: { hasLargeText: true },
-};
 const SHEET_COLUMN_COUNT = 5;
 const ANIMATION_WAIT_MS = 400;
 
 const { values: options } = parseArgs({
   options: {
     only: { type: 'string', default: '' },
-    variants: { type: 'string', default: Object.keys(VARIANTS).join() },
+    variants: { type: 'string', default: LAUNCHES.flatMap(({ variants }) => Object.keys(variants)).join() },
     output: { type: 'string', default: 'screenshots-output' },
     jobs: { type: 'string', default: '2' },
   },
 });
 
-/** Runs in the page, where react-native-web has no font scale. Headings are capped as in the Text component. */
-function enlargeText() {
-  const elements = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(
-    (element) =>
-      !element.closest('[aria-hidden="true"], [role="tab"][aria-selected="true"]:has([aria-hidden])'),
-  );
-  const sizes = elements.map((element) =>
-    [getComputedStyle(element).fontSize, getComputedStyle(element).lineHeight].map(parseFloat),
-  );
-  elements.forEach((element, index) => {
-    const [fontSize, lineHeight] = sizes[index];
-    const scale = fontSize >= 22 ? 1.4 : 2;
-    Object.assign(element.style, {
-      fontSize: `${fontSize * scale}px`,
-      lineHeight: `${lineHeight * scale}px`,
-    });
-  });
+function getImagePath(entry, variantName) {
+  return `${options.output}/${variantName}/${entry.name}.png`;
 }
 
-async function captureEntry(browser, entry, variantName) {
-  const { viewport = PHONE_VIEWPORT, hasLargeText, ...parameters } = VARIANTS[variantName];
-  const page = await browser.newPage({ viewport });
+async function captureEntry(browser, entry, { parameters = {}, viewport = PHONE_VIEWPORT }, variants) {
+  const page = await browser.newPage({ viewport, colorScheme: 'light' });
   page.setDefaultTimeout(20_000);
   const reportProblem = (message) => {
-    console.error(`${variantName}/${entry.name}: ${message.slice(0, 600)}`);
+    console.error(`${entry.name} (${parameters.language ?? 'en'}): ${message.slice(0, 600)}`);
     process.exitCode = 1;
   };
   page.on('pageerror', (error) => reportProblem(error.message));
@@ -68,21 +44,28 @@ async function captureEntry(browser, entry, variantName) {
 
   const app = createDriver(page, parameters.language);
   await app
-    .launch({ theme: 'light', ...parameters, ...entry.parameters })
+    .launch({ ...parameters, ...entry.parameters })
     .then(() => entry.open(app))
     .catch((error) => reportProblem(error.message));
-  if (hasLargeText) await page.evaluate(enlargeText);
-  await page.waitForTimeout(ANIMATION_WAIT_MS);
-  const image = await page.screenshot({ path: `${options.output}/${variantName}/${entry.name}.png` });
+  for (const [variantName, applyVariant] of variants) {
+    await applyVariant(page);
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await page.screenshot({ path: getImagePath(entry, variantName) });
+  }
   await page.close();
-  return `<figure style="margin: 0">${entry.name}<br><img src="data:image/png;base64,${image.toString('base64')}"></figure>`;
 }
 
-async function writeContactSheets(browser, figures, variantName) {
+async function writeContactSheets(browser, entries, variantName) {
   const page = await browser.newPage();
-  for (const [index, row] of splitIntoBatches(figures, SHEET_COLUMN_COUNT).entries()) {
+  for (const [index, row] of splitIntoBatches(entries, SHEET_COLUMN_COUNT).entries()) {
+    const figures = await Promise.all(
+      row.map(async (entry) => {
+        const image = await readFile(getImagePath(entry, variantName), 'base64');
+        return `<figure style="margin: 0">${entry.name}<br><img src="data:image/png;base64,${image}"></figure>`;
+      }),
+    );
     await page.setContent(
-      `<main style="display: inline-flex; gap: 12px; padding: 12px; background: #8a8fa0; font: 16px system-ui">${row.join('')}</main>`,
+      `<main style="display: inline-flex; gap: 12px; padding: 12px; background: #8a8fa0; font: 16px system-ui">${figures.join('')}</main>`,
     );
     const path = `${options.output}/${variantName}-sheet-${index + 1}.png`;
     await page.locator('main').screenshot({ path });
@@ -95,11 +78,18 @@ async function captureGallery() {
   const stopServer = await startPreviewServer();
   const browser = await chromium.launch(LAUNCH_OPTIONS);
   const entries = GALLERY_ENTRIES.filter(({ name }) => new RegExp(options.only).test(name));
-  for (const variantName of options.variants.split(',')) {
-    const figures = [];
-    for (const batch of splitIntoBatches(entries, Number(options.jobs)))
-      figures.push(...(await Promise.all(batch.map((entry) => captureEntry(browser, entry, variantName)))));
-    await writeContactSheets(browser, figures, variantName);
+  for (const launch of LAUNCHES) {
+    const variants = Object.entries(launch.variants).filter(([name]) =>
+      options.variants.split(',').includes(name),
+    );
+    if (variants.length === 0) continue;
+    // The jobs share one iterator, so each takes the next entry that is left.
+    const entryIterator = entries.values();
+    const jobs = Array.from({ length: Number(options.jobs) }, async () => {
+      for (const entry of entryIterator) await captureEntry(browser, entry, launch, variants);
+    });
+    await Promise.all(jobs);
+    for (const [variantName] of variants) await writeContactSheets(browser, entries, variantName);
   }
   await browser.close();
   stopServer();

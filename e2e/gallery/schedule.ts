@@ -9,6 +9,13 @@ async function tapInCalendar(app: App, ...labels: string[]) {
   for (const label of labels) await app.tap(label);
 }
 
+/** Large text and narrow screens open on the agenda, so the button may not be there. */
+async function showView(app: App, buttonKey: 'calendar.showGrid' | 'calendar.showAgenda') {
+  await app.openTab('Calendar');
+  if (await app.page.getByRole('button', { name: app.t(buttonKey) }).isVisible())
+    await app.tap(app.t(buttonKey));
+}
+
 const openDaysOff = (app: App, ...labels: string[]) =>
   tapInCalendar(app, app.t('common.moreActions'), app.t('calendar.daysOff.title'), ...labels);
 const openClasses = (app: App, ...labels: string[]) =>
@@ -31,7 +38,7 @@ export const scheduleEntries: GalleryEntry[] = [
   {
     name: 'calendar-agenda',
     route: 'Calendar',
-    open: (app) => tapInCalendar(app, app.t('calendar.showAgenda')),
+    open: (app) => showView(app, 'calendar.showAgenda'),
   },
   {
     name: 'calendar-teacher-filter',
@@ -62,6 +69,7 @@ export const scheduleEntries: GalleryEntry[] = [
     async open(app) {
       await addClashingSession(app);
       await app.tap(app.t('common.save'));
+      await showView(app, 'calendar.showGrid');
       await app.tap(/Maths.*Chemistry|Chemistry.*Maths/);
     },
   },

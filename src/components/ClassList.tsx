@@ -5,24 +5,24 @@ import type { Class } from '../db/schema';
 import { useLocalization } from '../hooks/useLocalization';
 import { formatWeeklySchedule } from '../i18n/schedulePhrases';
 import { ClassTile } from './ClassTile';
-import { Button, EmptySection, Row, RowGroup } from './ui';
+import { EmptySection, Row, RowGroup } from './ui';
 
 interface ClassListProps {
   classes: Class[];
   emptyHint: string;
-  /** Labels the button that opens all classes while `classes` is empty. */
-  emptyActionLabel: string;
+  /** A button, shown while `classes` is empty. */
+  emptyAction: ReactNode;
 }
 
 /** The classes of a student or teacher, in alphabetical order. */
-export function ClassList({ classes, emptyHint, emptyActionLabel }: ClassListProps): ReactNode {
+export function ClassList({ classes, emptyHint, emptyAction }: ClassListProps): ReactNode {
   const navigation = useNavigation();
   const localization = useLocalization();
 
   if (classes.length === 0) {
     return (
       <EmptySection icon="book-outline" hint={emptyHint}>
-        <Button variant="text" label={emptyActionLabel} onPress={() => navigation.navigate('Classes')} />
+        {emptyAction}
       </EmptySection>
     );
   }

@@ -6,7 +6,7 @@ import type { DateRange } from '../core/dates';
 import { dateRangeSchema, getPresetRange, isSameRange, RANGE_PRESETS } from '../core/periods';
 import { useLocalization } from '../hooks/useLocalization';
 import { useToday } from '../hooks/useNow';
-import { Button, DateField, FieldRow, Inline, Pill, Sheet } from './ui';
+import { Button, DateField, FieldRow, PillGroup, Sheet } from './ui';
 
 interface DateRangeSheetProps {
   title: string;
@@ -39,20 +39,14 @@ export function DateRangeSheet({
       onClose={onClose}
       footer={<Button variant="filled" label={submitLabel} onPress={submit} />}
     >
-      <Inline wrap role="radiogroup" aria-label={title} style={{ rowGap: 0 }}>
-        {RANGE_PRESETS.map((preset) => {
-          const range = getPresetRange(preset, today);
-          return (
-            <Pill
-              key={preset}
-              role="radio"
-              label={t(`statistics.range.presets.${preset}`)}
-              isSelected={isSameRange(range, { startDate, endDate })}
-              onPress={() => reset(range)}
-            />
-          );
-        })}
-      </Inline>
+      <PillGroup
+        label={title}
+        options={RANGE_PRESETS.map((value) => ({ value, label: t(`statistics.range.presets.${value}`) }))}
+        value={RANGE_PRESETS.find((preset) =>
+          isSameRange(getPresetRange(preset, today), { startDate, endDate }),
+        )}
+        onChange={(preset) => reset(getPresetRange(preset, today))}
+      />
       <FieldRow>
         <DateField control={control} name="startDate" label={t('statistics.range.startDate')} />
         <DateField control={control} name="endDate" label={t('statistics.range.endDate')} />

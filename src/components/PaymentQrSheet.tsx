@@ -12,6 +12,7 @@ import { useLocalization } from '../hooks/useLocalization';
 import { useProfile } from '../hooks/useNotebook';
 import { useQuery } from '../hooks/useQuery';
 import { joinDetails } from '../i18n/phrases';
+import { LabeledAmount } from './LabeledAmount';
 import { QrCode } from './QrCode';
 import { EmptySection, ErrorBanner, Sheet, Stack, Text } from './ui';
 
@@ -19,7 +20,7 @@ const MAX_CODE_SIZE = 400;
 
 function PaymentQrContent({ invoice }: { invoice: InvoiceDocument }): ReactNode {
   const localization = useLocalization();
-  const { t, formatter } = localization;
+  const { t } = localization;
   const profile = useProfile();
   const paymentQr = getPaymentQr(profile);
   if (paymentQr === null)
@@ -28,12 +29,7 @@ function PaymentQrContent({ invoice }: { invoice: InvoiceDocument }): ReactNode 
   return (
     <>
       <Stack gap="none" align="center">
-        <Text variant="captionStrong" tone="textSecondary">
-          {t('documents.totals.due')}
-        </Text>
-        <Text variant="amount" align="center">
-          {formatter.formatAmount(invoice.dueAmount)}
-        </Text>
+        <LabeledAmount label={t('documents.totals.due')} amount={invoice.dueAmount} align="center" />
         <Text tone="textSecondary" align="center">
           {joinDetails(invoice.number, invoice.billedStudentName)}
         </Text>

@@ -8,7 +8,7 @@ import { useNotebook } from '../hooks/useNotebook';
 import { useQuery } from '../hooks/useQuery';
 import { formatTemplateTerms } from '../i18n/packagePhrases';
 import { TemplateSheet } from './TemplateSheet';
-import { Button, ErrorBanner, type FieldProps, SelectField, Stack, useField } from './ui';
+import { Button, ErrorBanner, FieldFrame, type FieldProps, SelectField, Stack, useField } from './ui';
 
 interface TemplateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Runs after the user picks or creates a template, to fill in dependent fields. */
@@ -22,7 +22,7 @@ export function TemplateField<Values extends FieldValues>({
 }: TemplateFieldProps<Values>): ReactNode {
   const localization = useLocalization();
   const { context } = useNotebook();
-  const { setValue } = useField<string, Values>(props);
+  const { error, setValue, markTouched } = useField<string, Values>(props);
   const [isCreating, setIsCreating] = useState(false);
   const query = useQuery(listPackageTemplates);
   if (query.status === 'error') return <ErrorBanner query={query} />;
@@ -34,6 +34,7 @@ export function TemplateField<Values extends FieldValues>({
   function handleCreated(templateId: string): void {
     setIsCreating(false);
     setValue(templateId);
+    markTouched();
     // `query` reloads only after this callback, so it lacks the new template.
     reportSelection(listPackageTemplates(context), templateId);
   }
@@ -43,17 +44,21 @@ export function TemplateField<Values extends FieldValues>({
     label: template.name,
     detail: formatTemplateTerms(localization, template),
   }));
+  const addAction = { label: localization.t('packages.templates.add'), onPress: () => setIsCreating(true) };
   return (
     <Stack gap="none">
-      <SelectField {...props} options={options} onSelect={(id) => reportSelection(query.data, id)} />
-      <Stack align="flex-start">
-        <Button
-          variant="text"
-          icon="add"
-          label={localization.t('packages.templates.add')}
-          onPress={() => setIsCreating(true)}
-        />
-      </Stack>
+      {options.length === 0 ? (
+        <FieldFrame label={props.label} error={error}>
+          <Button icon="add" {...addAction} />
+        </FieldFrame>
+      ) : (
+        <>
+          <SelectField {...props} options={options} onSelect={(id) => reportSelection(query.data, id)} />
+          <Stack align="flex-start">
+            <Button variant="text" icon="add" {...addAction} />
+          </Stack>
+        </>
+      )}
       {isCreating && (
         <TemplateSheet template={null} onSaved={handleCreated} onClose={() => setIsCreating(false)} />
       )}

@@ -74,6 +74,11 @@ export const DASHED_OUTLINE = { borderWidth: 1.5, borderStyle: 'dashed' } as con
 export const MIN_TOUCH_SIZE = 44;
 export const TAB_BAR_HEIGHT = 68;
 export const ANIMATION_DURATION_MS = 200;
+export const MAX_FONT_SCALE = 2;
+/** For headings, and for bars that stay on the screen while its content scrolls. */
+export const MAX_DISPLAY_FONT_SCALE = 1.4;
+/** From this text size, side-by-side layouts give way to stacked ones. */
+export const LARGE_FONT_SCALE = 1.3;
 
 export const TYPOGRAPHY = {
   amount: { fontSize: 34, lineHeight: 42, weight: 800 },

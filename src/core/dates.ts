@@ -20,6 +20,7 @@ export interface DateRange {
   endDate: LocalDate;
 }
 
+export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 export const DAYS_PER_WEEK = 7;
 

@@ -21,6 +21,7 @@ const ALL_DAY_REMINDER_TIME = '09:00';
 
 /** The record that a notification opens. */
 export const reminderTargetSchema = z.object({ kind: z.enum(['session', 'plan']), id: z.string() });
+export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
 interface ReminderSession {
   startsAt: LocalDateTime;

@@ -1,7 +1,6 @@
 import { getDecimalCount } from './currencies';
+import { MINUTES_PER_HOUR } from './dates';
 import { MILLIUNITS_PER_UNIT, type Money, toMoney } from './money';
-
-export const MINUTES_PER_HOUR = 60;
 
 interface PayTerms {
   payRate: Money | null;

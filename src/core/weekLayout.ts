@@ -13,7 +13,7 @@ import {
 
 const SLOT_MINUTES = 30;
 /** A shorter session is drawn this long, so that it can be read and tapped. */
-const MIN_BLOCK_MINUTES = 20;
+const MIN_BLOCK_MINUTES = 30;
 /** The span of the day that fits on a small phone. */
 const VISIBLE_MINUTES = 360;
 const DEFAULT_FIRST_MINUTE = 9 * 60;

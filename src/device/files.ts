@@ -29,9 +29,8 @@ export interface FileService {
   write(uri: string, content: string, options?: WriteOptions): Promise<void>;
   readBase64(uri: string): Promise<string>;
   openReader(uri: string): FileReader;
-  /** Rejects if `targetUri` exists; likewise `copy`. */
+  /** Rejects if `targetUri` exists. */
   move(sourceUri: string, targetUri: string): Promise<void>;
-  copy(sourceUri: string, targetUri: string): Promise<void>;
   /** Returns a URI that an Image component can load. */
   getImageUri(uri: string): string;
 }
@@ -69,7 +68,6 @@ export function createFileService(): FileService {
       return { readBytes: (maxLength) => handle.readBytes(maxLength), close: () => handle.close() };
     },
     move: (sourceUri, targetUri) => new File(sourceUri).move(new File(targetUri)),
-    copy: (sourceUri, targetUri) => new File(sourceUri).copy(new File(targetUri)),
     getImageUri: (uri) => uri,
   };
 }

@@ -1,5 +1,5 @@
 import type { LineGroup } from '../core/lineGroups';
-import { negateAmount } from '../core/money';
+import { negateAmount, sumAmounts } from '../core/money';
 import type { PaymentRequest } from '../core/paymentQr';
 import type { InvoiceDocument } from '../db/documents/invoiceDocument';
 import type { Localization } from '../i18n';
@@ -51,10 +51,12 @@ export function listDiscountRows(
 export function listInvoiceTotals(localization: Localization, invoice: PrintableInvoice): TotalRow[] {
   const { t } = localization;
   const { status, totalAmount, paidAmount, dueAmount, earlierUnpaidAmount } = invoice;
+  // A payment issues a draft, so whatever a draft has received is the student's credit.
+  const paidLabel = status === 'draft' ? t('documents.totals.credit') : t('documents.totals.paid');
   return [
     ...listDiscountRows(localization, invoice),
     buildTotalRow(localization, t('documents.totals.total'), totalAmount, 'strong'),
-    paidAmount > 0 && buildTotalRow(localization, t('documents.totals.paid'), negateAmount(paidAmount)),
+    paidAmount > 0 && buildTotalRow(localization, paidLabel, negateAmount(paidAmount)),
     status !== 'void' && buildTotalRow(localization, t('documents.totals.due'), dueAmount, 'highlight'),
     earlierUnpaidAmount > 0 &&
       buildTotalRow(localization, t('documents.totals.earlierUnpaid'), earlierUnpaidAmount),
@@ -92,4 +94,20 @@ export function buildInvoiceContent(localization: Localization, invoice: Printab
     paymentRequest: isVoid ? null : buildPaymentRequest(invoice),
     notes: formatInvoiceNotes(localization, invoice),
   };
+}
+
+/** For invoices that are sent in one file. With several, each also shows what they ask for together. */
+export function buildInvoiceContents(
+  localization: Localization,
+  invoices: PrintableInvoice[],
+): DocumentContent[] {
+  const contents = invoices.map((invoice) => buildInvoiceContent(localization, invoice));
+  if (invoices.length < 2) return contents;
+  const combinedRow = buildTotalRow(
+    localization,
+    localization.t('documents.totals.combinedDue', { total: invoices.length }),
+    sumAmounts(invoices.map(({ dueAmount }) => dueAmount)),
+    'strong',
+  );
+  return contents.map((content) => ({ ...content, totals: [...(content.totals ?? []), combinedRow] }));
 }

@@ -32,14 +32,15 @@ export function formatInvoiceName({ t }: Localization, invoiceNumber: string | n
   return `${t('documents.invoice.title')} ${invoiceNumber ?? ''}`.trim();
 }
 
-/** Names each month once: "Dec 14, 16 · Jan 4". */
+/** Stands for the list of days in a formatted date. No month has this number. */
+const PLACEHOLDER_DAY = '28';
+
+/** Names each month once, in the region's order: "Dec 14, 16 · Jan 4" or "14, 16 Dec · 4 Jan". */
 function formatLessonDates({ t, formatter }: Localization, dates: LocalDate[]): string {
-  const months = [...groupBy(dates, getMonthPart)].map(([month, monthDates]) =>
-    t('documents.line.daysOfMonth', {
-      month: formatter.formatDate(month, 'shortMonth'),
-      days: monthDates.map((date) => Number(date.slice(-2))).join(t('common.listSeparator')),
-    }),
-  );
+  const months = [...groupBy(dates, getMonthPart)].map(([month, monthDates]) => {
+    const days = monthDates.map((date) => Number(date.slice(-2))).join(t('common.listSeparator'));
+    return formatter.formatDate(`${month}-${PLACEHOLDER_DAY}`, 'dayMonth').replace(PLACEHOLDER_DAY, days);
+  });
   return joinDetails(...months);
 }
 

@@ -56,7 +56,7 @@ function buildSummaryContent(localization: Localization, summary: LessonSummary)
   };
 }
 
-export function renderSummaryText(
+export function formatSummaryText(
   localization: Localization,
   summary: LessonSummary,
   senderName: string,

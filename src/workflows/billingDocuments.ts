@@ -12,7 +12,7 @@ import { getInvoice } from '../db/invoices/getInvoice';
 import { assignInvoiceNumber } from '../db/invoices/issueInvoice';
 import { getProfile } from '../db/profile/profile';
 import type { PrintOutcome } from '../device/printer';
-import { buildInvoiceContent } from '../documents/invoice';
+import { buildInvoiceContents } from '../documents/invoice';
 import { formatInvoiceText, formatReminderText, type Sender } from '../documents/invoiceText';
 import { type DocumentContent, renderDocument } from '../documents/layout';
 import { buildInvoiceReceiptContent, buildPaymentReceiptContent } from '../documents/receipt';
@@ -56,7 +56,7 @@ function buildInvoicesPdfSource(context: WorkflowContext, invoiceIds: string[]):
   const invoices = listInvoiceDocuments(context, invoiceIds);
   return buildPdfSource(
     context,
-    invoices.map((invoice) => buildInvoiceContent(context, invoice)),
+    buildInvoiceContents(context, invoices),
     invoices.flatMap(({ number, billedStudentName }) => [number, billedStudentName]),
   );
 }

@@ -2,12 +2,12 @@ import { getDatePart } from '../core/dates';
 import type { LessonSummary } from '../core/lessonSummary';
 import { getProfile } from '../db/profile/profile';
 import { getSenderName } from '../documents/layout';
-import { renderSummaryDocument, renderSummaryText } from '../documents/summary';
+import { formatSummaryText, renderSummaryDocument } from '../documents/summary';
 import type { WorkflowContext } from './context';
 import { loadBranding, sharePdf, shareText } from './documents';
 
 export function shareSummaryText(context: WorkflowContext, summary: LessonSummary): Promise<void> {
-  return shareText(context, renderSummaryText(context, summary, getSenderName(getProfile(context))));
+  return shareText(context, formatSummaryText(context, summary, getSenderName(getProfile(context))));
 }
 
 export async function shareSummaryPdf(context: WorkflowContext, summary: LessonSummary): Promise<void> {

@@ -4,7 +4,7 @@ import { createPasscodeRecord } from '../../src/core/lock';
 import { savePlan } from '../../src/db/plans/savePlan';
 import { listStudents } from '../../src/db/students/listStudents';
 import { enableLock } from '../../src/workflows/lockStorage';
-import { fillField, openTab, renderApp, spendTimeInBackground, tap } from '../support/app';
+import { fillField, openTab, renderApp, simulateBackgroundPeriod, tap } from '../support/app';
 import { createWorkflowContext } from '../support/context';
 
 async function enterDigits(digits) {
@@ -25,7 +25,7 @@ async function lockWithHalfFilledForm() {
   await tap('Add a student');
   await fillField('Name', 'Lucía');
   await tap('Back');
-  await spendTimeInBackground(context, 120_000);
+  await simulateBackgroundPeriod(context, 120_000);
   return context;
 }
 
@@ -39,7 +39,7 @@ test('check 10: after two minutes in the background, five wrong codes block inpu
   await enterDigits('1234');
   await tap('Continue');
   await enterDigits('1234');
-  await spendTimeInBackground(context, 120_000);
+  await simulateBackgroundPeriod(context, 120_000);
 
   await enterDigits('0000'.repeat(5));
 
@@ -123,7 +123,7 @@ test('a tapped reminder opens its record only after unlocking', async () => {
   const context = await renderLockedApp();
   const id = savePlan(context, { title: 'Revise fractions' });
   await enterDigits('1234');
-  await spendTimeInBackground(context, 120_000);
+  await simulateBackgroundPeriod(context, 120_000);
 
   await act(() =>
     context.phone.notificationTapListeners.forEach((listener) => listener({ kind: 'plan', id })),

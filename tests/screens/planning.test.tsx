@@ -4,7 +4,7 @@ import { toLocalDateTime } from '../../src/core/dates';
 import { listPlans } from '../../src/db/plans/listPlans';
 import { savePlan } from '../../src/db/plans/savePlan';
 import { getRoster } from '../../src/db/sessions/roster';
-import { fillField, openTab, pickDateTime, renderApp, spendTimeInBackground, tap } from '../support/app';
+import { fillField, openTab, pickDateTime, renderApp, simulateBackgroundPeriod, tap } from '../support/app';
 import { createWorkflowContext } from '../support/context';
 import {
   createClass,
@@ -66,7 +66,7 @@ describe('Dashboard', () => {
     const { context } = await createGroupClass();
     await renderApp(context);
 
-    await spendTimeInBackground(context, DAY_MS);
+    await simulateBackgroundPeriod(context, DAY_MS);
 
     expect(await screen.findByText('Maths is not marked')).toBeOnTheScreen();
   });
@@ -154,7 +154,7 @@ describe('reminders', () => {
     await renderApp(context);
     context.phone.notificationPermission = 'granted';
 
-    await spendTimeInBackground(context, 10_000);
+    await simulateBackgroundPeriod(context, 10_000);
 
     await waitFor(() => expect(listReminderTimes(context)).toEqual(['2027-01-11T16:30']));
   });

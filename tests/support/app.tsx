@@ -39,7 +39,7 @@ export function pickDateTime({ phone }, label, dateTime) {
   return tap(label);
 }
 
-export function spendTimeInBackground({ phone }, durationMs) {
+export function simulateBackgroundPeriod({ phone }, durationMs) {
   return act(async () => {
     setAppStatus(phone, 'background');
     await new Promise((resolve) => setImmediate(resolve));

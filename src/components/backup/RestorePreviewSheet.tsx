@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { LARGE_FONT_SCALE } from '../../constants/theme';
 import type { RecordCounts } from '../../db/backups/countRecords';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatTimestamp } from '../../i18n/backupPhrases';
@@ -21,6 +22,7 @@ const COUNT_KEYS: (keyof RecordCounts)[] = [
 function ContentsCard({ staged: { businessName, createdAt, counts } }: { staged: StagedRestore }): ReactNode {
   const localization = useLocalization();
   const { t, formatter } = localization;
+  const countStyle = { flexGrow: 1, flexBasis: useFontScale() < LARGE_FONT_SCALE ? '28%' : '45%' } as const;
   return (
     <Card>
       <Inline gap="md">
@@ -35,11 +37,11 @@ function ContentsCard({ staged: { businessName, createdAt, counts } }: { staged:
       <Divider />
       <Inline gap="md" align="flex-start" wrap>
         {COUNT_KEYS.map((key) => (
-          <Stack key={key} accessible gap="none" style={styles.count}>
-            <Text variant="heading">{formatter.formatNumber(counts[key])}</Text>
+          <Stack key={key} accessible gap="none" style={countStyle}>
             <Text variant="caption" tone="textSecondary">
               {t(`backups.counts.${key}`)}
             </Text>
+            <Text variant="heading">{formatter.formatNumber(counts[key])}</Text>
           </Stack>
         ))}
       </Inline>
@@ -76,7 +78,3 @@ export function RestorePreviewSheet({ staged, onClose }: RestorePreviewSheetProp
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  count: { flexGrow: 1, flexBasis: '28%' },
-});

@@ -1,6 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { DASHED_OUTLINE, SPACING } from '../../constants/theme';
+import { useRuntime } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,6 +16,7 @@ export interface AddAction {
 
 export function AddButton({ label, onPress, bottom }: AddAction & { bottom: number }): ReactNode {
   const styles = useStyles();
+  useFocusEffect(useRuntime().overlayStore.getState().registerAddButton);
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, { bottom }]}>
       <Icon name="add" size={28} />

@@ -30,9 +30,9 @@ export function Button({
   const { colors } = useTheme();
   const contentTone = variant === 'filled' ? 'onPrimary' : tone;
   const variantStyles = {
-    filled: [styles.boxed, { backgroundColor: colors[tone] }],
+    filled: [styles.boxed, { borderColor: colors[tone], backgroundColor: colors[tone] }],
     outline: [styles.boxed, DASHED_OUTLINE, { borderColor: colors[tone] }],
-    text: null,
+    text: styles.unboxed,
   };
   return (
     <Touchable
@@ -47,7 +47,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} tone={contentTone} />
       )}
-      <Text variant={variant === 'text' ? 'bodyStrong' : 'rowTitle'} tone={contentTone} align="center">
+      <Text
+        variant={variant === 'text' ? 'bodyStrong' : 'rowTitle'}
+        tone={contentTone}
+        align={variant === 'text' ? undefined : 'center'}
+      >
         {label}
       </Text>
     </Touchable>
@@ -65,10 +69,12 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+  unboxed: { paddingVertical: SPACING.sm },
   boxed: {
     minHeight: 48,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
+    borderWidth: DASHED_OUTLINE.borderWidth,
     borderRadius: RADIUS.control,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { TextInput } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { createStyleHook, useTheme } from '../../hooks/useTheme';
 import { FONT_FAMILIES } from './fonts';
 
@@ -13,7 +13,7 @@ export function Input({ style, multiline, ...props }: InputProps): ReactNode {
   return (
     <TextInput
       multiline={multiline}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.primary}
       keyboardAppearance={colorScheme}
@@ -25,14 +25,18 @@ export function Input({ style, multiline, ...props }: InputProps): ReactNode {
 
 /**
  * A controlled TextInput interrupts Japanese and Korean composition on iOS. This one never writes
- * typed text back, and remounts only when `value` is changed from outside.
+ * typed text back, and remounts only when `value` is changed from outside, keeping the focus.
  */
 export function UncontrolledInput({
   value,
   onChangeText,
+  onFocus,
+  onBlur,
+  autoFocus,
   ...props
 }: InputProps & { value: string; onChangeText: (text: string) => void }): ReactNode {
-  const [mounted, setMounted] = useState({ key: 0, initialText: value });
+  const [mounted, setMounted] = useState({ key: 0, initialText: value, autoFocus });
+  const [isFocused, setIsFocused] = useState(false);
   const [previousValue, setPreviousValue] = useState(value);
   // In a sheet, `value` follows the typed text a render late, so several keystrokes can be pending.
   const [pendingTexts, setPendingTexts] = useState<string[]>([]);
@@ -40,7 +44,7 @@ export function UncontrolledInput({
     const pendingIndex = pendingTexts.indexOf(value);
     setPreviousValue(value);
     setPendingTexts(pendingIndex < 0 ? [] : pendingTexts.slice(pendingIndex + 1));
-    if (pendingIndex < 0) setMounted({ key: mounted.key + 1, initialText: value });
+    if (pendingIndex < 0) setMounted({ key: mounted.key + 1, initialText: value, autoFocus: isFocused });
   }
 
   function handleChangeText(text: string): void {
@@ -49,7 +53,21 @@ export function UncontrolledInput({
   }
 
   return (
-    <Input key={mounted.key} defaultValue={mounted.initialText} onChangeText={handleChangeText} {...props} />
+    <Input
+      key={mounted.key}
+      defaultValue={mounted.initialText}
+      autoFocus={mounted.autoFocus}
+      onChangeText={handleChangeText}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setIsFocused(false);
+        onBlur?.(event);
+      }}
+      {...props}
+    />
   );
 }
 

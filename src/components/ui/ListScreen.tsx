@@ -26,6 +26,8 @@ interface ListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
   onEndReached?: () => void;
 }
 
+const DRAW_DISTANCE = 250;
+
 /** A screen with a virtualized list, drawn as cards of rows. */
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
   const {
@@ -75,6 +77,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
         keyExtractor={getKey}
         renderItem={renderCell}
         onEndReached={onEndReached}
+        drawDistance={DRAW_DISTANCE}
         ListHeaderComponent={
           header ? (
             <Stack gap="lg" style={styles.header}>
@@ -88,6 +91,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
         keyboardDismissMode="on-drag"
         contentContainerStyle={{
           paddingHorizontal: SPACING.gutter,
+          paddingTop: header || toolbar ? 0 : SPACING.sm,
           paddingBottom: footer ? SPACING.sm : scrollPadding,
         }}
       />

@@ -7,7 +7,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { Button } from './Button';
 import { Divider, RowGroup } from './Card';
 import { EmptySection } from './EmptyState';
-import { Icon } from './Icon';
+import { OptionRow } from './OptionRow';
 import { Row } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
@@ -48,23 +48,14 @@ export function OptionSheet<Value>({
   const footer = isMultiple && <Button variant="filled" label={t('common.done')} onPress={onClose} />;
 
   function renderOption({ value, label, detail, leading }: Option<Value>): ReactElement {
-    const isSelected = selectedValues.includes(value);
-    const icon = (
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        tone={isSelected ? 'primary' : 'textSecondary'}
-      />
-    );
     return (
-      <Row
+      <OptionRow
         key={String(value)}
         role={isMultiple ? 'checkbox' : 'radio'}
-        aria-checked={isSelected}
+        isSelected={selectedValues.includes(value)}
         title={label}
         subtitle={detail}
         leading={leading}
-        trailing={icon}
         onPress={() => onSelect(value)}
       />
     );

@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  type LayoutRectangle,
+  ScrollView,
+  type ScrollViewInstance,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyleHook } from '../../hooks/useTheme';
@@ -11,19 +19,19 @@ export interface PillOption<Value> {
   label: string;
 }
 
-interface PillProps {
+interface PillProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
-  role: 'tab' | 'radio' | 'checkbox';
+  role: 'tab' | 'radio';
   isSelected: boolean;
   onPress: () => void;
 }
 
-/** A tab sits on the screen's background. A radio or checkbox is outlined, so that it also works on a card. */
-export function Pill({ label, role, isSelected, onPress }: PillProps): ReactNode {
+/** A tab sits on the screen's background. A radio is outlined, so that it also works on a card. */
+function Pill({ label, role, isSelected, ...touchableProps }: PillProps): ReactNode {
   const styles = useStyles();
   const stateProps = role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected };
   return (
-    <Touchable role={role} aria-label={label} onPress={onPress} style={styles.target} {...stateProps}>
+    <Touchable role={role} aria-label={label} style={styles.target} {...stateProps} {...touchableProps}>
       <View style={[styles.pill, role !== 'tab' && styles.outlined, isSelected && styles.selected]}>
         <Text variant="bodyStrong" tone={isSelected ? 'onPrimary' : 'textSecondary'} style={styles.label}>
           {label}
@@ -33,17 +41,56 @@ export function Pill({ label, role, isSelected, onPress }: PillProps): ReactNode
   );
 }
 
-interface PillTabsProps<Value> {
+interface PillsProps<Value> {
   options: PillOption<Value>[];
-  value: Value;
+  value: Value | null | undefined;
   onChange: (value: Value) => void;
 }
 
-/** Filters or tabs in one scrolling line that extends to the screen's edges. */
-export function PillTabs<Value>({ options, value, onChange }: PillTabsProps<Value>): ReactNode {
+/** A few mutually exclusive options that wrap onto further lines. */
+export function PillGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: PillsProps<Value> & { label: string }): ReactNode {
   const styles = useStyles();
   return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Pill
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Filters or tabs in one scrolling line that extends to the screen's edges. */
+export function PillTabs<Value>({ options, value, onChange }: PillsProps<Value>): ReactNode {
+  const styles = useStyles();
+  const screenWidth = useWindowDimensions().width;
+  const isMotionReduced = useReducedMotion();
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const layouts = useRef(new Map<Value, LayoutRectangle>());
+
+  /** Centres the tab, which also reveals its neighbours. */
+  function selectTab(selectedValue: Value): void {
+    const { x = 0, width = 0 } = layouts.current.get(selectedValue) ?? {};
+    scrollView.current?.scrollTo({
+      x: Math.max(0, x + (width - screenWidth) / 2),
+      animated: !isMotionReduced,
+    });
+    onChange(selectedValue);
+  }
+
+  return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="tablist"
       keyboardShouldPersistTaps="handled"
@@ -57,7 +104,8 @@ export function PillTabs<Value>({ options, value, onChange }: PillTabsProps<Valu
           role="tab"
           label={option.label}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) => layouts.current.set(option.value, nativeEvent.layout)}
+          onPress={() => selectTab(option.value)}
         />
       ))}
     </ScrollView>
@@ -65,7 +113,7 @@ export function PillTabs<Value>({ options, value, onChange }: PillTabsProps<Valu
 }
 
 const useStyles = createStyleHook((colors) => ({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: 3 },
   pill: {
     alignItems: 'center',
     paddingHorizontal: 14,
@@ -78,6 +126,7 @@ const useStyles = createStyleHook((colors) => ({
   outlined: { borderColor: colors.border },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { fontSize: 14, lineHeight: 20 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   tabs: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
   tabsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
 }));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
-import { SPACING, type Tone } from '../../constants/theme';
+import { LARGE_FONT_SCALE, SPACING, type Tone } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useFontScale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,6 +18,8 @@ export interface RowProps extends Pick<PressableProps, 'role' | 'aria-checked' |
   onPress?: () => unknown;
 }
 
+const MAX_LINE_COUNT = 3;
+
 export function Row({
   title,
   titleTone,
@@ -26,24 +29,28 @@ export function Row({
   onPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
-  const chevron = onPress && <Icon name="chevron-forward" size={18} tone="textSecondary" />;
-  const trailingContent = trailing === undefined ? chevron : trailing;
+  const fontScale = useFontScale();
+  const isLargeText = fontScale >= LARGE_FONT_SCALE;
+  const lineCount = Math.round(MAX_LINE_COUNT * fontScale);
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
-          <Text variant="rowTitle" tone={titleTone} numberOfLines={3}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
+          <Text variant="rowTitle" tone={titleTone} numberOfLines={lineCount}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="textSecondary" numberOfLines={3}>
+            <Text variant="caption" tone="textSecondary" numberOfLines={lineCount}>
               {subtitle}
             </Text>
           ) : null}
         </View>
-        {trailingContent ? <View style={styles.trailing}>{trailingContent}</View> : null}
+        {trailing ? (
+          <View style={[styles.trailing, isLargeText && styles.largeTrailing]}>{trailing}</View>
+        ) : null}
       </View>
+      {onPress && trailing === undefined && <Icon name="chevron-forward" size={18} tone="textSecondary" />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -71,6 +78,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  largeText: { flexBasis: 164 },
   trailing: { alignItems: 'flex-end', gap: SPACING.xs, maxWidth: '100%' },
+  largeTrailing: { alignItems: 'flex-start' },
 });

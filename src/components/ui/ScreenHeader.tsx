@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MAX_DISPLAY_FONT_SCALE, SPACING } from '../../constants/theme';
 import { useLocalization } from '../../hooks/useLocalization';
 import { Icon } from './Icon';
 import { Inline, Stack } from './Stack';
@@ -22,7 +22,12 @@ export function TabHeader({ title, subtitle, actions }: ScreenHeaderProps): Reac
     <Inline style={styles.tabHeader}>
       <Stack gap="none" fill>
         {subtitle ? (
-          <Text variant="caption" tone="textSecondary" style={styles.tabSubtitle}>
+          <Text
+            variant="caption"
+            tone="textSecondary"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+            style={styles.tabSubtitle}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -50,7 +55,12 @@ export function StackHeader({ title, subtitle, actions }: ScreenHeaderProps): Re
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="caption" tone="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            tone="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,8 +1,8 @@
 import { Portal } from '@gorhom/portal';
 import { type ReactNode, useEffect, useEffectEvent, useId } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { FadeOut, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -11,6 +11,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -85,9 +86,7 @@ function SheetContent({ title, onClose, toolbar, footer, isList, children }: She
           {isList ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
           )}
           {footer ? (
             <Stack gap="sm" style={styles.footer}>
@@ -110,7 +109,13 @@ export function Sheet(props: SheetProps): ReactNode {
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <SheetContent key={key} {...props} />
+      <Animated.View
+        key={key}
+        exiting={FadeOut.duration(ANIMATION_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <SheetContent {...props} />
+      </Animated.View>
     </Portal>
   );
 }
@@ -133,6 +138,5 @@ const useStyles = createStyleHook((colors) => ({
     paddingBottom: SPACING.sm,
   },
   toolbar: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
   footer: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg },
 }));

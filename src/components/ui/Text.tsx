@@ -1,19 +1,29 @@
-import { Children, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
-import { type TextVariant, type Tone, TYPOGRAPHY } from '../../constants/theme';
+import {
+  MAX_DISPLAY_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  type Tone,
+  TYPOGRAPHY,
+} from '../../constants/theme';
+import { mapValues } from '../../core/collections';
+import { containsCjk } from '../../core/names';
 import { useLocalization } from '../../hooks/useLocalization';
-import { useTheme } from '../../hooks/useTheme';
-import { getFontStyle } from './fonts';
+import { createStyleHook } from '../../hooks/useTheme';
+import { FONT_FAMILIES, getCjkFontStyle } from './fonts';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'center' | 'right';
 }
-
-const MAX_FONT_SCALE = 2;
-const MAX_DISPLAY_FONT_SCALE = 1.4;
 
 export function Text({
   variant = 'body',
@@ -23,18 +33,18 @@ export function Text({
   children,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   const { language } = useLocalization().formatter;
-  const { fontSize, lineHeight, weight } = TYPOGRAPHY[variant];
-  const text = Children.toArray(children)
-    .filter((child) => typeof child === 'string')
-    .join('');
+  const { weight } = TYPOGRAPHY[variant];
+  const isCjk = [children].flat().some((child) => typeof child === 'string' && containsCjk(child));
   return (
     <NativeText
       maxFontSizeMultiplier={weight === 800 ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       style={[
-        { fontSize, lineHeight, color: colors[tone], textAlign: align, flexShrink: 1 },
-        getFontStyle(weight, text, language),
+        variantStyles[variant],
+        toneStyles[tone],
+        isCjk ? getCjkFontStyle(weight, language) : fontStyles[weight],
+        align && alignmentStyles[align],
         style,
       ]}
       {...props}
@@ -43,3 +53,10 @@ export function Text({
     </NativeText>
   );
 }
+
+const variantStyles = StyleSheet.create(
+  mapValues(TYPOGRAPHY, ({ fontSize, lineHeight }): TextStyle => ({ fontSize, lineHeight, flexShrink: 1 })),
+);
+const fontStyles = StyleSheet.create(mapValues(FONT_FAMILIES, (fontFamily) => ({ fontFamily })));
+const alignmentStyles = StyleSheet.create({ center: { textAlign: 'center' }, right: { textAlign: 'right' } });
+const useToneStyles = createStyleHook((colors) => mapValues(colors, (color) => ({ color })));

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getTint, RADIUS, SPACING, type Tone } from '../../constants/theme';
+import { getTint, MAX_DISPLAY_FONT_SCALE, RADIUS, type Tone } from '../../constants/theme';
 import type { LocalDate } from '../../core/dates';
 import { getInitials } from '../../core/names';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -56,12 +57,14 @@ export function Avatar({ name, isLarge }: { name: string; isLarge?: boolean }): 
 export function DateTile({ date, tone = 'primary' }: { date: LocalDate; tone?: Tone }): ReactNode {
   const { colors } = useTheme();
   const { formatter } = useLocalization();
+  const size = TILE_SIZE * Math.min(useFontScale(), MAX_DISPLAY_FONT_SCALE);
+  const textProps = { tone, numberOfLines: 1, maxFontSizeMultiplier: MAX_DISPLAY_FONT_SCALE };
   return (
-    <View style={[styles.tile, styles.dateTile, { backgroundColor: getTint(colors[tone]) }]}>
-      <Text variant="rowTitle" tone={tone} style={styles.day}>
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: getTint(colors[tone]) }]}>
+      <Text {...textProps} variant="rowTitle" style={styles.day}>
         {Number(date.slice(8, 10))}
       </Text>
-      <Text variant="chip" tone={tone} style={styles.month}>
+      <Text {...textProps} variant="chip" adjustsFontSizeToFit style={styles.month}>
         {formatter.formatDate(date, 'shortMonth')}
       </Text>
     </View>
@@ -78,7 +81,6 @@ const styles = StyleSheet.create({
   },
   avatar: { borderRadius: RADIUS.pill },
   largeAvatar: { width: 64, height: 64 },
-  dateTile: { padding: SPACING.xs },
   day: { lineHeight: 20 },
   month: { fontSize: 11, lineHeight: 14, textTransform: 'uppercase' },
 });

@@ -1,12 +1,20 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../constants/theme';
+import {
+  ANIMATION_DURATION_MS,
+  MAX_DISPLAY_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  TAB_BAR_HEIGHT,
+} from '../../constants/theme';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createStyleHook } from '../../hooks/useTheme';
+import { ADD_BUTTON_SIZE } from './AddButton';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,6 +29,7 @@ export function ToastHost(): ReactNode {
   const { toast, hideToast } = useStore(toastStore);
   const isLocked = useStore(lockStore, (state) => state.isLocked);
   const isSheetOpen = useStore(overlayStore, ({ sheetIds }) => sheetIds.length > 0);
+  const hasAddButton = useStore(overlayStore, ({ addButtonCount }) => addButtonCount > 0);
 
   useEffect(() => {
     if (toast === null || isLocked) return;
@@ -34,7 +43,9 @@ export function ToastHost(): ReactNode {
 
   if (toast === null) return null;
   const { message, isError, action } = toast;
-  const position = isSheetOpen ? { top: top + SPACING.sm } : { bottom: bottom + TAB_BAR_HEIGHT + SPACING.lg };
+  const bottomOffset =
+    bottom + TAB_BAR_HEIGHT + SPACING.lg + (hasAddButton ? ADD_BUTTON_SIZE + SPACING.sm : 0);
+  const position = isSheetOpen ? { top: top + SPACING.sm } : { bottom: bottomOffset };
 
   function runAction(): void {
     hideToast();
@@ -43,21 +54,29 @@ export function ToastHost(): ReactNode {
 
   return (
     <KeyboardStickyView enabled={!isSheetOpen} style={[styles.container, position]}>
-      <View style={[styles.toast, isError && styles.errorToast]}>
+      <Animated.View
+        entering={FadeIn.duration(ANIMATION_DURATION_MS)}
+        style={[styles.toast, isError && styles.errorToast]}
+      >
         <View role="alert" accessible style={styles.content}>
           <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone="onPrimary" />
-          <Text variant="bodyStrong" tone="onPrimary">
+          <Text variant="bodyStrong" tone="onPrimary" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
             {message}
           </Text>
         </View>
         {action && (
           <Touchable onPress={runAction} style={styles.action}>
-            <Text variant="bodyStrong" tone="onPrimary" style={styles.actionLabel}>
+            <Text
+              variant="bodyStrong"
+              tone="onPrimary"
+              maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+              style={styles.actionLabel}
+            >
               {action.label}
             </Text>
           </Touchable>
         )}
-      </View>
+      </Animated.View>
     </KeyboardStickyView>
   );
 }

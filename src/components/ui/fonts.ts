@@ -5,7 +5,6 @@ import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { Platform, type TextStyle } from 'react-native';
 
 import type { Language } from '../../core/locale';
-import { containsCjk } from '../../core/names';
 
 export const FONT_ASSETS = { Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBold, ...Ionicons.font };
 
@@ -13,12 +12,7 @@ export const FONT_ASSETS = { Nunito_500Medium, Nunito_700Bold, Nunito_800ExtraBo
 export const FONT_FAMILIES = { 500: 'Nunito_500Medium', 700: 'Nunito_700Bold', 800: 'Nunito_800ExtraBold' };
 
 /** Text with Japanese or Korean characters uses the system font: glyph fallback from Nunito would lose the weight. */
-export function getFontStyle(
-  weight: keyof typeof FONT_FAMILIES,
-  text: string,
-  language: Language,
-): TextStyle {
-  if (!containsCjk(text)) return { fontFamily: FONT_FAMILIES[weight] };
+export function getCjkFontStyle(weight: keyof typeof FONT_FAMILIES, language: Language): TextStyle {
   const fontWeight = weight === 500 ? '400' : '700';
   // Without it, iOS draws Chinese glyph variants on a phone that is not set to Japanese.
   return Platform.OS === 'ios' && language === 'ja'

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ErrorScreen, ScreenFrame } from '../../components/ui';
-import { SPACING } from '../../constants/theme';
+import { LARGE_FONT_SCALE, SPACING } from '../../constants/theme';
 import { addDays, joinDateTime } from '../../core/dates';
 import { DEFAULT_START_TIME } from '../../core/recurrence';
 import { getWeekIndex, getWeekStartDate } from '../../core/weekLayout';
@@ -15,18 +15,17 @@ import { Agenda } from './components/Agenda';
 import { HeaderActions } from './components/HeaderActions';
 import { WeekGrid } from './components/WeekGrid';
 import { WeekToolbar } from './components/WeekToolbar';
+import { MIN_GRID_WIDTH } from './gridMetrics';
 import { formatMonthTitle, formatWeekSummary } from './weekHeading';
-
-/** From this text size the screen opens as an agenda, because the grid's text cannot grow. */
-const AGENDA_FONT_SCALE = 1.3;
 
 export function CalendarScreen(): ReactNode {
   const navigation = useNavigation();
   const localization = useLocalization();
   const { t, formatter } = localization;
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
-  const [isAgenda, setIsAgenda] = useState(fontScale >= AGENDA_FONT_SCALE);
+  const { fontScale, width } = useWindowDimensions();
+  // The grid's text cannot grow, and its seven columns cannot wrap.
+  const [isAgenda, setIsAgenda] = useState(fontScale >= LARGE_FONT_SCALE || width < MIN_GRID_WIDTH);
   // Null follows today into the next week.
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [teacherId, setTeacherId] = useState<string | null>(null);

@@ -45,11 +45,7 @@ export function FirstRunScreen(): ReactNode {
   );
   return (
     <Screen isHeaderHidden footer={footer}>
-      <Introduction
-        icon="school-outline"
-        title={t('firstRun.businessTitle')}
-        hint={t('firstRun.businessHint')}
-      />
+      <Introduction title={t('firstRun.businessTitle')} hint={t('firstRun.businessHint')} />
       <Card>
         <TextField
           control={form.control}

@@ -40,9 +40,9 @@ export function getActionLayout({ invoice, isStudentDeleted }: InvoiceDetail, ha
     return { buttons: ['editDraft'], header: [], menu: [removal] };
   if (status === 'draft') {
     return {
-      buttons: ['sharePdf', 'markSent'],
+      buttons: ['sharePdf', 'markSent', 'recordPayment'],
       header: [...qr, 'editDraft'],
-      menu: ['shareText', 'print', 'recordPayment', removal],
+      menu: ['shareText', 'print', removal],
     };
   }
   if (status === 'paid')

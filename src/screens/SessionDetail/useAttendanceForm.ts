@@ -8,8 +8,9 @@ import { attendanceSchema, saveAttendance } from '../../db/attendance/saveAttend
 import type { SessionDetail } from '../../db/sessions/getSessionDetail';
 import { type CommandForm, useCommandForm } from '../../hooks/useCommandForm';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useReplacementOffer } from '../../hooks/useReplacementOffer';
+import { useToast } from '../../hooks/useToast';
 import { formatSaveOutcome } from '../../i18n/markEffectPhrases';
-import { useReplacementToast } from './useReplacementToast';
 
 export type AttendanceValues = z.input<typeof attendanceSchema>;
 type MarkChanges = AttendanceValues['marks'];
@@ -38,7 +39,8 @@ function filterMarkChanges({ entries, status }: SessionDetail, changes: MarkChan
 /** The form holds only the marks that differ from the saved ones, so it stays right when `session` reloads. */
 export function useAttendanceForm(session: SessionDetail): AttendanceForm {
   const localization = useLocalization();
-  const showReplacementToast = useReplacementToast();
+  const showToast = useToast();
+  const offerReplacements = useReplacementOffer();
   const { id: sessionId, topic, note, homework, entries } = session;
   const form = useCommandForm({
     schema: attendanceSchema,
@@ -47,7 +49,8 @@ export function useAttendanceForm(session: SessionDetail): AttendanceForm {
     save: saveAttendance,
     onSaved(replacementInvoiceIds, { marks }) {
       const totals = sumMarkEffects(entries.map((entry) => getMarkEffect(entry, resolveMark(entry, marks))));
-      showReplacementToast(formatSaveOutcome(localization, totals), replacementInvoiceIds);
+      showToast({ message: formatSaveOutcome(localization, totals) });
+      void offerReplacements(replacementInvoiceIds);
     },
   });
   const { field } = useController({ control: form.control, name: 'marks' });

@@ -6,8 +6,8 @@ import { deleteOneOffSession } from '../../db/sessions/saveSession';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useLocalization } from '../../hooks/useLocalization';
+import { useReplacementOffer } from '../../hooks/useReplacementOffer';
 import { useToast } from '../../hooks/useToast';
-import { useReplacementToast } from './useReplacementToast';
 
 interface SessionActions {
   showMenu: () => void;
@@ -20,7 +20,7 @@ export function useSessionActions(session: SessionDetail, onDeleted: () => void)
   const { confirm, showActions } = useDialogs();
   const runCommand = useCommand();
   const showToast = useToast();
-  const showReplacementToast = useReplacementToast();
+  const offerReplacements = useReplacementOffer();
   const { id: sessionId, classId, isMakeup } = session;
   const isCancelled = session.status === 'cancelled';
   const hasMarks = session.entries.some(({ savedMark }) => savedMark !== null);
@@ -47,9 +47,12 @@ export function useSessionActions(session: SessionDetail, onDeleted: () => void)
     await runCommand((context) => cancelSession(context, sessionId), {
       confirmation,
       onSuccess(replacementInvoiceIds) {
-        const message = t('sessions.cancelled');
-        if (isMakeup || hasMarks) showReplacementToast(message, replacementInvoiceIds);
-        else showToast({ message, action: { label: t('common.undo'), onPress: () => void reinstate() } });
+        const undoAction = { label: t('common.undo'), onPress: () => void reinstate() };
+        showToast({
+          message: t('sessions.cancelled'),
+          action: isMakeup || hasMarks ? undefined : undoAction,
+        });
+        void offerReplacements(replacementInvoiceIds);
       },
     });
   }

@@ -31,7 +31,7 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
       <Section title={t('settings.sections.data')}>
         <RowGroup>
           <Row
-            title={t('settings.lock.title')}
+            title={t('lock.title')}
             subtitle={t('settings.lock.hint')}
             leading={<IconTile icon="lock-closed-outline" tone="accent" />}
             onPress={() => navigation.navigate('LockSettings')}

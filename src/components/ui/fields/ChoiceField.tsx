@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Pill, type PillOption } from '../Pills';
-import { Inline } from '../Stack';
+import { PillGroup, type PillOption } from '../Pills';
 import { FieldFrame } from './FieldFrame';
 import { type FieldProps, useField } from './useField';
 
@@ -17,17 +16,7 @@ export function ChoiceField<Value, Values extends FieldValues>({
   const { value, error, setValue } = useField<Value, Values>({ control, name });
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Inline wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
-        {options.map((option) => (
-          <Pill
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => setValue(option.value)}
-          />
-        ))}
-      </Inline>
+      <PillGroup label={label} options={options} value={value} onChange={setValue} />
     </FieldFrame>
   );
 }

@@ -2,9 +2,11 @@ import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { createStyleHook } from '../../../hooks/useTheme';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { FieldError } from './FieldError';
 
 interface FieldFrameProps {
   label: string;
@@ -21,11 +23,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
         {label}
       </Text>
       {children}
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {!error && hint ? (
         <Text variant="caption" tone="textSecondary">
           {hint}
@@ -50,12 +48,15 @@ export function FieldBox({
   );
 }
 
-/** Places short fields side by side, and stacks them on a narrow screen. */
+const MIN_CELL_WIDTH = 140;
+
+/** Places short fields side by side, and stacks them on a narrow screen or with large text. */
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const cellStyle = [styles.cell, { flexBasis: MIN_CELL_WIDTH * useFontScale() }];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
@@ -74,5 +75,5 @@ const useStyles = createStyleHook((colors) => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  cell: { flexGrow: 1, flexBasis: 140 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -87,7 +87,7 @@ export function AmountField<Values extends FieldValues>(props: NumberFieldProps<
     formatForEditing: (value) => formatter.formatAmountInput(toMoney(value)),
     formatForDisplay: (value) => formatter.formatAmount(toMoney(value)),
   };
-  return <NumberField {...props} codec={codec} />;
+  return <NumberField placeholder={formatter.formatAmount(toMoney(0))} {...props} codec={codec} />;
 }
 
 const INTEGER_CODEC: NumberCodec = {

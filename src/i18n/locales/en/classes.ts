@@ -37,6 +37,7 @@ export const classes = {
     peopleSection: 'People and price',
     price: 'Price per session',
     priceHint: 'Charged to a student who has no package.',
+    feeHint: 'Set a monthly fee by tapping the student in the saved class.',
     editHint: 'Changes apply to future sessions. Past and marked sessions stay as they are.',
     past: {
       title: 'Add the past sessions?',

@@ -48,6 +48,7 @@ export const dashboard = {
       overdue: 'Overdue',
       unmarked: 'Not marked',
       exhaustedPackage: 'No sessions left',
+      billing: 'To bill',
       dueSoon: 'Due soon',
       endingPackage: 'Packages running out',
       absence: 'Make-ups',
@@ -87,6 +88,10 @@ export const dashboard = {
       title: '{{name}} needs a make-up',
       past: 'Missed {{name}} on {{date}}',
       future: 'Will miss {{name}} on {{date}}',
+    },
+    billing: {
+      title: '{{month}} is ready to bill',
+      hint: 'Review and send the drafts',
     },
     backup: {
       title: 'Time to back up',

@@ -12,7 +12,6 @@ export const documents = {
     balance: 'Balance',
   },
   line: {
-    daysOfMonth: '{{month}} {{days}}',
     monthlyFee: 'Monthly fee',
     package_one: 'Package of {{count}} session',
     package_other: 'Package of {{count}} sessions',
@@ -24,6 +23,8 @@ export const documents = {
     total: 'Total',
     paid: 'Paid',
     due: 'Amount due',
+    credit: 'Credit applied',
+    combinedDue: 'Due on all {{total}} invoices',
     earlierUnpaid: 'Also unpaid from earlier',
   },
   payment: {

@@ -65,7 +65,7 @@ export const errors = {
 
   classHasHistory: 'This class has attendance, fees or packages, so it cannot be deleted.',
   monthBilledPerSession:
-    'Sessions have already been billed one by one. A monthly fee can start on {{date}} or later.',
+    'Sessions have already been billed one by one. Start the fee on {{date}} or later, or clear those marks first.',
   monthBilledByFee: 'The monthly fee already covers that month. This can start on {{date}} or later.',
 
   receiptNeedsPaidInvoice: 'This invoice is not fully paid yet. Each payment has its own receipt.',

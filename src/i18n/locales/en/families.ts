@@ -1,6 +1,7 @@
 export const families = {
   title: 'Family',
   balance: 'Family balance',
+  siblingOwes: 'A sibling owes',
   members: 'Siblings',
   siblingNames_one: 'Sibling: {{names}}',
   siblingNames_other: 'Siblings: {{names}}',
@@ -15,7 +16,6 @@ export const families = {
   renameHint: 'Statements are addressed to this name.',
   payment: {
     title: 'Family payment',
-    method: 'Method',
     split: 'Split, oldest debt first',
     creditStudent: 'Keep the extra {{amount}} as credit for',
     stillOwes: 'Will still owe {{amount}}',

@@ -77,8 +77,6 @@ export const invoices = {
     description: 'Description',
     quantity: 'Quantity',
     sessionCount: 'Sessions in each package',
-    coverLessons_one: 'Use the package for {{count}} lesson already charged',
-    coverLessons_other: 'Use the package for {{count}} lessons already charged',
     whenSent: 'When sent',
     afterDays_one: 'After {{count}} day',
     afterDays_other: 'After {{count}} days',

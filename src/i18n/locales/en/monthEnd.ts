@@ -28,7 +28,7 @@ export const monthEnd = {
     add_other: 'Add {{count}} monthly fees',
     added_one: '{{count}} monthly fee added',
     added_other: '{{count}} monthly fees added',
-    waive: 'Don’t bill this month’s fees',
+    waive: 'Don’t bill the {{month}} fees',
     waiveConfirm: 'Don’t bill',
   },
   empty: {

@@ -31,8 +31,6 @@ export const sessions = {
     returned_other: '{{count}} package sessions returned',
     charged: '{{amount}} to invoice',
     uncharged: '{{amount}} no longer charged',
-    openReplacement_one: 'Open new invoice',
-    openReplacement_other: 'Open new invoices',
   },
   excuse: {
     title: 'Excuse this absence?',
@@ -69,6 +67,5 @@ export const sessions = {
     asPdf: 'Share PDF',
     sessionsLeft: 'Sessions left',
     classmate: '[classmate]',
-    line: '{{label}}: {{value}}',
   },
 } as const;

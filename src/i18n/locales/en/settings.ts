@@ -69,7 +69,6 @@ export const settings = {
     dark: 'Dark',
   },
   lock: {
-    title: 'App lock',
     hint: 'Passcode and biometrics',
   },
   backups: {

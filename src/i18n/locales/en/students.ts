@@ -51,7 +51,7 @@ export const students = {
     morePackages_other: 'and {{count}} more packages',
     classes: 'Classes',
     noClasses: 'Not in any class yet.',
-    openClasses: 'Choose a class',
+    joinClass: 'Choose a class',
     noContacts: 'No phone or email yet.',
     addContacts: 'Add contact details',
     noNotes: 'Keep their level, goals or exam dates here.',

@@ -40,6 +40,7 @@ export const classes: Translation<typeof en.classes> = {
     peopleSection: 'Personas y precio',
     price: 'Precio por clase',
     priceHint: 'Se cobra a quien no tiene bono.',
+    feeHint: 'Para poner una mensualidad, toca al alumno en el grupo ya guardado.',
     editHint: 'Los cambios se aplican a las clases futuras. Las pasadas y las que tienen lista no cambian.',
     past: {
       title: '¿Añadir las clases pasadas?',

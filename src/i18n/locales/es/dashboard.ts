@@ -51,6 +51,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
       overdue: 'Vencido',
       unmarked: 'Sin pasar lista',
       exhaustedPackage: 'Bono agotado',
+      billing: 'Por cobrar',
       dueSoon: 'Vence pronto',
       endingPackage: 'Bonos por acabar',
       absence: 'Recuperaciones',
@@ -90,6 +91,10 @@ export const dashboard: Translation<typeof en.dashboard> = {
       title: '{{name}} debe recuperar una clase',
       past: 'Faltó a {{name}} el {{date}}',
       future: 'Faltará a {{name}} el {{date}}',
+    },
+    billing: {
+      title: 'Ya puedes cobrar {{month}}',
+      hint: 'Revisa y envía los borradores',
     },
     backup: {
       title: 'Toca hacer una copia',

@@ -15,7 +15,6 @@ export const documents: Translation<typeof en.documents> = {
     balance: 'Saldo',
   },
   line: {
-    daysOfMonth: '{{days}} {{month}}',
     monthlyFee: 'Mensualidad',
     package_one: 'Bono de {{count}} clase',
     package_other: 'Bono de {{count}} clases',
@@ -27,6 +26,8 @@ export const documents: Translation<typeof en.documents> = {
     total: 'Total',
     paid: 'Pagado',
     due: 'A pagar',
+    credit: 'Saldo a favor aplicado',
+    combinedDue: 'A pagar por las {{total}} notas',
     earlierUnpaid: 'Pendiente anterior, aparte',
   },
   payment: {

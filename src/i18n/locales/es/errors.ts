@@ -71,7 +71,7 @@ export const errors: Translation<typeof en.errors> = {
 
   classHasHistory: 'Este grupo tiene asistencia, cuotas o bonos, así que no se puede eliminar.',
   monthBilledPerSession:
-    'Ya hay clases cobradas una a una. La mensualidad puede empezar el {{date}} o después.',
+    'Ya hay clases cobradas una a una. Empieza la mensualidad el {{date}} o después, o borra antes esa asistencia.',
   monthBilledByFee: 'La mensualidad ya cubre ese mes. El cambio puede empezar el {{date}} o después.',
 
   receiptNeedsPaidInvoice: 'Esta nota aún no está pagada del todo. Cada pago tiene su propio recibo.',

@@ -4,6 +4,7 @@ import type * as en from '../en/families';
 export const families: Translation<typeof en.families> = {
   title: 'Familia',
   balance: 'Saldo familiar',
+  siblingOwes: 'Un hermano debe',
   members: 'Hermanos',
   siblingNames_one: 'Hermano/a: {{names}}',
   siblingNames_other: 'Hermanos: {{names}}',
@@ -18,7 +19,6 @@ export const families: Translation<typeof en.families> = {
   renameHint: 'Los extractos se dirigen a este nombre.',
   payment: {
     title: 'Pago familiar',
-    method: 'Forma de pago',
     split: 'Reparto, primero la deuda más antigua',
     creditStudent: 'Dejar {{amount}} de saldo a favor de',
     stillOwes: 'Seguirá debiendo {{amount}}',

@@ -80,8 +80,6 @@ export const invoices: Translation<typeof en.invoices> = {
     description: 'Descripción',
     quantity: 'Cantidad',
     sessionCount: 'Clases por bono',
-    coverLessons_one: 'Usar el bono para {{count}} clase ya cargada',
-    coverLessons_other: 'Usar el bono para {{count}} clases ya cargadas',
     whenSent: 'Al enviarla',
     afterDays_one: 'En {{count}} día',
     afterDays_other: 'En {{count}} días',

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/lock';
 
 export const lock: Translation<typeof en.lock> = {
-  title: 'Bloqueo de la app',
+  title: 'Bloqueo',
   enable: 'Bloquear Chalkbook',
   enableHint: 'Al abrir y tras un minuto en segundo plano',
   change: 'Cambiar el código',

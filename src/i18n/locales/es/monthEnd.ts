@@ -31,7 +31,7 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
     add_other: 'Añadir {{count}} mensualidades',
     added_one: '{{count}} mensualidad añadida',
     added_other: '{{count}} mensualidades añadidas',
-    waive: 'No cobrar las mensualidades del mes',
+    waive: 'No cobrar las mensualidades de {{month}}',
     waiveConfirm: 'No cobrar',
   },
   empty: {

@@ -34,8 +34,6 @@ export const sessions: Translation<typeof en.sessions> = {
     returned_other: '{{count}} clases devueltas al bono',
     charged: '{{amount}} por cobrar',
     uncharged: '{{amount}} ya no se cobran',
-    openReplacement_one: 'Abrir la nueva nota',
-    openReplacement_other: 'Abrir las nuevas notas',
   },
   excuse: {
     title: '¿Justificar esta falta?',
@@ -72,6 +70,5 @@ export const sessions: Translation<typeof en.sessions> = {
     asPdf: 'Enviar PDF',
     sessionsLeft: 'Clases restantes',
     classmate: '[compañero]',
-    line: '{{label}}: {{value}}',
   },
 };

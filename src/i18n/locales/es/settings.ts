@@ -71,7 +71,6 @@ export const settings: Translation<typeof en.settings> = {
     dark: 'Oscuro',
   },
   lock: {
-    title: 'Bloqueo',
     hint: 'Código y biometría',
   },
   backups: {

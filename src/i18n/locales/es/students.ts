@@ -54,7 +54,7 @@ export const students: Translation<typeof en.students> = {
     morePackages_other: 'y {{count}} bonos más',
     classes: 'Grupos',
     noClasses: 'Aún no está en ningún grupo.',
-    openClasses: 'Elegir un grupo',
+    joinClass: 'Elegir un grupo',
     noContacts: 'Aún no hay teléfono ni correo.',
     addContacts: 'Añadir datos de contacto',
     noNotes: 'Apunta aquí su nivel, objetivos o fechas de examen.',

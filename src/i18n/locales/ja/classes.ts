@@ -39,6 +39,7 @@ export const classes: Translation<typeof en.classes> = {
     peopleSection: '生徒・講師・料金',
     price: '1回あたりの料金',
     priceHint: '回数券のない生徒に請求されます。',
+    feeHint: '月謝は、保存したクラスで生徒をタップして設定します。',
     editHint: '変更は今後のレッスンに反映されます。過去の回と出欠記録済みの回は変わりません。',
     past: {
       title: '過去のレッスンも追加しますか？',

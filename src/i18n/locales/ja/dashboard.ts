@@ -48,6 +48,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
       overdue: '期限超過',
       unmarked: '出欠未入力',
       exhaustedPackage: '残り回数なし',
+      billing: '未請求',
       dueSoon: '期限間近',
       endingPackage: '回数券が終了間近',
       absence: '振替',
@@ -85,6 +86,10 @@ export const dashboard: Translation<typeof en.dashboard> = {
       title: '{{name}}さんの振替が未定',
       past: '{{date}}の{{name}}を欠席',
       future: '{{date}}の{{name}}を欠席予定',
+    },
+    billing: {
+      title: '{{month}}分を請求できます',
+      hint: '下書きを確認して送る',
     },
     backup: {
       title: 'バックアップしましょう',

@@ -15,7 +15,6 @@ export const documents: Translation<typeof en.documents> = {
     balance: '残高',
   },
   line: {
-    daysOfMonth: '{{month}}{{days}}日',
     monthlyFee: '月謝',
     package_other: '回数券（{{count}}回）',
     prepaidSession: '単発レッスン',
@@ -26,6 +25,8 @@ export const documents: Translation<typeof en.documents> = {
     total: '合計',
     paid: '入金済み',
     due: 'ご請求額',
+    credit: '預り金の充当',
+    combinedDue: '請求書{{total}}件の合計',
     earlierUnpaid: '前回までの未納分（別途）',
   },
   payment: {

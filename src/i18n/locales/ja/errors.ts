@@ -71,7 +71,8 @@ export const errors: Translation<typeof en.errors> = {
   recurringSessionDeleted: '毎週のレッスンは休講にできますが、削除はできません。',
 
   classHasHistory: '出欠・月謝・回数券の記録があるため、このクラスは削除できません。',
-  monthBilledPerSession: 'すでに1回ごとに精算したレッスンがあります。月謝は{{date}}以降に開始できます。',
+  monthBilledPerSession:
+    'すでに1回ごとに精算したレッスンがあります。月謝を{{date}}以降に開始するか、先にその出欠を取り消してください。',
   monthBilledByFee: 'その月はすでに月謝の対象です。{{date}}以降に変更できます。',
 
   receiptNeedsPaidInvoice: 'この請求書はまだ全額入金されていません。領収書は入金ごとに発行できます。',

@@ -4,6 +4,7 @@ import type * as en from '../en/families';
 export const families: Translation<typeof en.families> = {
   title: '家族',
   balance: '家族の残高',
+  siblingOwes: 'きょうだいに未納あり',
   members: '兄弟姉妹',
   siblingNames_other: '兄弟姉妹：{{names}}',
   link: '兄弟姉妹を追加',
@@ -17,7 +18,6 @@ export const families: Translation<typeof en.families> = {
   renameHint: '明細書の宛名になります。',
   payment: {
     title: '家族の入金',
-    method: '支払方法',
     split: '内訳（古い未納から充当）',
     creditStudent: '余りの{{amount}}を繰り越す生徒',
     stillOwes: '未納が{{amount}}残ります',

@@ -79,7 +79,6 @@ export const invoices: Translation<typeof en.invoices> = {
     description: '内容',
     quantity: '数量',
     sessionCount: '1つあたりの回数',
-    coverLessons_other: '請求予定の{{count}}回分に回数券を使う',
     whenSent: '送付した日',
     afterDays_other: '{{count}}日後',
     notesHint: '請求書に印字されます。',

@@ -26,7 +26,7 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   fees: {
     add_other: '月謝{{count}}件を追加',
     added_other: '月謝{{count}}件を追加しました',
-    waive: 'この月の月謝は請求しない',
+    waive: '{{month}}の月謝は請求しない',
     waiveConfirm: '請求しない',
   },
   empty: {

@@ -32,7 +32,6 @@ export const sessions: Translation<typeof en.sessions> = {
     returned_other: '回数券に{{count}}回戻しました',
     charged: '請求予定 {{amount}}',
     uncharged: '{{amount}}を取り消しました',
-    openReplacement_other: '新しい請求書を開く',
   },
   excuse: {
     title: '連絡ありの欠席に変更しますか？',
@@ -69,6 +68,5 @@ export const sessions: Translation<typeof en.sessions> = {
     asPdf: 'PDFで共有',
     sessionsLeft: '残り回数',
     classmate: '［ほかの生徒］',
-    line: '{{label}}：{{value}}',
   },
 };

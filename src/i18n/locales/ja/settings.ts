@@ -70,7 +70,6 @@ export const settings: Translation<typeof en.settings> = {
     dark: 'ダーク',
   },
   lock: {
-    title: 'アプリのロック',
     hint: 'パスコードと生体認証',
   },
   backups: {

@@ -53,7 +53,7 @@ export const students: Translation<typeof en.students> = {
     morePackages_other: 'ほか{{count}}件',
     classes: 'クラス',
     noClasses: 'まだクラスに入っていません。',
-    openClasses: 'クラスを選ぶ',
+    joinClass: 'クラスを選ぶ',
     noContacts: '電話番号とメールは未登録です。',
     addContacts: '連絡先を追加',
     noNotes: 'レベルや目標、試験日などを残せます。',

@@ -39,6 +39,7 @@ export const classes: Translation<typeof en.classes> = {
     peopleSection: '학생·강사·수업료',
     price: '회당 수업료',
     priceHint: '수강권이 없는 학생에게 청구돼요.',
+    feeHint: '월 수강료는 저장한 수업에서 학생을 눌러 설정해요.',
     editHint: '변경 내용은 앞으로의 수업에 적용돼요. 지난 수업과 출석을 체크한 수업은 그대로예요.',
     past: {
       title: '지난 수업도 추가할까요?',

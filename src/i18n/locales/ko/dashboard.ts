@@ -48,6 +48,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
       overdue: '연체',
       unmarked: '출석 미체크',
       exhaustedPackage: '남은 횟수 없음',
+      billing: '청구 대기',
       dueSoon: '납부 기한 임박',
       endingPackage: '수강권 종료 임박',
       absence: '보강',
@@ -85,6 +86,10 @@ export const dashboard: Translation<typeof en.dashboard> = {
       title: '{{name}} 보강 필요',
       past: '{{date}} {{name}} 결석',
       future: '{{date}} {{name}} 결석 예정',
+    },
+    billing: {
+      title: '{{month}} 수강료를 청구할 수 있어요',
+      hint: '임시 저장한 청구서를 확인하고 보내기',
     },
     backup: {
       title: '백업할 때예요',

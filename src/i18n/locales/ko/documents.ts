@@ -15,7 +15,6 @@ export const documents: Translation<typeof en.documents> = {
     balance: '잔액',
   },
   line: {
-    daysOfMonth: '{{month}} {{days}}일',
     monthlyFee: '월 수강료',
     package_other: '{{count}}회 수강권',
     prepaidSession: '1회 수업',
@@ -26,6 +25,8 @@ export const documents: Translation<typeof en.documents> = {
     total: '합계',
     paid: '납부액',
     due: '납부할 금액',
+    credit: '선납금 차감',
+    combinedDue: '청구서 {{total}}건 합계',
     earlierUnpaid: '이전 미납액(별도)',
   },
   payment: {

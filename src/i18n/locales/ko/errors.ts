@@ -65,7 +65,8 @@ export const errors: Translation<typeof en.errors> = {
   recurringSessionDeleted: '정기 수업은 휴강할 수 있지만 삭제할 수는 없어요.',
 
   classHasHistory: '출석, 수강료 또는 수강권 기록이 있어 삭제할 수 없어요.',
-  monthBilledPerSession: '이미 회당으로 정산한 수업이 있어요. 월 수강료는 {{date}}부터 적용할 수 있어요.',
+  monthBilledPerSession:
+    '이미 회당으로 정산한 수업이 있어요. 월 수강료를 {{date}}부터 적용하거나, 먼저 그 출결을 지워 주세요.',
   monthBilledByFee: '그달은 이미 월 수강료가 적용됐어요. {{date}}부터 바꿀 수 있어요.',
 
   receiptNeedsPaidInvoice: '아직 완납되지 않은 청구서예요. 영수증은 납부 건별로 발행할 수 있어요.',

@@ -4,6 +4,7 @@ import type * as en from '../en/families';
 export const families: Translation<typeof en.families> = {
   title: '가족',
   balance: '가족 잔액',
+  siblingOwes: '형제 미납 있음',
   members: '형제자매',
   siblingNames_other: '형제자매: {{names}}',
   link: '형제자매 연결',
@@ -17,7 +18,6 @@ export const families: Translation<typeof en.families> = {
   renameHint: '내역서의 받는 분으로 표시돼요.',
   payment: {
     title: '가족 납부',
-    method: '납부 방법',
     split: '배분(오래된 미납부터)',
     creditStudent: '남는 {{amount}}을(를) 이월할 학생',
     stillOwes: '미납 {{amount}} 남음',

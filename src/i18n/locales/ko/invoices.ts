@@ -79,7 +79,6 @@ export const invoices: Translation<typeof en.invoices> = {
     description: '내용',
     quantity: '수량',
     sessionCount: '수강권당 횟수',
-    coverLessons_other: '이미 청구된 {{count}}회에 수강권 사용',
     whenSent: '보내는 날',
     afterDays_other: '{{count}}일 후',
     notesHint: '청구서에 인쇄돼요.',

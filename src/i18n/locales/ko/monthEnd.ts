@@ -26,7 +26,7 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   fees: {
     add_other: '월 수강료 {{count}}건 추가',
     added_other: '월 수강료 {{count}}건을 추가했어요',
-    waive: '이 달 수강료는 청구하지 않기',
+    waive: '{{month}} 수강료는 청구하지 않기',
     waiveConfirm: '청구하지 않기',
   },
   empty: {

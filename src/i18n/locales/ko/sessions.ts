@@ -32,7 +32,6 @@ export const sessions: Translation<typeof en.sessions> = {
     returned_other: '수강권 {{count}}회 복구',
     charged: '청구 예정 {{amount}}',
     uncharged: '{{amount}} 청구 취소',
-    openReplacement_other: '새 청구서 열기',
   },
   excuse: {
     title: '사전 연락 결석으로 바꿀까요?',
@@ -69,6 +68,5 @@ export const sessions: Translation<typeof en.sessions> = {
     asPdf: 'PDF 공유',
     sessionsLeft: '남은 횟수',
     classmate: '[다른 학생]',
-    line: '{{label}}: {{value}}',
   },
 };

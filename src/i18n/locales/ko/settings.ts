@@ -69,7 +69,6 @@ export const settings: Translation<typeof en.settings> = {
     dark: '다크',
   },
   lock: {
-    title: '앱 잠금',
     hint: '비밀번호와 생체 인증',
   },
   backups: {

@@ -53,7 +53,7 @@ export const students: Translation<typeof en.students> = {
     morePackages_other: '외 {{count}}개',
     classes: '수업',
     noClasses: '아직 듣는 수업이 없어요.',
-    openClasses: '수업 선택',
+    joinClass: '수업 선택',
     noContacts: '아직 전화번호나 이메일이 없어요.',
     addContacts: '연락처 추가',
     noNotes: '수준, 목표, 시험 날짜를 적어 두세요.',

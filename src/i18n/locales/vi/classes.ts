@@ -39,6 +39,7 @@ export const classes: Translation<typeof en.classes> = {
     peopleSection: 'Thành viên và học phí',
     price: 'Học phí mỗi buổi',
     priceHint: 'Áp dụng cho học sinh không có gói.',
+    feeHint: 'Để đặt học phí tháng, hãy lưu lớp rồi chạm vào học sinh.',
     editHint: 'Thay đổi áp dụng cho các buổi sắp tới. Buổi đã qua hoặc đã điểm danh giữ nguyên.',
     past: {
       title: 'Thêm các buổi đã qua?',

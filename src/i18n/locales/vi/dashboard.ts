@@ -48,6 +48,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
       overdue: 'Quá hạn',
       unmarked: 'Chưa điểm danh',
       exhaustedPackage: 'Hết buổi',
+      billing: 'Cần thu',
       dueSoon: 'Sắp đến hạn',
       endingPackage: 'Gói sắp hết',
       absence: 'Học bù',
@@ -85,6 +86,10 @@ export const dashboard: Translation<typeof en.dashboard> = {
       title: '{{name}} cần học bù',
       past: 'Nghỉ {{name}} ngày {{date}}',
       future: 'Sẽ nghỉ {{name}} ngày {{date}}',
+    },
+    billing: {
+      title: 'Đã có thể thu học phí {{month}}',
+      hint: 'Xem lại và gửi phiếu nháp',
     },
     backup: {
       title: 'Đã đến lúc sao lưu',

@@ -15,7 +15,6 @@ export const documents: Translation<typeof en.documents> = {
     balance: 'Số dư',
   },
   line: {
-    daysOfMonth: '{{days}} {{month}}',
     monthlyFee: 'Học phí tháng',
     package_other: 'Gói {{count}} buổi',
     prepaidSession: 'Buổi lẻ',
@@ -26,6 +25,8 @@ export const documents: Translation<typeof en.documents> = {
     total: 'Tổng cộng',
     paid: 'Đã đóng',
     due: 'Cần đóng',
+    credit: 'Trừ tiền dư',
+    combinedDue: 'Cần đóng cho cả {{total}} phiếu',
     earlierUnpaid: 'Nợ kỳ trước (tính riêng)',
   },
   payment: {

@@ -68,7 +68,8 @@ export const errors: Translation<typeof en.errors> = {
   recurringSessionDeleted: 'Buổi hằng tuần chỉ có thể huỷ, không thể xoá.',
 
   classHasHistory: 'Lớp này đã có điểm danh, học phí hoặc gói nên không thể xoá.',
-  monthBilledPerSession: 'Đã có buổi được tính phí riêng. Học phí tháng có thể áp dụng từ {{date}} trở đi.',
+  monthBilledPerSession:
+    'Đã có buổi được tính phí riêng. Hãy áp dụng học phí tháng từ {{date}} trở đi, hoặc xóa điểm danh các buổi đó trước.',
   monthBilledByFee: 'Tháng đó đã tính học phí tháng. Thay đổi có thể áp dụng từ {{date}} trở đi.',
 
   receiptNeedsPaidInvoice: 'Phiếu này chưa đóng đủ. Mỗi lần đóng tiền đều có phiếu thu riêng.',

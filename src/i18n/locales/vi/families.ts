@@ -4,6 +4,7 @@ import type * as en from '../en/families';
 export const families: Translation<typeof en.families> = {
   title: 'Gia đình',
   balance: 'Số dư gia đình',
+  siblingOwes: 'Có em còn nợ',
   members: 'Anh chị em',
   siblingNames_other: 'Anh chị em: {{names}}',
   link: 'Liên kết anh chị em',
@@ -17,7 +18,6 @@ export const families: Translation<typeof en.families> = {
   renameHint: 'Bảng kê sẽ ghi tên này.',
   payment: {
     title: 'Thu tiền cả gia đình',
-    method: 'Hình thức',
     split: 'Phân bổ, nợ cũ nhất trước',
     creditStudent: 'Giữ {{amount}} tiền dư cho',
     stillOwes: 'Còn nợ {{amount}}',

@@ -79,7 +79,6 @@ export const invoices: Translation<typeof en.invoices> = {
     description: 'Nội dung',
     quantity: 'Số lượng',
     sessionCount: 'Số buổi mỗi gói',
-    coverLessons_other: 'Dùng gói cho {{count}} buổi đã tính phí',
     whenSent: 'Khi gửi',
     afterDays_other: 'Sau {{count}} ngày',
     notesHint: 'Được in trên phiếu.',

@@ -26,7 +26,7 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   fees: {
     add_other: 'Thêm {{count}} khoản học phí tháng',
     added_other: 'Đã thêm {{count}} khoản học phí tháng',
-    waive: 'Không thu học phí tháng này',
+    waive: 'Không thu học phí {{month}}',
     waiveConfirm: 'Không thu',
   },
   empty: {

@@ -32,7 +32,6 @@ export const sessions: Translation<typeof en.sessions> = {
     returned_other: 'Đã hoàn {{count}} buổi vào gói',
     charged: '{{amount}} chờ thu',
     uncharged: 'Không còn tính {{amount}}',
-    openReplacement_other: 'Mở phiếu mới',
   },
   excuse: {
     title: 'Chuyển thành nghỉ có phép?',
@@ -69,6 +68,5 @@ export const sessions: Translation<typeof en.sessions> = {
     asPdf: 'Gửi PDF',
     sessionsLeft: 'Số buổi còn lại',
     classmate: '[bạn cùng lớp]',
-    line: '{{label}}: {{value}}',
   },
 };

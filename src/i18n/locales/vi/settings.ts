@@ -71,7 +71,6 @@ export const settings: Translation<typeof en.settings> = {
     dark: 'Tối',
   },
   lock: {
-    title: 'Khoá ứng dụng',
     hint: 'Mật mã và sinh trắc học',
   },
   backups: {

@@ -53,7 +53,7 @@ export const students: Translation<typeof en.students> = {
     morePackages_other: 'và {{count}} gói nữa',
     classes: 'Lớp',
     noClasses: 'Chưa học lớp nào.',
-    openClasses: 'Chọn lớp',
+    joinClass: 'Chọn lớp',
     noContacts: 'Chưa có số điện thoại hay email.',
     addContacts: 'Thêm thông tin liên hệ',
     noNotes: 'Ghi trình độ, mục tiêu hay lịch thi ở đây.',

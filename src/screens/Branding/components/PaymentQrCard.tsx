@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Card, Inline, Pill, Text } from '../../../components/ui';
+import { Card, PillGroup, Text } from '../../../components/ui';
 import {
   getBankAccount,
   getPaymentQr,
@@ -36,17 +36,12 @@ export function PaymentQrCard(): ReactNode {
     <Card>
       <Text variant="rowTitle">{title}</Text>
       {scheme && (
-        <Inline wrap role="radiogroup" aria-label={title} style={{ rowGap: 0 }}>
-          {PAYMENT_QR_SOURCES.map((source) => (
-            <Pill
-              key={source}
-              role="radio"
-              label={t(`settings.qr.sources.${source}`)}
-              isSelected={source === (paymentQr?.source ?? 'image')}
-              onPress={() => selectSource(source)}
-            />
-          ))}
-        </Inline>
+        <PillGroup
+          label={title}
+          options={PAYMENT_QR_SOURCES.map((value) => ({ value, label: t(`settings.qr.sources.${value}`) }))}
+          value={paymentQr?.source ?? 'image'}
+          onChange={selectSource}
+        />
       )}
       {paymentQr?.source === 'generated' ? (
         <GeneratedQr account={paymentQr.account} onEdit={() => setIsEditingAccount(true)} />

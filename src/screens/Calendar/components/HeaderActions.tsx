@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { IconButton, Text, Touchable } from '../../../components/ui';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { MAX_DISPLAY_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { createStyleHook } from '../../../hooks/useTheme';
 
@@ -17,7 +17,7 @@ export function HeaderActions({ isAgenda, onToday, onToggleView }: HeaderActions
   return (
     <>
       <Touchable aria-label={t('common.today')} onPress={onToday} style={styles.today}>
-        <Text variant="bodyStrong" tone="primary" maxFontSizeMultiplier={1.4}>
+        <Text variant="bodyStrong" tone="primary" maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}>
           {t('common.today')}
         </Text>
       </Touchable>

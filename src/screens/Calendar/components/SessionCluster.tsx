@@ -68,6 +68,6 @@ export function SessionCluster({ blocks, dayWidth, now }: SessionClusterProps): 
 }
 
 const styles = StyleSheet.create({
-  // Its size represents time. The agenda lists a short session with a full-size target.
-  cluster: { position: 'absolute', minWidth: 0, minHeight: 0 },
+  // On a screen under MIN_GRID_WIDTH, which opens on the agenda, it must not overlap the next day.
+  cluster: { position: 'absolute', minWidth: 0 },
 });

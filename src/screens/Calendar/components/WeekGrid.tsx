@@ -11,7 +11,7 @@ import type { CalendarWeek } from '../../../db/calendar/getCalendarWeek';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useTheme } from '../../../hooks/useTheme';
-import { HOUR_LABEL_WIDTH } from '../gridMetrics';
+import { getGridMargin, HOUR_LABEL_WIDTH } from '../gridMetrics';
 import { useWeekPager } from '../useWeekPager';
 import { DayHeadings } from './DayHeadings';
 import { TimeScrollView } from './TimeScrollView';
@@ -51,7 +51,9 @@ function EmptyWeekCard(): ReactNode {
 export function WeekGrid({ week, weekIndex, onWeekChange }: WeekGridProps): ReactNode {
   const navigation = useNavigation();
   const { device } = useRuntime();
-  const estimatedWidth = useWindowDimensions().width - 2 * SPACING.md;
+  const screenWidth = useWindowDimensions().width;
+  const marginHorizontal = getGridMargin(screenWidth);
+  const estimatedWidth = screenWidth - 2 * marginHorizontal;
   const [measuredWidth, setMeasuredWidth] = useState(0);
   const pageWidth = (measuredWidth || estimatedWidth) - HOUR_LABEL_WIDTH;
   const pager = useWeekPager(weekIndex, pageWidth, onWeekChange);
@@ -79,7 +81,7 @@ export function WeekGrid({ week, weekIndex, onWeekChange }: WeekGridProps): Reac
     <GestureDetector gesture={pager.gesture} touchAction="pan-y">
       <View
         collapsable={false}
-        style={styles.grid}
+        style={[styles.grid, { marginHorizontal }]}
         onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
       >
         <View style={styles.headings}>
@@ -98,7 +100,7 @@ export function WeekGrid({ week, weekIndex, onWeekChange }: WeekGridProps): Reac
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, marginHorizontal: SPACING.md },
+  grid: { flex: 1 },
   headings: { flexDirection: 'row', paddingLeft: HOUR_LABEL_WIDTH, paddingBottom: SPACING.sm },
   emptyCard: { position: 'absolute', top: '22%', left: HOUR_LABEL_WIDTH, right: SPACING.xl },
 });

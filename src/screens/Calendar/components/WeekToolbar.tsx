@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton, Inline, Text, Touchable } from '../../../components/ui';
-import { SPACING } from '../../../constants/theme';
+import { MAX_DISPLAY_FONT_SCALE, SPACING } from '../../../constants/theme';
 import { addDays, type LocalDate } from '../../../core/dates';
 import { getWeekIndex, getWeekStartDate } from '../../../core/weekLayout';
 import type { CalendarWeek } from '../../../db/calendar/getCalendarWeek';
@@ -65,7 +65,12 @@ export function WeekToolbar({
           onPress={() => void jumpToDate()}
           style={[styles.shrinkable, styles.range]}
         >
-          <Text variant="bodyStrong" tone="primary" align="center">
+          <Text
+            variant="bodyStrong"
+            tone="primary"
+            align="center"
+            maxFontSizeMultiplier={MAX_DISPLAY_FONT_SCALE}
+          >
             {rangeText}
           </Text>
         </Touchable>

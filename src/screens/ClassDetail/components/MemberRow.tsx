@@ -13,7 +13,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useToast } from '../../../hooks/useToast';
 import type { Localization } from '../../../i18n';
 import { joinDetails } from '../../../i18n/phrases';
-import { EnrollmentSheet } from './EnrollmentSheet';
+import { LeaveClassSheet } from './LeaveClassSheet';
 import { RateSheet } from './RateSheet';
 
 function formatRate(
@@ -86,7 +86,7 @@ export function MemberRow({ classRecord, member }: { classRecord: Class; member:
     <>
       <Row title={name} subtitle={subtitle} leading={<Avatar name={name} />} onPress={showMemberActions} />
       {openSheet === 'rate' && <RateSheet {...sheetProps} />}
-      {openSheet === 'leave' && <EnrollmentSheet {...sheetProps} />}
+      {openSheet === 'leave' && <LeaveClassSheet {...sheetProps} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { JoinClassSheet } from '../../../components/JoinClassSheet';
 import { EmptySection, RowGroup, Section } from '../../../components/ui';
 import type { ClassDetail } from '../../../db/classes/getClassDetail';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { EnrollmentSheet } from './EnrollmentSheet';
 import { MemberRow } from './MemberRow';
 
 export function RosterSection({ detail }: { detail: ClassDetail }): ReactNode {
@@ -26,7 +26,7 @@ export function RosterSection({ detail }: { detail: ClassDetail }): ReactNode {
           ))}
         </RowGroup>
       )}
-      {isAdding && <EnrollmentSheet classRecord={detail} onClose={() => setIsAdding(false)} />}
+      {isAdding && <JoinClassSheet classRecord={detail} onClose={() => setIsAdding(false)} />}
     </Section>
   );
 }

@@ -37,7 +37,7 @@ export function ClassForm({
             control={control}
             name="pricePerSession"
             label={t('classes.editor.price')}
-            hint={t('classes.editor.priceHint')}
+            hint={`${t('classes.editor.priceHint')}\n${t('classes.editor.feeHint')}`}
           />
         </Card>
       </Section>

@@ -37,15 +37,19 @@ export function AttentionSection({ groups }: { groups: AttentionGroup[] }): Reac
       <Row
         key={kind}
         title={t(`dashboard.attention.groups.${kind}`, { total: formatter.formatNumber(itemCount) })}
-        subtitle={`${names.join(t('common.listSeparator'))}…`}
+        subtitle={names.join(t('common.listSeparator')) + (names.length > 1 ? '…' : '')}
         leading={<AttentionTile kind={kind} />}
         onPress={() => navigation.navigate('Attention', { kind })}
       />
     );
   }
 
+  const totalCount = countAttentionItems(groups);
   const seeAllAction = {
-    label: t('dashboard.attention.seeAll', { total: formatter.formatNumber(countAttentionItems(groups)) }),
+    label:
+      totalCount > 1
+        ? t('dashboard.attention.seeAll', { total: formatter.formatNumber(totalCount) })
+        : t('dashboard.seeAll'),
     onPress: () => navigation.navigate('Attention', {}),
   };
   return (

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { SessionStatusChip } from '../../../components/SessionStatusChip';
 import { Button, ButtonRow, Card, Inline, Stack, Text } from '../../../components/ui';
 import { getSessionEnd } from '../../../core/currentSession';
 import { addDays, getDatePart, getTimePart, type LocalDateTime } from '../../../core/dates';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useNow } from '../../../hooks/useNow';
 import type { Localization } from '../../../i18n';
 import { formatRoster, formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
 import { useMarkAllPresent } from '../useMarkAllPresent';
+
+const MIN_SUMMARY_WIDTH = 150;
 
 function formatTiming(localization: Localization, session: SessionSummary, now: LocalDateTime): string {
   const { t, formatter } = localization;
@@ -35,6 +37,7 @@ export function FeaturedSessionCard({ session }: { session: SessionSummary }): R
   const localization = useLocalization();
   const { t } = localization;
   const now = useNow();
+  const fontScale = useFontScale();
   const markAllPresent = useMarkAllPresent(session.id);
   const { roster } = session;
   const canMark = session.startsAt <= now && roster.some(({ mark }) => mark === null);
@@ -45,7 +48,7 @@ export function FeaturedSessionCard({ session }: { session: SessionSummary }): R
   return (
     <Card isHero>
       <Inline wrap justify="space-between">
-        <Stack gap="none" style={styles.summary}>
+        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_SUMMARY_WIDTH * fontScale }}>
           <Text variant="caption" tone="textSecondary">
             {formatTiming(localization, session, now)}
           </Text>
@@ -75,7 +78,3 @@ export function FeaturedSessionCard({ session }: { session: SessionSummary }): R
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexBasis: 150 },
-});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { type FieldProps, Inline, Pill, Stack, TextField, useField } from '../../../components/ui';
+import { type FieldProps, PillGroup, Stack, TextField, useField } from '../../../components/ui';
 import { getCategoryKey, removeDuplicateCategories } from '../../../core/expenseCategories';
 import { useLocalization } from '../../../hooks/useLocalization';
 
@@ -23,17 +23,12 @@ export function CategoryField<Values extends FieldValues>({
   return (
     <Stack gap="xs">
       <TextField {...fieldProps} placeholder={t('expenses.editor.categoryPlaceholder')} />
-      <Inline wrap role="radiogroup" aria-label={t('expenses.editor.suggestions')} style={{ rowGap: 0 }}>
-        {suggestions.map((category) => (
-          <Pill
-            key={category}
-            role="radio"
-            label={category}
-            isSelected={getCategoryKey(category) === getCategoryKey(value ?? '')}
-            onPress={() => setValue(category)}
-          />
-        ))}
-      </Inline>
+      <PillGroup
+        label={t('expenses.editor.suggestions')}
+        options={suggestions.map((category) => ({ value: category, label: category }))}
+        value={suggestions.find((category) => getCategoryKey(category) === getCategoryKey(value ?? ''))}
+        onChange={setValue}
+      />
     </Stack>
   );
 }

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
 
-import { type IconName, IconTile, Stack, Text } from '../../../components/ui';
-import { SPACING } from '../../../constants/theme';
+import appIcon from '../../../../assets/icon.png';
+import { Stack, Text } from '../../../components/ui';
+import { RADIUS, SPACING } from '../../../constants/theme';
 
-export function Introduction({
-  icon,
-  title,
-  hint,
-}: {
-  icon: IconName;
-  title: string;
-  hint: string;
-}): ReactNode {
+export function Introduction({ title, hint }: { title: string; hint: string }): ReactNode {
   return (
-    <Stack gap="sm" align="flex-start" style={{ paddingTop: SPACING.xl, paddingBottom: SPACING.sm }}>
-      <IconTile icon={icon} />
+    <Stack gap="sm" align="flex-start" style={styles.introduction}>
+      <Image aria-hidden source={appIcon} style={styles.icon} />
       <Text role="heading" variant="title">
         {title}
       </Text>
@@ -22,3 +16,8 @@ export function Introduction({
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
+  icon: { width: 64, height: 64, marginBottom: SPACING.sm, borderRadius: RADIUS.card },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { RestoreButton } from '../../../components/RestoreButton';
-import { Button, Icon, Row, RowGroup, Screen, Section } from '../../../components/ui';
+import { Button, OptionRow, RowGroup, Screen, Section } from '../../../components/ui';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../../core/locale';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLocalization } from '../../../hooks/useLocalization';
@@ -22,16 +22,15 @@ export function LanguageStep({ onContinue }: { onContinue: () => void }): ReactN
 
   return (
     <Screen isHeaderHidden footer={footer}>
-      <Introduction icon="book-outline" title={t('firstRun.welcome')} hint={t('firstRun.tagline')} />
+      <Introduction title={t('firstRun.welcome')} hint={t('firstRun.tagline')} />
       <Section title={t('firstRun.language')}>
         <RowGroup>
           {LANGUAGES.map((language) => (
-            <Row
+            <OptionRow
               key={language}
               role="radio"
-              aria-checked={language === formatter.language}
+              isSelected={language === formatter.language}
               title={LANGUAGE_NAMES[language]}
-              trailing={language === formatter.language ? <Icon name="checkmark-circle" size={24} /> : null}
               onPress={() =>
                 runCommand(() => runDeviceOperation('storageFailed', () => setLanguage(language)))
               }

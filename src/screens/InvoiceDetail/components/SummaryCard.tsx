@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { AmountCard } from '../../../components/AmountCard';
 import { InvoiceStatusChip } from '../../../components/InvoiceStatusChip';
-import { Button, ButtonRow, Card, Inline, Stack, Text } from '../../../components/ui';
+import { Button, ButtonRow, Inline, Stack, Text } from '../../../components/ui';
 import type { Action } from '../../../components/ui/ActionSheet';
 import { UNPAID_STATUSES } from '../../../core/invoices';
 import type { InvoiceDocument } from '../../../db/documents/invoiceDocument';
@@ -28,18 +29,12 @@ export function SummaryCard({
   const { t, formatter } = useLocalization();
   const isUnpaid = UNPAID_STATUSES.includes(invoice.status);
   return (
-    <Card isHero>
-      <Inline wrap justify="space-between">
-        <Stack gap="none">
-          <Text variant="caption" tone="textSecondary">
-            {isUnpaid ? t('documents.totals.due') : t('documents.totals.total')}
-          </Text>
-          <Text variant="amount" tone={invoice.status === 'void' ? 'textSecondary' : 'text'}>
-            {formatter.formatAmount(isUnpaid ? invoice.dueAmount : invoice.totalAmount)}
-          </Text>
-        </Stack>
-        <InvoiceStatusChip invoice={invoice} />
-      </Inline>
+    <AmountCard
+      label={isUnpaid ? t('documents.totals.due') : t('documents.totals.total')}
+      amount={isUnpaid ? invoice.dueAmount : invoice.totalAmount}
+      tone={invoice.status === 'void' ? 'textSecondary' : 'text'}
+      trailing={<InvoiceStatusChip invoice={invoice} />}
+    >
       <Inline align="flex-start">
         <Fact label={t('invoices.issueDate')} value={formatter.formatDate(invoice.issueDate)} />
         <Fact label={t('invoices.dueDate')} value={formatter.formatDate(invoice.dueDate)} />
@@ -56,6 +51,6 @@ export function SummaryCard({
           ))}
         </ButtonRow>
       )}
-    </Card>
+    </AmountCard>
   );
 }

@@ -2,22 +2,16 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 
 import { AmountField, Card, DateField, FieldRow, TextField } from '../../../components/ui';
-import { ZERO_AMOUNT } from '../../../core/money';
 import type { InvoiceInput } from '../../../db/invoices/invoiceForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useProfile } from '../../../hooks/useNotebook';
 
 export function TermsCard({ control }: { control: Control<InvoiceInput> }): ReactNode {
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const { paymentTermDays } = useProfile();
   return (
     <Card>
-      <AmountField
-        control={control}
-        name="discountAmount"
-        label={t('documents.totals.discount')}
-        placeholder={formatter.formatAmount(ZERO_AMOUNT)}
-      />
+      <AmountField control={control} name="discountAmount" label={t('documents.totals.discount')} />
       <FieldRow>
         <DateField
           control={control}

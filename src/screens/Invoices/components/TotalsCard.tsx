@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { Button, Card, Inline, Stack, Text } from '../../../components/ui';
+import { AmountCard } from '../../../components/AmountCard';
+import { Button, Stack, Text } from '../../../components/ui';
 import type { InvoiceTotals } from '../../../db/invoices/invoiceOverview';
 import { useLocalization } from '../../../hooks/useLocalization';
 
@@ -12,29 +13,23 @@ export function TotalsCard({
 }): ReactNode {
   const navigation = useNavigation();
   const { t, formatter } = useLocalization();
+  const overdue = (
+    <Stack gap="none" align="flex-end">
+      <Text variant="caption" tone="textSecondary">
+        {t('common.invoiceStatuses.overdue')}
+      </Text>
+      <Text variant="bodyStrong" tone={overdueAmount > 0 ? 'danger' : 'textSecondary'}>
+        {formatter.formatAmount(overdueAmount)}
+      </Text>
+    </Stack>
+  );
   return (
-    <Card isHero>
-      <Inline wrap justify="space-between">
-        <Stack gap="none">
-          <Text variant="caption" tone="textSecondary">
-            {t('invoices.list.outstanding')}
-          </Text>
-          <Text variant="amount">{formatter.formatAmount(outstandingAmount)}</Text>
-        </Stack>
-        <Stack gap="none" align="flex-end">
-          <Text variant="caption" tone="textSecondary">
-            {t('common.invoiceStatuses.overdue')}
-          </Text>
-          <Text variant="bodyStrong" tone={overdueAmount > 0 ? 'danger' : 'textSecondary'}>
-            {formatter.formatAmount(overdueAmount)}
-          </Text>
-        </Stack>
-      </Inline>
+    <AmountCard label={t('invoices.list.outstanding')} amount={outstandingAmount} trailing={overdue}>
       <Button
         icon="paper-plane-outline"
         label={t('monthEnd.title')}
         onPress={() => navigation.navigate('MonthEnd')}
       />
-    </Card>
+    </AmountCard>
   );
 }

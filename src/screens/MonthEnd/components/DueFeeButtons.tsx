@@ -8,7 +8,7 @@ import { useLocalization } from '../../../hooks/useLocalization';
 import { useToast } from '../../../hooks/useToast';
 
 export function DueFeeButtons({ month, feeCount }: { month: LocalMonth; feeCount: number }): ReactNode {
-  const { t } = useLocalization();
+  const { t, formatter } = useLocalization();
   const runCommand = useCommand();
   const showToast = useToast();
 
@@ -30,7 +30,11 @@ export function DueFeeButtons({ month, feeCount }: { month: LocalMonth; feeCount
         label={t('monthEnd.fees.add', { count: feeCount })}
         onPress={addFees}
       />
-      <Button variant="text" label={t('monthEnd.fees.waive')} onPress={waiveFees} />
+      <Button
+        variant="text"
+        label={t('monthEnd.fees.waive', { month: formatter.formatDate(month, 'month') })}
+        onPress={waiveFees}
+      />
     </>
   );
 }

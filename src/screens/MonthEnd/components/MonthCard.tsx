@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { LabeledAmount } from '../../../components/LabeledAmount';
 import { PeriodNavigator } from '../../../components/PeriodNavigator';
-import { Card, Divider, ProgressBar, Stack, Text } from '../../../components/ui';
+import { Card, ProgressBar, Stack, Text } from '../../../components/ui';
 import { addMonths, getMonthPart, type LocalMonth } from '../../../core/dates';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
@@ -27,7 +28,7 @@ export function MonthCard({ month, onChange, unsentRecipients, sentRecipients }:
     ({ bills }) => bills,
   );
   return (
-    <Card isHero>
+    <>
       <PeriodNavigator
         title={formatter.formatDate(month, 'monthYear')}
         previousLabel={t('monthEnd.previousMonth')}
@@ -36,14 +37,11 @@ export function MonthCard({ month, onChange, unsentRecipients, sentRecipients }:
         onShift={(stepCount) => onChange(addMonths(month, stepCount))}
       />
       {recipientCount > 0 && (
-        <>
-          <Divider />
-          <Stack gap="none">
-            <Text variant="caption" tone="textSecondary">
-              {unsentRecipients.length > 0 ? t('monthEnd.toSend') : t('monthEnd.allSent')}
-            </Text>
-            <Text variant="amount">{formatter.formatAmount(getBillTotal(totaledBills))}</Text>
-          </Stack>
+        <Card isHero>
+          <LabeledAmount
+            label={unsentRecipients.length > 0 ? t('monthEnd.toSend') : t('monthEnd.allSent')}
+            amount={getBillTotal(totaledBills)}
+          />
           <Stack gap="sm">
             <ProgressBar
               tone="success"
@@ -54,8 +52,8 @@ export function MonthCard({ month, onChange, unsentRecipients, sentRecipients }:
               {progressText}
             </Text>
           </Stack>
-        </>
+        </Card>
       )}
-    </Card>
+    </>
   );
 }

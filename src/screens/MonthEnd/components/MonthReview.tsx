@@ -89,6 +89,7 @@ export function MonthReview({ initialMonth }: { initialMonth: LocalMonth }): Rea
             hint={t('monthEnd.empty.hint')}
           >
             <Button
+              variant="filled"
               icon="add"
               label={t('invoices.list.add')}
               onPress={() => navigation.navigate('InvoiceEditor', {})}

@@ -1,17 +1,28 @@
 import type { ReactNode } from 'react';
 
+import { DeleteRecordButton } from '../../../components/DeleteRecordButton';
 import { PaymentMethodField } from '../../../components/PaymentMethodField';
 import { StudentField } from '../../../components/RecordFields';
-import { AmountField, Card, DateField, FieldRow, FormScreen, TextField } from '../../../components/ui';
+import {
+  AmountField,
+  Button,
+  Card,
+  DateField,
+  FieldRow,
+  FormScreen,
+  TextField,
+} from '../../../components/ui';
 import { getAmountDue, type PaymentFormData } from '../../../db/payments/paymentForm';
-import { paymentSchema, savePayment } from '../../../db/payments/savePayment';
+import { deletePayment, paymentSchema, savePayment } from '../../../db/payments/savePayment';
+import { useCloseWithoutSaving } from '../../../hooks/useCloseWithoutSaving';
+import { useCommand } from '../../../hooks/useCommand';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useNotebook } from '../../../hooks/useNotebook';
+import { sharePaymentReceipt } from '../../../workflows/billingDocuments';
 import type { PaymentValues } from '../paymentValues';
 import { InvoiceField } from './InvoiceField';
 import { PaymentEffect } from './PaymentEffect';
-import { SavedPaymentActions } from './SavedPaymentActions';
 import { StudentSummary } from './StudentSummary';
 
 interface PaymentFormProps {
@@ -29,6 +40,8 @@ export function PaymentForm({
   const { context } = useNotebook();
   const form = useCommandForm({ schema: paymentSchema, defaultValues: values, save: savePayment, onSaved });
   const { control } = form;
+  const { guardedForm, closeWithoutSaving } = useCloseWithoutSaving(form);
+  const runCommand = useCommand();
   const { id: paymentId, kind } = values;
   const isNew = paymentId === undefined;
   const title = isNew ? t(`payments.${kind}.createTitle`) : t(`payments.kinds.${kind}`);
@@ -54,10 +67,33 @@ export function PaymentForm({
       form.setValue('amount', getAmountDue(context, student, invoiceId));
   }
 
+  const deleteButton = !isNew && (
+    <DeleteRecordButton
+      label={t('common.delete')}
+      confirmation={{
+        title: t(`payments.${kind}.deleteTitle`),
+        message: t(`payments.${kind}.deleteMessage`),
+      }}
+      deleteRecord={(workflowContext) => deletePayment(workflowContext, paymentId)}
+      deletedMessage={t(`payments.${kind}.deleted`)}
+      onDeleted={closeWithoutSaving}
+    />
+  );
+  // The receipt shows the saved payment, so it is unavailable while there are unsaved changes.
+  const receiptButton = !isNew && (
+    <Button
+      icon="receipt-outline"
+      label={t('payments.receipt')}
+      isDisabled={form.isDirty}
+      onPress={() => runCommand((workflowContext) => sharePaymentReceipt(workflowContext, paymentId))}
+    />
+  );
   return (
     <FormScreen
-      form={form}
+      form={guardedForm}
       title={title}
+      actions={deleteButton}
+      secondaryButton={receiptButton}
       subtitle={isNew ? undefined : (invoices.find(({ id }) => id === values.invoiceId)?.number ?? undefined)}
       summary={(isNew || form.isDirty) && <PaymentEffect control={control} studentName={student.name} />}
     >
@@ -78,7 +114,6 @@ export function PaymentForm({
         )}
         <TextField control={control} name="note" label={t('payments.note')} isLast />
       </Card>
-      {!isNew && <SavedPaymentActions paymentId={paymentId} kind={kind} isDirty={form.isDirty} />}
     </FormScreen>
   );
 }

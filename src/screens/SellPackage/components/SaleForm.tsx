@@ -31,7 +31,8 @@ export function SaleForm({ defaults: { studentId, template }, onSaved }: SaleFor
     onSaved,
   });
   const { control } = form;
-  const validSale = packageSaleSchema.safeParse(useWatch({ control })).data;
+  const values = useWatch({ control });
+  const validSale = packageSaleSchema.safeParse(values).data;
 
   function applyTemplate({ sessionCount, price }: PackageTemplate): void {
     form.setValue('sessionCount', sessionCount, { shouldValidate: true });
@@ -48,10 +49,12 @@ export function SaleForm({ defaults: { studentId, template }, onSaved }: SaleFor
           label={t('packages.fields.template')}
           onSelect={applyTemplate}
         />
-        <FieldRow>
-          <IntegerField control={control} name="sessionCount" label={t('packages.fields.sessionCount')} />
-          <AmountField control={control} name="price" label={t('common.fields.price')} />
-        </FieldRow>
+        {values.templateId !== undefined && (
+          <FieldRow>
+            <IntegerField control={control} name="sessionCount" label={t('packages.fields.sessionCount')} />
+            <AmountField control={control} name="price" label={t('common.fields.price')} />
+          </FieldRow>
+        )}
       </Card>
       {validSale && <SalePreview sale={validSale} control={control} />}
     </FormScreen>

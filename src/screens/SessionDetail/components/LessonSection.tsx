@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { Inline, RowGroup, Section, Stack, Text, useField } from '../../../components/ui';
+import { FieldError, Inline, RowGroup, Section, Stack, Text, useField } from '../../../components/ui';
 import { UncontrolledInput } from '../../../components/ui/Input';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useLocalization } from '../../../hooks/useLocalization';
@@ -48,11 +48,7 @@ function LessonField({ control, field }: LessonFieldProps): ReactNode {
           style={styles.input}
         />
       </Inline>
-      {error ? (
-        <Text role="alert" variant="caption" tone="danger" style={styles.error}>
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} style={styles.error} /> : null}
     </Stack>
   );
 }

@@ -6,15 +6,14 @@ import {
   Card,
   ErrorBanner,
   FieldFrame,
-  Inline,
-  Pill,
+  PillGroup,
   Sheet,
   Text,
 } from '../../../components/ui';
 import { getLessonSummary } from '../../../db/sessions/getLessonSummary';
 import type { SessionDetail } from '../../../db/sessions/getSessionDetail';
 import { getSenderName } from '../../../documents/layout';
-import { renderSummaryText } from '../../../documents/summary';
+import { formatSummaryText } from '../../../documents/summary';
 import { useCommand } from '../../../hooks/useCommand';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useProfile } from '../../../hooks/useNotebook';
@@ -60,23 +59,18 @@ export function SummarySheet({
         label={label}
         hint={selectedId === null ? t('sessions.summary.wholeClassHint') : t('sessions.summary.studentHint')}
       >
-        <Inline wrap role="radiogroup" aria-label={label} style={{ rowGap: 0 }}>
-          {recipients.map(({ studentId, studentName }) => (
-            <Pill
-              key={studentId}
-              role="radio"
-              label={studentName}
-              isSelected={studentId === selectedId}
-              onPress={() => setSelectedId(studentId)}
-            />
-          ))}
-        </Inline>
+        <PillGroup
+          label={label}
+          options={recipients.map(({ studentId, studentName }) => ({ value: studentId, label: studentName }))}
+          value={selectedId}
+          onChange={setSelectedId}
+        />
       </FieldFrame>
       {query.status === 'error' ? (
         <ErrorBanner query={query} />
       ) : (
         <Card>
-          <Text>{renderSummaryText(localization, query.data, senderName)}</Text>
+          <Text>{formatSummaryText(localization, query.data, senderName)}</Text>
         </Card>
       )}
     </Sheet>

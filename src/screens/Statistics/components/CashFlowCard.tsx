@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LabeledAmount } from '../../../components/LabeledAmount';
 import { Card, EmptySection, Inline, Row, Stack, Text } from '../../../components/ui';
 import { SPACING, type Tone } from '../../../constants/theme';
 import type { DateRange } from '../../../core/dates';
@@ -39,7 +40,7 @@ function BucketRow({ bucket }: { bucket: DateRange & CashFlow }): ReactNode {
       )}
       trailing={
         <Text variant="rowTitle" tone={bucket.net < 0 ? 'danger' : 'text'}>
-          {formatter.formatShortAmount(bucket.net)}
+          {formatter.formatAmount(bucket.net)}
         </Text>
       }
     />
@@ -51,17 +52,16 @@ export function CashFlowCard({
 }: {
   cashFlow: CashFlowStatistics;
 }): ReactNode {
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const hasAmounts = buckets.some(({ income, expenses }) => income !== 0 || expenses !== 0);
   return (
     <Card isHero style={hasAmounts && styles.cardWithButton}>
       <Stack gap="none">
-        <Text variant="caption" tone="textSecondary">
-          {t('statistics.net')}
-        </Text>
-        <Text variant="amount" tone={total.net < 0 ? 'danger' : 'text'}>
-          {formatter.formatShortAmount(total.net)}
-        </Text>
+        <LabeledAmount
+          label={t('statistics.net')}
+          amount={total.net}
+          tone={total.net < 0 ? 'danger' : 'text'}
+        />
         <Inline wrap gap="lg" style={{ rowGap: SPACING.xs }}>
           <LegendEntry label={t('statistics.income')} amount={total.income} tone="primary" />
           <LegendEntry label={t('statistics.expenses')} amount={total.expenses} tone="accent" />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { Inline, Stack } from '../../../components/ui';
-import { type ChartScale, getChartScale, listAxisValues } from '../../../core/chartScale';
+import { type ChartScale, getChartScale } from '../../../core/chartScale';
 import type { LocalDate } from '../../../core/dates';
 import { toUnits } from '../../../core/money';
 import { type BucketUnit, getQuarterNumber } from '../../../core/periods';
@@ -11,9 +11,9 @@ import type { CashFlowStatistics } from '../../../db/statistics/cashFlow';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Localization } from '../../../i18n';
-import { formatCompactNumber } from '../../../i18n/compactNumbers';
 import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
 import { ChartFrame } from './ChartFrame';
+import { ValueAxis } from './ValueAxis';
 
 type ChartData = Pick<CashFlowStatistics, 'buckets' | 'bucketUnit'>;
 
@@ -96,17 +96,13 @@ function BarPlot({
 }
 
 export function CashFlowChart({ buckets, bucketUnit }: ChartData): ReactNode {
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const scale = getChartScale(
     buckets.flatMap(({ income, expenses }) => [toUnits(income), toUnits(expenses)]),
   );
   return (
     <Inline align="flex-start">
-      <Stack aria-hidden gap="none" justify="space-between" align="flex-end" style={styles.valueAxis}>
-        {listAxisValues(scale).map((value) => (
-          <AxisLabel key={value} text={formatCompactNumber(formatter, value)} />
-        ))}
-      </Stack>
+      <ValueAxis scale={scale} plotHeight={PLOT_HEIGHT} />
       <Stack fill>
         <ChartFrame
           label={t('statistics.moneyChart')}
@@ -124,7 +120,6 @@ export function CashFlowChart({ buckets, bucketUnit }: ChartData): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  valueAxis: { flexDirection: 'column-reverse', height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT },
   plot: { height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT, paddingTop: AXIS_LABEL_HEIGHT / 2 },
   bucketLabels: { height: AXIS_LABEL_HEIGHT },
   bucketLabel: { position: 'absolute', textAlign: 'center' },

@@ -18,7 +18,7 @@ export function CategoriesCard({ categoryTotals }: { categoryTotals: CategoryTot
         <Stack key={category} gap="xs">
           <Inline wrap justify="space-between">
             <Text>{category}</Text>
-            <Text variant="bodyStrong">{formatter.formatShortAmount(amount)}</Text>
+            <Text variant="bodyStrong">{formatter.formatAmount(amount)}</Text>
           </Inline>
           <ProgressBar label={category} tone="accent" fraction={share} />
         </Stack>

@@ -20,7 +20,7 @@ function ChangeChip({
   const isIncrease = amount > 0;
   return (
     <Chip
-      label={`${isIncrease ? '+' : ''}${formatter.formatShortAmount(amount)}`}
+      label={`${isIncrease ? '+' : ''}${formatter.formatAmount(amount)}`}
       icon={isIncrease ? 'trending-up' : 'trending-down'}
       tone={isIncrease === isIncreaseFavorable ? 'success' : 'danger'}
     />

@@ -4,18 +4,28 @@ import { LineChart } from 'react-native-gifted-charts';
 
 import { Card, EmptySection, Inline, Row, Stack, Text } from '../../../components/ui';
 import { SPACING } from '../../../constants/theme';
+import { type ChartScale, getChartScale } from '../../../core/chartScale';
 import type { SessionStatistics } from '../../../db/statistics/teaching';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatPeriod } from '../../../i18n/periods';
-import { AxisLabel } from './AxisLabel';
+import { AXIS_LABEL_HEIGHT, AxisLabel } from './AxisLabel';
 import { ChartFrame } from './ChartFrame';
 import { FiguresButton } from './FiguresButton';
+import { ValueAxis } from './ValueAxis';
 
-const PLOT_HEIGHT = 72;
+const PLOT_HEIGHT = 88;
 const PLOT_INSET = 4;
 
-function SessionCountPlot({ heldCounts, width }: { heldCounts: number[]; width: number }): ReactNode {
+function SessionCountPlot({
+  heldCounts,
+  scale,
+  width,
+}: {
+  heldCounts: number[];
+  scale: ChartScale;
+  width: number;
+}): ReactNode {
   const { colors } = useTheme();
   // A line needs two points.
   const values = heldCounts.length === 1 ? [...heldCounts, ...heldCounts] : heldCounts;
@@ -26,8 +36,8 @@ function SessionCountPlot({ heldCounts, width }: { heldCounts: number[]; width: 
         data={values.map((value) => ({ value }))}
         width={width}
         height={PLOT_HEIGHT}
-        maxValue={Math.max(...values)}
-        noOfSections={1}
+        maxValue={scale.stepValue * scale.positiveStepCount}
+        noOfSections={scale.positiveStepCount}
         spacing={(width - 2 * PLOT_INSET) / (values.length - 1)}
         initialSpacing={PLOT_INSET}
         endSpacing={0}
@@ -37,10 +47,12 @@ function SessionCountPlot({ heldCounts, width }: { heldCounts: number[]; width: 
         endFillColor={colors.secondary}
         startOpacity={0.14}
         endOpacity={0.14}
-        yAxisExtraHeight={PLOT_INSET}
+        yAxisExtraHeight={AXIS_LABEL_HEIGHT / 2}
         yAxisLabelWidth={0}
         yAxisThickness={0}
-        hideAxesAndRules
+        xAxisColor={colors.border}
+        rulesColor={colors.border}
+        hideYAxisText
         hideDataPoints
         disableScroll
       />
@@ -55,21 +67,28 @@ function WeeksChart({ weeks }: Pick<SessionStatistics, 'weeks'>): ReactNode {
   const labeledWeeks = [...new Set([weeks[0], middleWeek, weeks[weeks.length - 1]])].filter(
     (week) => week !== undefined,
   );
+  const heldCounts = weeks.map(({ heldCount }) => heldCount);
+  const scale = getChartScale(heldCounts);
   return (
-    <ChartFrame
-      label={t('statistics.sessions.title')}
-      minHeight={PLOT_HEIGHT}
-      renderChart={(width) => (
-        <>
-          <SessionCountPlot heldCounts={weeks.map(({ heldCount }) => heldCount)} width={width} />
-          <Inline justify="space-between">
-            {labeledWeeks.map(({ startDate }) => (
-              <AxisLabel key={startDate} text={formatter.formatDate(startDate, 'dayMonth')} />
-            ))}
-          </Inline>
-        </>
-      )}
-    />
+    <Inline align="flex-start">
+      <ValueAxis scale={scale} plotHeight={PLOT_HEIGHT} />
+      <Stack fill>
+        <ChartFrame
+          label={t('statistics.sessions.title')}
+          minHeight={PLOT_HEIGHT}
+          renderChart={(width) => (
+            <>
+              <SessionCountPlot heldCounts={heldCounts} scale={scale} width={width} />
+              <Inline justify="space-between">
+                {labeledWeeks.map(({ startDate }) => (
+                  <AxisLabel key={startDate} text={formatter.formatDate(startDate, 'dayMonth')} />
+                ))}
+              </Inline>
+            </>
+          )}
+        />
+      </Stack>
+    </Inline>
   );
 }
 
@@ -126,5 +145,5 @@ export function SessionsCard({
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.xs },
-  plot: { height: PLOT_HEIGHT + 3 * PLOT_INSET },
+  plot: { height: PLOT_HEIGHT + AXIS_LABEL_HEIGHT },
 });

@@ -5,6 +5,7 @@ import { Button, EmptySection, type IconName } from '../../../components/ui';
 import type { StudentDetail } from '../../../db/students/getStudentDetail';
 import type { HistoryKind } from '../../../db/students/listStudentHistory';
 import { useLocalization } from '../../../hooks/useLocalization';
+import { JoinClassButton } from './JoinClassButton';
 
 const ICONS: Record<HistoryKind, IconName> = {
   attendance: 'calendar-outline',
@@ -18,13 +19,7 @@ export function EmptyHistory({ kind, student }: { kind: HistoryKind; student: St
   const { t } = useLocalization();
   return (
     <EmptySection icon={ICONS[kind]} hint={t(`students.detail.empty.${kind}`)}>
-      {kind === 'attendance' && student.classes.length === 0 && (
-        <Button
-          variant="text"
-          label={t('students.detail.openClasses')}
-          onPress={() => navigation.navigate('Classes')}
-        />
-      )}
+      {kind === 'attendance' && student.classes.length === 0 && <JoinClassButton studentId={student.id} />}
       {kind === 'invoices' && (
         <Button
           variant="text"

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 
-import {
-  AmountField,
-  Card,
-  ChoiceField,
-  FormSheet,
-  IntegerField,
-  RowGroup,
-  SwitchField,
-  Text,
-} from '../../../components/ui';
-import { ZERO_AMOUNT } from '../../../core/money';
+import { CoverageField } from '../../../components/CoverageField';
+import { AmountField, ChoiceField, FormSheet, IntegerField, Text } from '../../../components/ui';
 import type { StudentDetail } from '../../../db/students/getStudentDetail';
 import {
   OPENING_BALANCE_KINDS,
@@ -44,41 +35,26 @@ export function OpeningPositionSheet({
   return (
     <FormSheet form={form} title={t('students.opening.title')} onClose={onClose}>
       <Text tone="textSecondary">{t('students.opening.hint')}</Text>
-      <Card>
-        <IntegerField
-          control={control}
-          name="sessionCount"
-          label={t('students.opening.sessionCount')}
-          placeholder={formatter.formatNumber(0)}
-        />
-      </Card>
-      {student.hasDraftCharges && (
-        <RowGroup>
-          <SwitchField
-            control={control}
-            name="coversChargedLessons"
-            label={t('packages.cover.label')}
-            hint={t('packages.cover.hint')}
-          />
-        </RowGroup>
-      )}
-      <Card>
-        <ChoiceField
-          control={control}
-          name="balanceKind"
-          label={t('students.opening.balanceKind')}
-          options={OPENING_BALANCE_KINDS.map((value) => ({
-            value,
-            label: t(`students.opening.kinds.${value}`),
-          }))}
-        />
-        <AmountField
-          control={control}
-          name="amount"
-          label={t('common.fields.amount')}
-          placeholder={formatter.formatAmount(ZERO_AMOUNT)}
-        />
-      </Card>
+
+      <IntegerField
+        control={control}
+        name="sessionCount"
+        label={t('students.opening.sessionCount')}
+        placeholder={formatter.formatNumber(0)}
+      />
+
+      {student.hasDraftCharges && <CoverageField control={control} name="coversChargedLessons" />}
+
+      <ChoiceField
+        control={control}
+        name="balanceKind"
+        label={t('students.opening.balanceKind')}
+        options={OPENING_BALANCE_KINDS.map((value) => ({
+          value,
+          label: t(`students.opening.kinds.${value}`),
+        }))}
+      />
+      <AmountField control={control} name="amount" label={t('common.fields.amount')} />
     </FormSheet>
   );
 }

@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
+import { ClassList } from '../../../components/ClassList';
 import { ContactRows } from '../../../components/ContactRows';
 import { SiblingSheet } from '../../../components/SiblingSheet';
 import { Button, EmptySection, IconTile, Row, RowGroup, Section, Stack } from '../../../components/ui';
-import { resolveClassColor } from '../../../constants/theme';
-import type { Class } from '../../../db/schema';
 import type { StudentDetail } from '../../../db/students/getStudentDetail';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { useTheme } from '../../../hooks/useTheme';
-import { joinDetails } from '../../../i18n/phrases';
+import { JoinClassButton } from './JoinClassButton';
 
 function FamilyRow({ student: { id, familyId, siblingNames } }: { student: StudentDetail }): ReactNode {
   const navigation = useNavigation();
@@ -39,38 +37,6 @@ function FamilyRow({ student: { id, familyId, siblingNames } }: { student: Stude
   );
 }
 
-function ClassList({ classes }: { classes: Class[] }): ReactNode {
-  const navigation = useNavigation();
-  const { t, formatter } = useLocalization();
-  const { colorScheme } = useTheme();
-  if (classes.length === 0) {
-    return (
-      <EmptySection icon="book-outline" hint={t('students.detail.noClasses')}>
-        <Button
-          variant="text"
-          label={t('students.detail.openClasses')}
-          onPress={() => navigation.navigate('Classes')}
-        />
-      </EmptySection>
-    );
-  }
-  return (
-    <RowGroup>
-      {formatter
-        .sortByName(classes, ({ name }) => name)
-        .map(({ id, name, color, subject, location }) => (
-          <Row
-            key={id}
-            title={name}
-            subtitle={joinDetails(subject, location)}
-            leading={<IconTile icon="book-outline" color={resolveClassColor(color, colorScheme)} />}
-            onPress={() => navigation.navigate('ClassDetail', { classId: id })}
-          />
-        ))}
-    </RowGroup>
-  );
-}
-
 export function ProfileTab({ student }: { student: StudentDetail }): ReactNode {
   const navigation = useNavigation();
   const { t } = useLocalization();
@@ -91,7 +57,11 @@ export function ProfileTab({ student }: { student: StudentDetail }): ReactNode {
         <FamilyRow student={student} />
       </RowGroup>
       <Section title={t('students.detail.classes')}>
-        <ClassList classes={student.classes} />
+        <ClassList
+          classes={student.classes}
+          emptyHint={t('students.detail.noClasses')}
+          emptyAction={<JoinClassButton studentId={studentId} />}
+        />
       </Section>
     </Stack>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Chip, Row, Text } from '../../../components/ui';
-import { MINUTES_PER_HOUR } from '../../../core/teacherPay';
+import { MINUTES_PER_HOUR } from '../../../core/dates';
 import type { Teacher } from '../../../db/schema';
 import type { TeacherMonth } from '../../../db/teachers/teacherPay';
 import { useLocalization } from '../../../hooks/useLocalization';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { ClassList } from '../../../components/ClassList';
 import { ContactRows } from '../../../components/ContactRows';
 import { SessionRow } from '../../../components/SessionRow';
-import { Banner, Card, IconButton, RowGroup, Screen, Section, Text } from '../../../components/ui';
+import { Banner, Button, Card, IconButton, RowGroup, Screen, Section, Text } from '../../../components/ui';
 import type { TeacherDetail } from '../../../db/teachers/getTeacherDetail';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useTeacherActions } from '../useTeacherActions';
@@ -58,7 +58,13 @@ export function TeacherOverview({
         <ClassList
           classes={detail.classes}
           emptyHint={t('teachers.classesHint')}
-          emptyActionLabel={t('teachers.openClasses')}
+          emptyAction={
+            <Button
+              variant="text"
+              label={t('teachers.openClasses')}
+              onPress={() => navigation.navigate('Classes')}
+            />
+          }
         />
       </Section>
       <TaughtSection detail={detail} onShowMore={onShowMore} />
