@@ -18,7 +18,7 @@ export const backups: Translation<typeof en.backups> = {
     due: 'バックアップを書き出しましょう',
     unexportedHint: '{{date}}以降の変更はこの端末にしかありません。',
     advice:
-      '端末をなくすとバックアップも失われます。ファイルは誰でも読めるため、パソコンや自分専用のドライブに書き出してください。',
+      '端末をなくすとバックアップも失われます。ファイルを入手した人は誰でも中身を読めるため、パソコンや自分専用のドライブに書き出してください。',
   },
   list: {
     title: 'この端末のバックアップ',
@@ -58,7 +58,7 @@ export const backups: Translation<typeof en.backups> = {
   },
   safetyCopy: {
     undo: '復元を取り消す',
-    redo: '復元をやり直す',
+    redo: '復元後の状態に戻す',
     hint: '{{dateTime}}時点のデータに戻します',
     message: '{{dateTime}}時点のデータに戻ります。現在のデータは控えとして残ります。',
     done: 'データを戻しました',

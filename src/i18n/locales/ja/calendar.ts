@@ -19,7 +19,7 @@ export const calendar: Translation<typeof en.calendar> = {
   clash: {
     title: 'この時間には予定があります',
     people: '{{names}}：{{session}}',
-    more_other: 'ほか{{count}}回。',
+    more_other: 'ほか{{count}}件あります。',
     hint: 'このまま保存することもできます。',
   },
   session: {
@@ -41,7 +41,7 @@ export const calendar: Translation<typeof en.calendar> = {
     add: 'お休みを追加',
     emptyTitle: 'お休みはまだありません',
     emptyHint: '休暇中のレッスンをまとめて休講にできます。',
-    upcoming: 'これから',
+    upcoming: '今後',
     past: '過去',
     name: '理由（任意）',
     namePlaceholder: '祝日',

@@ -2,8 +2,8 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/csvExports';
 
 export const csvExports: Translation<typeof en.csvExports> = {
-  title: '表計算用に書き出す',
-  intro: '税理士に渡せる CSV ファイルです。Excel、Numbers、Google スプレッドシートで開けます。',
+  title: '会計用に書き出す',
+  intro: '税理士に渡せるCSVファイルです。Excel、Numbers、Googleスプレッドシートで開けます。',
   period: '期間',
   periodSection: 'この期間の記録',
   listSection: '名簿',

@@ -17,7 +17,7 @@ export const documents: Translation<typeof en.documents> = {
   line: {
     monthlyFee: '月謝',
     package_other: '回数券（{{count}}回）',
-    prepaidSession: '単発レッスン',
+    prepaidSession: '前払いレッスン',
   },
   totals: {
     subtotal: '小計',
@@ -25,8 +25,8 @@ export const documents: Translation<typeof en.documents> = {
     total: '合計',
     paid: '入金済み',
     due: 'ご請求額',
-    credit: '預り金の充当',
-    combinedDue: '請求書{{total}}件の合計',
+    credit: '繰越金の充当',
+    combinedDue: '請求書{{total}}件のご請求額合計',
     earlierUnpaid: '前回までの未納分（別途）',
   },
   payment: {
@@ -64,23 +64,23 @@ export const documents: Translation<typeof en.documents> = {
     },
     method: 'お支払い方法',
     purposeColumn: '但し書き',
-    paidInFull: '但し書き：レッスン料として。下記の金額を正に領収いたしました。',
+    paidInFull: '下記の金額を正に領収いたしました。但し、レッスン料として。',
   },
   statement: {
     title: 'ご利用明細書',
     preparedFor: '宛名',
     startDate: '開始日',
     endDate: '終了日',
-    openingBalance: '前期繰越',
-    closingBalance: '期末残高',
+    openingBalance: '開始時の残高',
+    closingBalance: '終了時の残高',
     entries: {
       payment: 'ご入金',
-      refund: '返金',
+      refund: 'ご返金',
     },
     totals: {
       invoice: 'ご請求',
       payment: 'ご入金',
-      refund: '返金',
+      refund: 'ご返金',
     },
     signNote: '残高のマイナスは未納額、プラスは繰越金です。',
   },
@@ -91,9 +91,9 @@ export const documents: Translation<typeof en.documents> = {
   },
   reminder: {
     overdue:
-      'いつもお世話になっております。{{name}}さんの請求書{{number}}（お支払期限：{{date}}）につきまして、{{amount}}のご入金がまだ確認できておりません。',
+      'いつもお世話になっております。{{name}}さんの請求書{{number}}（お支払期限：{{date}}）につきまして、{{amount}}のご入金がまだ確認できておりません。お手数ですが、ご確認をお願いいたします。',
     upcoming:
-      'いつもお世話になっております。{{name}}さんの請求書{{number}}（{{amount}}）のお支払期限は{{date}}です。',
+      'いつもお世話になっております。{{name}}さんの請求書{{number}}につきまして、{{date}}までに{{amount}}のお支払いをお願いいたします。',
     alreadyPaid: '行き違いでお支払い済みの場合はご容赦ください。',
   },
   sample: {

@@ -7,7 +7,7 @@ export const errors: Translation<typeof en.errors> = {
   nameTooLong: '120文字以内で入力してください。',
   textTooLong: '10,000文字以内で入力してください。',
   invalidPhone: '6〜15桁の電話番号を入力してください。',
-  invalidEmail: 'name@example.com の形式で入力してください。',
+  invalidEmail: 'name@example.comの形式で入力してください。',
   invalidAmount: '0〜9,999,999,999の金額を、通貨の小数桁数以内で入力してください。',
   amountIsZero: '0より大きい金額を入力してください。',
   invalidDuration: '15〜480分で入力してください。',
@@ -20,24 +20,24 @@ export const errors: Translation<typeof en.errors> = {
   recordNotFound: 'このデータは削除されています。',
   storageFailed:
     'ストレージを利用できなかったため、何も変更されていません。空き容量を確認して再試行してください。',
-  databaseTooNew: 'このノートは新しいバージョンのChalkbookで保存されています。アプリを更新してください。',
+  databaseTooNew: 'データが新しいバージョンのChalkbookで保存されています。アプリを更新してください。',
   linkFailed: '開けるアプリが見つかりません。',
   shareFailed: '共有できませんでした。何も送信されていません。',
   printFailed: '印刷できませんでした。',
   totalTooLarge: '請求書の金額は9,999,999,999までです。',
   invoiceEmpty: '先に明細を追加してください。',
   invoiceVoid: 'この請求書は無効です。',
-  invoiceNotDraft: 'この請求書は下書きではありません。明細の変更は訂正から行ってください。',
+  invoiceNotDraft: 'この請求書はもう下書きではありません。明細は「請求書を訂正」から変更してください。',
   invoiceNotIssued: '訂正できるのは発行済みの請求書だけです。',
   invoiceNumbered: '番号のある請求書は無効にできますが、削除はできません。',
-  invoiceNotNumbered: 'この下書きには番号がありません。削除してください。',
+  invoiceNotNumbered: 'この下書きにはまだ番号がないため、無効にはできません。代わりに削除してください。',
   refundExceedsCredit: '返金できるのは繰越金の{{amount}}までです。',
   refundsExceedPayments: '返金額が入金額を超えてしまいます。先に返金を修正してください。',
   sessionCancelled: 'このレッスンは休講です。出欠をとるには休講を取り消してください。',
   studentNotOnRoster: 'その生徒はこのレッスンに含まれていません。',
-  makeupNotReinstatable: '欠席から振替を予定し直してください。',
-  makeupAlreadyMarked: '振替の出欠が記録済みです。先にその記録を消してください。',
-  makeupUnavailable: 'その振替は中止されています。',
+  makeupNotReinstatable: '「欠席と振替」で振替を設定し直してください。',
+  makeupAlreadyMarked: '振替の出欠が記録済みです。先にその出欠を取り消してください。',
+  makeupUnavailable: 'その振替は休講になっています。',
   studentAlreadyInMakeup: 'この生徒はすでにその振替に参加しています。',
 
   backupEmpty: 'ファイルが空です。バックアップを書き出し直して、新しいファイルを選んでください。',
@@ -56,7 +56,7 @@ export const errors: Translation<typeof en.errors> = {
   backupInvalidImage:
     'バックアップが壊れています。正しくない画像が含まれています。別のものをお試しください。',
   backupTooLarge: '2 GBを超えるファイルはChalkbookのバックアップではありません。',
-  backupSizeExceeded: 'バックアップが2 GBを超えます。古い領収書の写真を減らしてから再試行してください。',
+  backupSizeExceeded: 'バックアップが2 GBを超えます。古いレシートの写真を減らしてから再試行してください。',
   backupNotVerified:
     '新しいバックアップは検証に通らなかったため保存しませんでした。以前のものはそのままです。',
   backupInterrupted: 'バックアップ中にデータが変更されました。もう一度お試しください。',
@@ -72,8 +72,8 @@ export const errors: Translation<typeof en.errors> = {
 
   classHasHistory: '出欠・月謝・回数券の記録があるため、このクラスは削除できません。',
   monthBilledPerSession:
-    'すでに1回ごとに精算したレッスンがあります。月謝を{{date}}以降に開始するか、先にその出欠を取り消してください。',
-  monthBilledByFee: 'その月はすでに月謝の対象です。{{date}}以降に変更できます。',
+    'すでに1回ごとに計上したレッスンがあります。月謝の開始を{{date}}以降にするか、先にその出欠を取り消してください。',
+  monthBilledByFee: 'その月はすでに月謝の対象です。開始を{{date}}以降にしてください。',
 
   receiptNeedsPaidInvoice: 'この請求書はまだ全額入金されていません。領収書は入金ごとに発行できます。',
   reminderNeedsAmountDue: 'この請求書に未納額はありません。',
@@ -94,7 +94,7 @@ export const errors: Translation<typeof en.errors> = {
 
   invalidPaymentTerm: '0〜365日で入力してください。',
   invalidInvoiceNumber: '1〜99,999,999の数字だけで入力してください。',
-  invoiceNumberTooLow: '番号は減らせません。{{number}}以上を入力してください。',
+  invoiceNumberTooLow: '番号は小さくできません。{{number}}以上を入力してください。',
   invalidIban: 'IBANが正しくありません。入力内容を確認してください。',
   ibanOutsideSepa: 'SEPA圏外のIBANです。自分のQR画像を使ってください。',
   invalidBic: '8文字または11文字のBICを入力するか、空欄にしてください。',
@@ -104,13 +104,13 @@ export const errors: Translation<typeof en.errors> = {
   csvFileTooLarge: 'ファイルが5 MBを超えています。名簿を分けて保存してください。',
   csvTooManyRows: 'ファイルが5,000行を超えています。名簿を分けて保存してください。',
   csvNotUtf8:
-    'UTF-8 の CSV ファイルではありません。Excel の「名前を付けて保存」で「CSV UTF-8」を選び、そのファイルを選択してください。',
+    'UTF-8のCSVファイルではありません。Excelの「名前を付けて保存」で「CSV UTF-8」形式にして、そのファイルを選んでください。',
   csvEmpty: 'このファイルには生徒が入っていません。',
   csvReadFailed: 'ファイルを開けませんでした。端末にコピーを保存して、もう一度お試しください。',
 
-  studentHasDebt: '{{name}}には{{amount}}の未納があるため、削除できません。',
-  studentHasCredit: '{{name}}には{{amount}}の繰越金があるため、返金するまで削除できません。',
-  studentHasDraft: '{{name}}には請求書の下書きがあるため、精算するか取り消すまで削除できません。',
+  studentHasDebt: '{{name}}さんには{{amount}}の未納があるため、削除できません。',
+  studentHasCredit: '{{name}}さんには{{amount}}の繰越金があるため、返金するまで削除できません。',
+  studentHasDraft: '{{name}}さんには請求書の下書きがあるため、精算するか下書きを削除するまで削除できません。',
 
   teacherHasTaught: '{{name}}さんには担当したレッスンがあるため、削除できません。アーカイブはできます。',
   teacherPayIsZero: 'この月に記録できる報酬はありません。',

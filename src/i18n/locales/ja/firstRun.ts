@@ -12,9 +12,9 @@ export const firstRun: Translation<typeof en.firstRun> = {
   currency: '通貨',
   start: 'はじめる',
   defaultBillingPolicy:
-    '請求書に記載の期限までにお支払いください。回数券は有効期限までご利用いただけます。過入金は次回のご請求に充当します。',
+    '請求書に記載の期限までにお支払いください。回数券は有効期限までご利用いただけます。多くお支払いいただいた分は、次回のご請求に充当いたします。',
   defaultDiaryPolicy:
-    '欠席の際は事前にご連絡ください。振替レッスンをご案内します。無断欠席は授業料を頂戴します。休講の場合は頂きません。',
+    '欠席の際は事前にご連絡ください。振替レッスンをご案内します。ご連絡のない欠席はレッスン料をいただきます。こちらの都合による休講の場合はいただきません。',
   currencies: {
     EUR: 'ユーロ',
     USD: '米ドル',
@@ -33,10 +33,10 @@ export const firstRun: Translation<typeof en.firstRun> = {
   more: {
     teaching: 'レッスン',
     money: 'お金',
-    notebook: 'ノート',
+    notebook: 'データと設定',
     Classes: {
       title: 'クラス',
-      detail: '時間割・料金・名簿',
+      detail: '曜日・料金・名簿',
     },
     Absences: {
       title: '欠席と振替',
@@ -44,11 +44,11 @@ export const firstRun: Translation<typeof en.firstRun> = {
     },
     Planner: {
       title: '授業計画',
-      detail: '計画とリマインダー',
+      detail: '計画と通知',
     },
     Teachers: {
       title: '講師',
-      detail: '連絡先・担当・給与',
+      detail: '連絡先・担当・報酬',
     },
     DaysOff: {
       title: 'お休み',

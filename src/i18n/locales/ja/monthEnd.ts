@@ -9,15 +9,15 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   sent: '送付済み',
   allSent: 'すべて送付済み',
   progress_other: '{{count}}家庭中{{sent}}家庭に送付済み',
-  position: '{{position}}／{{total}}家庭目',
+  position: '{{total}}家庭中{{position}}番目',
   laterLines_other: '翌月以降の{{count}}件は次の下書きへ',
   start: '送付を始める',
   resume: '送付を続ける',
   skip: 'スキップ',
   stop: '中断する',
   unmarked: {
-    title_other: '出欠未入力のレッスンが{{count}}件あります',
-    message: '請求もれを防ぐため、先に出欠をつけてください。',
+    title_other: '出欠未記録のレッスンが{{count}}件あります',
+    message: '請求漏れを防ぐため、先に出欠をとってください。',
   },
   unbilled: {
     message: '{{month}}の月謝がまだ請求されていません。',

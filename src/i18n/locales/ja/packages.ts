@@ -24,7 +24,7 @@ export const packages: Translation<typeof en.packages> = {
   },
   cover: {
     label: '未請求のレッスンに使う',
-    hint: '下書きに計上したレッスンをこの回数から引きます。',
+    hint: '下書きに計上したレッスンをこの回数券から引きます。',
     saleHint_other: '{{count}}回分（{{amount}}）を回数券から引きます。',
   },
   templates: {
@@ -34,18 +34,18 @@ export const packages: Translation<typeof en.packages> = {
     editHint: '販売済みの回数券は変わりません。',
     emptyTitle: '回数券の種類がありません',
     emptyHint: '一度登録すれば、すぐに販売できます。',
-    deleteTitle: '{{name}}を削除しますか？',
+    deleteTitle: '「{{name}}」を削除しますか？',
     deleted: '種類を削除しました',
   },
   sale: {
     preview: '保存すると',
     sessionsLeft: '残り回数',
     draftTotal: '請求書の下書き',
-    draftHint: 'このあと送信できます',
+    draftHint: 'このあと送付できます',
     saved: '回数券を販売しました。請求書を送れます。',
   },
   detail: {
-    renew: '更新',
+    renew: '追加で販売',
     changeExpiry: '期限を変更',
     extend: '期限を延長',
     purchase: '{{date}}に購入',

@@ -13,14 +13,14 @@ export const payments: Translation<typeof en.payments> = {
   receipt: '領収書',
   payment: {
     createTitle: '入金を記録',
-    saved: '{{amount}}の入金を保存しました',
+    saved: '{{amount}}の入金を記録しました',
     deleteTitle: 'この入金を削除しますか？',
     deleteMessage: '収入から除かれ、充当していた分は未納に戻ります。',
     deleted: '入金を削除しました',
   },
   refund: {
     createTitle: '返金を記録',
-    saved: '{{amount}}の返金を保存しました',
+    saved: '{{amount}}の返金を記録しました',
     deleteTitle: 'この返金を削除しますか？',
     deleteMessage: 'その金額は生徒の残高と収入に戻ります。',
     deleted: '返金を削除しました',

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/reminders';
 
 export const reminders: Translation<typeof en.reminders> = {
-  title: 'リマインダー',
+  title: '通知',
   leadTime: 'レッスンと計画の前に通知',
   lead: {
     atStart: '開始時刻',
@@ -21,11 +21,11 @@ export const reminders: Translation<typeof en.reminders> = {
   },
   inexact: {
     title: '通知が遅れることがあります',
-    message: '時間どおりに届くよう、アラームとリマインダーを許可してください。',
+    message: '時間どおりに届くよう、「アラームとリマインダー」を許可してください。',
     action: '許可する',
   },
   renewal: {
-    title: 'Chalkbookを開いて通知を続けましょう',
+    title: '通知を続けるにはChalkbookを開いてください',
     body: 'アプリを開くと次の通知が設定されます。',
   },
 };

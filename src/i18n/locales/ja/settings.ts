@@ -19,7 +19,7 @@ export const settings: Translation<typeof en.settings> = {
     },
     displayName: {
       title: '表示名',
-      label: 'ご家庭に見せる名前',
+      label: 'ご家庭向けの名前',
       hint: '書類の見出しとメッセージの署名に使います。空欄なら教室名を使います。',
     },
     contactDetails: {
@@ -30,7 +30,7 @@ export const settings: Translation<typeof en.settings> = {
     paymentDetails: {
       title: 'お支払い方法',
       label: '振込先など',
-      hint: 'QRコードの横に印刷され、テキストの請求書やお知らせにも入ります。',
+      hint: 'QRコードの横に印刷され、テキストの請求書やお支払いのご案内にも入ります。',
     },
     billingPolicy: {
       title: 'お支払いについて',
@@ -39,7 +39,7 @@ export const settings: Translation<typeof en.settings> = {
     },
     diaryPolicy: {
       title: '欠席・振替について',
-      label: 'キャンセル・欠席・振替のルール',
+      label: '休講・欠席・振替のルール',
       hint: '各書類の末尾、「お支払いについて」の下に印刷されます。',
     },
   },
@@ -53,7 +53,7 @@ export const settings: Translation<typeof en.settings> = {
   invoiceNumber: {
     title: '次の請求書番号',
     label: '番号',
-    hint: '番号の重複を防ぐため、増やすことだけできます。',
+    hint: '番号の重複を防ぐため、今より小さい番号にはできません。',
   },
   currency: {
     title: '通貨',

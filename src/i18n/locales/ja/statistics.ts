@@ -45,7 +45,7 @@ export const statistics: Translation<typeof en.statistics> = {
     title: '出席率',
     rate: '{{percent}}%',
     attended: '出席・遅刻 {{number}}',
-    excused: '連絡あり {{number}}',
+    excused: '連絡欠席 {{number}}',
     unexcused: '無断欠席 {{number}}',
     empty: 'この期間の出欠の記録はありません。',
   },

@@ -5,7 +5,7 @@ export const studentImport: Translation<typeof en.studentImport> = {
   title: '生徒を取り込む',
   intro: {
     title: '生徒の名簿を取り込みましょう',
-    hint: 'Excel、Google スプレッドシート、Google 連絡先、TutorBird、My Music Staff の CSV ファイルを選んでください。追加する前に内容を確認できます。',
+    hint: 'Excel、Googleスプレッドシート、Googleコンタクト、TutorBird、My Music StaffのCSVファイルを選んでください。追加する前に内容を確認できます。',
     limits: '「CSV UTF-8」形式、5 MB・5,000行まで。',
   },
   chooseFile: 'ファイルを選択',
@@ -46,7 +46,7 @@ export const studentImport: Translation<typeof en.studentImport> = {
     duplicates: '重複はありません。',
     unreadable: 'すべての行を読み取れました。',
   },
-  sibling: 'きょうだい',
+  sibling: '兄弟姉妹',
   duplicateReasons: {
     stored: 'すでに登録されています',
     repeated: 'ファイル内で重複しています',

@@ -14,7 +14,7 @@ export const students: Translation<typeof en.students> = {
     },
     empty: {
       active: {
-        title: '生徒がまだいません',
+        title: '生徒はまだいません',
         hint: '教えている生徒を追加しましょう。',
       },
       owing: {
@@ -22,14 +22,14 @@ export const students: Translation<typeof en.students> = {
         hint: '未納のある生徒がここに表示されます。',
       },
       archived: {
-        title: 'アーカイブは空です',
+        title: 'アーカイブした生徒はいません',
         hint: 'アーカイブした生徒がここに表示されます。',
       },
     },
   },
   editor: {
-    createTitle: '生徒の追加',
-    editTitle: '生徒の編集',
+    createTitle: '新しい生徒',
+    editTitle: '生徒を編集',
     contactSection: '連絡先',
     guardianName: '保護者',
     guardianHint: '請求書の宛名になります。',
@@ -71,15 +71,15 @@ export const students: Translation<typeof en.students> = {
       attendance: '出欠をとると、ここに表示されます。',
       invoices: '請求書はまだありません。',
       payments: '入金はまだありません。',
-      absences: '連絡ありの欠席はありません。',
+      absences: '連絡欠席はありません。',
     },
   },
   removal: {
-    archiveTitle: '{{name}}をアーカイブしますか？',
-    archived: '{{name}}をアーカイブしました',
-    restored: '{{name}}を一覧に戻しました',
-    deleteTitle: '{{name}}を削除しますか？',
-    deleted: '{{name}}を削除しました',
+    archiveTitle: '{{name}}さんをアーカイブしますか？',
+    archived: '{{name}}さんをアーカイブしました',
+    restored: '{{name}}さんを一覧に戻しました',
+    deleteTitle: '{{name}}さんを削除しますか？',
+    deleted: '{{name}}さんを削除しました',
     blockedTitle: '代わりにアーカイブしますか？',
     blockedHint: 'アーカイブするとクラスから外れ、一覧に表示されなくなります。履歴と残高は残ります。',
   },

@@ -51,5 +51,5 @@ export const teachers: Translation<typeof en.teachers> = {
   restoredToast: '講師をアーカイブから戻しました',
   deletedToast: '講師を削除しました',
   deleteTitle: 'この講師を削除しますか？',
-  archiveInsteadTitle: 'アーカイブしますか？',
+  archiveInsteadTitle: '代わりにアーカイブしますか？',
 };

@@ -14,11 +14,11 @@ export const backups: Translation<typeof en.backups> = {
   status: {
     exported: '모두 내보냈어요',
     exportedHint: '마지막으로 내보낸 뒤 바뀐 내용이 없어요.',
-    unexported: '내보내지 않은 변경이 있어요',
+    unexported: '내보내지 않은 변경 내용이 있어요',
     due: '백업을 내보낼 때예요',
-    unexportedHint: '{{date}} 이후의 변경은 이 휴대폰에만 있어요.',
+    unexportedHint: '{{date}} 이후 변경 내용은 이 휴대폰에만 있어요.',
     advice:
-      '휴대폰을 잃어버리면 백업도 함께 사라져요. 파일은 누구나 읽을 수 있으니 컴퓨터나 개인 드라이브로 내보내세요.',
+      '휴대폰을 잃어버리면 백업도 함께 사라져요. 파일만 있으면 누구나 읽을 수 있으니 컴퓨터나 개인 드라이브로 내보내세요.',
   },
   list: {
     title: '이 휴대폰의 백업',
@@ -31,7 +31,7 @@ export const backups: Translation<typeof en.backups> = {
     title: '파일을 저장했나요?',
     message: '이 휴대폰이 아닌 곳에 저장해야 내보낸 것으로 기록돼요.',
     confirm: '저장했어요',
-    cancel: '아직이요',
+    cancel: '아직이에요',
     done: '백업을 내보냈어요',
   },
   delete: {
@@ -44,7 +44,7 @@ export const backups: Translation<typeof en.backups> = {
     fromFile: '파일에서 복원',
     fromFileHint: '이 휴대폰이나 다른 휴대폰에서 내보낸 백업',
     title: '이 백업을 복원할까요?',
-    warning: '현재 데이터가 모두 바뀌어요. 나중에 백업 화면에서 되돌릴 수 있어요.',
+    warning: '현재 데이터를 모두 이 백업으로 덮어써요. 나중에 ‘백업’에서 되돌릴 수 있어요.',
     recoveryNote: '열지 못한 데이터는 이 휴대폰에 그대로 남아요.',
     done: '복원했어요',
   },
@@ -81,8 +81,7 @@ export const backups: Translation<typeof en.backups> = {
     title: '데이터를 열지 못했어요',
     hint: '데이터는 그대로 있어요. 저장 공간을 확인하고 다시 시도하거나 백업에서 복원하세요.',
     tooNewTitle: 'Chalkbook을 업데이트하세요',
-    tooNewHint:
-      '더 새로운 버전에서 저장한 데이터이며 그대로 있어요. 앱을 업데이트하거나 백업에서 복원하세요.',
-    retryFailed: '아직 열 수 없어요.',
+    tooNewHint: '더 최신 버전에서 저장한 데이터라 그대로 두었어요. 앱을 업데이트하거나 백업에서 복원하세요.',
+    retryFailed: '여전히 열 수 없어요.',
   },
 };

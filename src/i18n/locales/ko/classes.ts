@@ -13,7 +13,7 @@ export const classes: Translation<typeof en.classes> = {
   empty: {
     active: {
       title: '아직 수업이 없어요',
-      hint: '요일과 시간을 한 번만 정하면 달력이 채워져요.',
+      hint: '요일과 시간을 한 번만 정하면 시간표가 채워져요.',
     },
     archived: {
       title: '보관한 수업이 없어요',
@@ -31,7 +31,7 @@ export const classes: Translation<typeof en.classes> = {
     color: '색상',
     scheduleSection: '일정',
     weekdays: '반복 요일',
-    weekdaysHint: '요일을 고르지 않으면 달력에서 한 회씩 추가해요.',
+    weekdaysHint: '요일을 고르지 않으면 시간표에서 한 회씩 추가해요.',
     startDate: '시작일',
     endDate: '종료일',
     noEndDate: '없음',
@@ -40,7 +40,7 @@ export const classes: Translation<typeof en.classes> = {
     price: '회당 수업료',
     priceHint: '수강권이 없는 학생에게 청구돼요.',
     feeHint: '월 수강료는 저장한 수업에서 학생을 눌러 설정해요.',
-    editHint: '변경 내용은 앞으로의 수업에 적용돼요. 지난 수업과 출석을 체크한 수업은 그대로예요.',
+    editHint: '변경 내용은 앞으로의 회차에 적용돼요. 지난 회차와 출석을 체크한 회차는 그대로예요.',
     past: {
       title: '지난 수업도 추가할까요?',
       message_other:
@@ -84,14 +84,14 @@ export const classes: Translation<typeof en.classes> = {
     add: '학생 추가',
     empty: '아직 이 수업에 학생이 없어요.',
     joinDate: '첫 수업일',
-    joinHint: '이날부터 모든 수업 명단에 들어가요.',
-    leave: '수업 그만두기',
-    leaveDate: '마지막 날',
+    joinHint: '이날부터 모든 회차의 명단에 들어가요.',
+    leave: '수업에서 빼기',
+    leaveDate: '마지막 수업일',
     leaveHint: '출석 기록과 청구서는 그대로 남아요.',
     stay: '계속 수강하기',
     joins: '{{date}}부터 수강',
     leaves: '{{date}}까지',
-    openStudent: '학생 보기',
+    openStudent: '학생 정보 보기',
   },
   rate: {
     change: '수업료 변경',
@@ -103,14 +103,14 @@ export const classes: Translation<typeof en.classes> = {
       monthly_fee: '월 수강료',
     },
     hints: {
-      class_price: '회마다 수강권에서 차감하거나 {{amount}}을(를) 청구해요.',
-      own_price: '회마다 수강권에서 차감하거나 이 금액을 청구해요.',
+      class_price: '매회 수강권에서 차감하거나 {{amount}}씩 청구해요.',
+      own_price: '매회 수강권에서 차감하거나 이 금액을 청구해요.',
       free: '수업료가 없고 수강권도 차감하지 않아요.',
-      monthly_fee: '한 달 정액이에요. 그달의 초안을 보낼 때 추가돼요.',
+      monthly_fee: '매달 같은 금액이에요. 그달의 초안을 보낼 때 추가돼요.',
     },
-    fee: '한 달 금액',
+    fee: '월 수강료 금액',
     startMonth: '적용 시작 월',
-    startHint: '출석을 체크한 수업과 이미 청구한 수강료는 바뀌지 않아요.',
+    startHint: '출석을 체크한 수업과 이미 청구한 월 수강료는 바뀌지 않아요.',
     scheduled: '{{month}}부터: {{rate}}',
   },
 };

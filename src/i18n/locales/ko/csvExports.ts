@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/csvExports';
 
 export const csvExports: Translation<typeof en.csvExports> = {
-  title: '스프레드시트로 내보내기',
+  title: '회계용 내보내기',
   intro: '세무사에게 보낼 수 있는 CSV 파일이에요. Excel, Numbers, Google 스프레드시트에서 열려요.',
   period: '기간',
   periodSection: '이 기간의 기록',
@@ -35,7 +35,7 @@ export const csvExports: Translation<typeof en.csvExports> = {
     class: '수업',
     teacher: '강사',
     minutes: '시간(분)',
-    mark: '출결',
+    mark: '출석',
     name: '이름',
     guardian: '학부모',
     phone: '연락처',

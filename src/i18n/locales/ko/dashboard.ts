@@ -13,7 +13,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
     session: '1회 수업',
     student: '새 학생',
     class: '새 수업',
-    payment: '납부 기록',
+    payment: '납부 등록',
     package: '수강권 판매',
     expense: '새 지출',
   },
@@ -27,7 +27,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
     marked_other: '{{count}}명 출석 처리',
     deducted_other: '수강권 {{count}}회 차감',
     charged: '{{amount}} 청구 예정',
-    undone: '출석을 취소했어요',
+    undone: '출석 체크를 취소했어요',
   },
   today: {
     empty: '오늘은 수업이 없어요.',
@@ -56,13 +56,13 @@ export const dashboard: Translation<typeof en.dashboard> = {
       backup: '백업',
     },
     groups: {
-      overdue: '{{total}}명 연체 중',
+      overdue: '연체 중인 학생 {{total}}명',
       unmarked: '출석 미체크 수업 {{total}}회',
-      exhaustedPackage: '{{total}}명 남은 횟수 없음',
+      exhaustedPackage: '남은 횟수가 없는 학생 {{total}}명',
       dueSoon: '납부 기한 임박 {{total}}건',
       endingPackage: '곧 끝나는 수강권 {{total}}개',
       absence: '보강이 필요한 결석 {{total}}건',
-      owing: '{{total}}명 미납',
+      owing: '미납 학생 {{total}}명',
     },
     debt: {
       title: '{{name}} 미납 {{amount}}',
@@ -88,8 +88,8 @@ export const dashboard: Translation<typeof en.dashboard> = {
       future: '{{date}} {{name}} 결석 예정',
     },
     billing: {
-      title: '{{month}} 수강료를 청구할 수 있어요',
-      hint: '임시 저장한 청구서를 확인하고 보내기',
+      title: '{{month}} 수업료를 청구할 수 있어요',
+      hint: '초안을 확인하고 보내기',
     },
     backup: {
       title: '백업할 때예요',

@@ -17,35 +17,35 @@ export const documents: Translation<typeof en.documents> = {
   line: {
     monthlyFee: '월 수강료',
     package_other: '{{count}}회 수강권',
-    prepaidSession: '1회 수업',
+    prepaidSession: '1회 수업(선납)',
   },
   totals: {
     subtotal: '소계',
     discount: '할인',
     total: '합계',
     paid: '납부액',
-    due: '납부할 금액',
-    credit: '선납금 차감',
-    combinedDue: '청구서 {{total}}건 합계',
+    due: '납부하실 금액',
+    credit: '이월 금액 차감',
+    combinedDue: '청구서 {{total}}건의 납부하실 금액',
     earlierUnpaid: '이전 미납액(별도)',
   },
   payment: {
     scan: '스캔하여 납부',
-    title: '납부 안내',
+    title: '납부 방법',
     qrCode: '결제 QR 코드',
     reference: '청구서 번호 {{number}}',
     iban: 'IBAN {{iban}}',
     bic: 'BIC {{bic}}',
     accountNumber: '계좌번호 {{number}}',
-    missingQr: '설정의 브랜딩에서 결제 QR 코드를 추가해 주세요.',
+    missingQr: '설정의 ‘문서 디자인’에서 결제 QR 코드를 추가해 주세요.',
   },
   invoice: {
     title: '청구서',
     billedTo: '받는 분',
     issueDate: '발행일',
     dueDate: '납부 기한',
-    voidNotice: '취소된 청구서이니 납부하지 않으셔도 돼요.',
-    replaces: '{{number}} 청구서를 대신하는 청구서예요.',
+    voidNotice: '취소된 청구서입니다. 납부하지 마시기 바랍니다.',
+    replaces: '{{number}} 청구서의 정정본입니다.',
   },
   receipt: {
     payment: {
@@ -62,9 +62,9 @@ export const documents: Translation<typeof en.documents> = {
       purpose: '이월 금액 환불',
       total: '환불 금액',
     },
-    method: '결제 수단',
+    method: '납부 방법',
     purposeColumn: '내용',
-    paidInFull: '아래 수업료를 모두 받았어요. 감사합니다.',
+    paidInFull: '아래 금액을 정히 영수합니다. 감사합니다.',
   },
   statement: {
     title: '납부 내역서',
@@ -82,7 +82,7 @@ export const documents: Translation<typeof en.documents> = {
       payment: '납부',
       refund: '환불',
     },
-    signNote: '잔액이 마이너스면 미납액, 플러스면 이월 금액이에요.',
+    signNote: '잔액이 마이너스면 미납액, 플러스면 이월 금액입니다.',
   },
   text: {
     greeting: '{{name}}, 안녕하세요.',
@@ -91,9 +91,10 @@ export const documents: Translation<typeof en.documents> = {
   },
   reminder: {
     overdue:
-      '{{name}} 학생의 청구서 {{number}}(납부 기한 {{date}}) 중 {{amount}} 납부가 아직 확인되지 않아 안내드려요.',
-    upcoming: '{{name}} 학생의 청구서 {{number}}({{amount}}) 납부 기한이 {{date}}까지라 안내드려요.',
-    alreadyPaid: '이미 납부하셨다면 이 메시지는 넘어가 주세요.',
+      '{{name}} 학생의 수업료 {{amount}} 납부가 아직 확인되지 않아 안내드립니다. 청구서 {{number}}의 납부 기한은 {{date}}까지였습니다.',
+    upcoming:
+      '{{name}} 학생의 수업료 안내드립니다. 청구서 {{number}}의 납부하실 금액은 {{amount}}이며, 기한은 {{date}}까지입니다.',
+    alreadyPaid: '이미 납부하셨다면 이 안내는 무시하셔도 됩니다.',
   },
   sample: {
     title: '샘플',

@@ -22,7 +22,7 @@ export const expenses: Translation<typeof en.expenses> = {
     note: '메모',
     delete: '지출 삭제',
     deleteTitle: '이 지출을 삭제할까요?',
-    deleteMessage: '{{amount}}이(가) 지출과 통계에서 빠지고 영수증 사진도 삭제돼요.',
+    deleteMessage: '이 금액({{amount}})이 지출과 통계에서 빠지고 영수증 사진도 삭제돼요.',
     deleted: '지출을 삭제했어요',
   },
   receipt: {

@@ -4,7 +4,7 @@ import type * as en from '../en/families';
 export const families: Translation<typeof en.families> = {
   title: '가족',
   balance: '가족 잔액',
-  siblingOwes: '형제 미납 있음',
+  siblingOwes: '형제자매 미납',
   members: '형제자매',
   siblingNames_other: '형제자매: {{names}}',
   link: '형제자매 연결',
@@ -19,11 +19,11 @@ export const families: Translation<typeof en.families> = {
   payment: {
     title: '가족 납부',
     split: '배분(오래된 미납부터)',
-    creditStudent: '남는 {{amount}}을(를) 이월할 학생',
+    creditStudent: '남는 금액({{amount}})을 이월할 학생',
     stillOwes: '미납 {{amount}} 남음',
     willHaveCredit: '{{amount}} 이월',
-    issuesDraft: '초안이 보냄으로 표시돼요',
+    issuesDraft: '초안이 ‘보냄’으로 표시돼요',
     willBeSettled: '완납 처리돼요',
-    saved: '{{amount}} 납부를 기록했어요',
+    saved: '{{amount}} 납부를 등록했어요',
   },
 };

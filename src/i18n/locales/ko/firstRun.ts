@@ -5,14 +5,14 @@ export const firstRun: Translation<typeof en.firstRun> = {
   welcome: 'Chalkbook에 오신 것을 환영해요',
   tagline: '수업, 출석, 수업료를 한곳에서. 계정 없이 모든 데이터가 이 휴대폰에만 저장돼요.',
   language: '언어',
-  businessTitle: '노트 이름을 정해 주세요',
+  businessTitle: '어떤 이름으로 시작할까요?',
   businessHint: '나중에 설정에서 바꿀 수 있어요.',
-  businessName: '교습소 이름',
+  businessName: '상호',
   businessNameHint: '선생님 이름도 괜찮아요. 청구서에 표시돼요.',
   currency: '통화',
   start: '시작하기',
   defaultBillingPolicy:
-    '청구서에 적힌 기한까지 납부해 주세요. 수강권은 유효 기간까지 사용할 수 있습니다. 초과 납부액은 다음 청구로 이월됩니다.',
+    '청구서에 적힌 기한까지 납부 부탁드립니다. 수강권은 유효 기간 내에 사용하실 수 있습니다. 초과 납부하신 금액은 다음 청구서로 이월됩니다.',
   defaultDiaryPolicy:
     '결석 시 미리 연락 주시면 보강을 잡아 드립니다. 무단 결석은 수업료가 청구되며, 휴강은 청구되지 않습니다.',
   currencies: {
@@ -32,8 +32,8 @@ export const firstRun: Translation<typeof en.firstRun> = {
   },
   more: {
     teaching: '수업 관리',
-    money: '돈 관리',
-    notebook: '노트',
+    money: '정산 관리',
+    notebook: '데이터와 설정',
     Classes: {
       title: '수업',
       detail: '시간표, 수업료, 명단',
@@ -48,7 +48,7 @@ export const firstRun: Translation<typeof en.firstRun> = {
     },
     Teachers: {
       title: '강사',
-      detail: '연락처, 수업, 급여',
+      detail: '연락처, 수업, 강사료',
     },
     DaysOff: {
       title: '휴무일',

@@ -3,7 +3,7 @@ import type * as en from '../en/packages';
 
 export const packages: Translation<typeof en.packages> = {
   sell: '수강권 판매',
-  openingName: '미리 결제한 횟수',
+  openingName: '미리 납부한 횟수',
   noExpiry: '기한 없음',
   validUntil: '{{date}}까지 유효',
   expiredOn: '{{date}}에 만료',
@@ -20,11 +20,11 @@ export const packages: Translation<typeof en.packages> = {
     sessionCount: '횟수',
     validityDays: '유효 기간(일)',
     classes: '사용 가능한 수업',
-    expiryDate: '유효 기한',
+    expiryDate: '만료일',
   },
   cover: {
     label: '아직 청구하지 않은 수업에 사용',
-    hint: '초안에 올라간 수업을 이 횟수에서 차감해요.',
+    hint: '초안에 올라간 수업을 이 수강권에서 차감해요.',
     saleHint_other: '{{count}}회({{amount}})를 수강권에서 차감해요.',
   },
   templates: {
@@ -34,7 +34,7 @@ export const packages: Translation<typeof en.packages> = {
     editHint: '이미 판매한 수강권은 바뀌지 않아요.',
     emptyTitle: '아직 수강권 종류가 없어요',
     emptyHint: '한 번 만들어 두면 바로 판매할 수 있어요.',
-    deleteTitle: '{{name}}을(를) 삭제할까요?',
+    deleteTitle: '‘{{name}}’ 수강권을 삭제할까요?',
     deleted: '수강권 종류를 삭제했어요',
   },
   sale: {
@@ -46,8 +46,8 @@ export const packages: Translation<typeof en.packages> = {
   },
   detail: {
     renew: '재등록',
-    changeExpiry: '기한 변경',
-    extend: '기한 연장',
+    changeExpiry: '만료일 변경',
+    extend: '기간 연장',
     purchase: '{{date}}에 구매',
     lessons: '사용한 수업',
     noLessons: '아직 사용한 수업이 없어요.',

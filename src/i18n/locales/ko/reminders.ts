@@ -21,11 +21,11 @@ export const reminders: Translation<typeof en.reminders> = {
   },
   inexact: {
     title: '알림이 늦을 수 있어요',
-    message: '제시간에 받으려면 알람 및 리마인더를 허용하세요.',
+    message: '제시간에 받으려면 ‘알람 및 리마인더’를 허용하세요.',
     action: '허용',
   },
   renewal: {
-    title: '알림을 계속 받으려면 Chalkbook을 여세요',
+    title: '알림을 계속 받으려면 Chalkbook을 열어 주세요',
     body: '앱을 열면 다음 알림이 설정돼요.',
   },
 };

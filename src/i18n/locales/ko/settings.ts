@@ -5,7 +5,7 @@ export const settings: Translation<typeof en.settings> = {
   title: '설정',
   notSet: '설정 안 됨',
   sections: {
-    business: '내 교습소',
+    business: '내 정보',
     invoices: '청구서',
     app: '이 휴대폰',
     data: '개인정보와 데이터',
@@ -13,14 +13,14 @@ export const settings: Translation<typeof en.settings> = {
   privacyNote: '모든 데이터는 이 휴대폰에만 있어요. 계정이 없고, 공유하지 않으면 아무것도 전송되지 않아요.',
   text: {
     businessName: {
-      title: '교습소 이름',
+      title: '상호',
       label: '이름',
       hint: '공유하는 문서에 표시돼요.',
     },
     displayName: {
       title: '표시 이름',
       label: '학부모에게 보이는 이름',
-      hint: '문서 머리글과 메시지 서명에 쓰여요. 비워 두면 교습소 이름을 써요.',
+      hint: '문서 머리글과 메시지 서명에 쓰여요. 비워 두면 상호를 써요.',
     },
     contactDetails: {
       title: '연락처',
@@ -28,9 +28,9 @@ export const settings: Translation<typeof en.settings> = {
       hint: '이름 아래에 인쇄돼요.',
     },
     paymentDetails: {
-      title: '납부 안내',
-      label: '계좌 등 납부 방법',
-      hint: 'QR 코드 옆에 인쇄되고, 문자로 보내는 청구서와 안내에도 들어가요.',
+      title: '납부 방법',
+      label: '입금 계좌 등',
+      hint: 'QR 코드 옆에 인쇄되고, 텍스트로 보내는 청구서와 납부 안내에도 들어가요.',
     },
     billingPolicy: {
       title: '수업료 규정',
@@ -39,16 +39,16 @@ export const settings: Translation<typeof en.settings> = {
     },
     diaryPolicy: {
       title: '결석·보강 규정',
-      label: '취소, 결석, 보강 규칙',
+      label: '휴강, 결석, 보강 규칙',
       hint: '모든 문서 하단, 수업료 규정 아래에 인쇄돼요.',
     },
   },
   paymentTerm: {
-    title: '납부 기간',
+    title: '납부 기한',
     label: '발행일부터 기한까지의 일수',
     hint: '이미 발행된 청구서의 기한은 바뀌지 않아요.',
     sameDay: '발행 당일',
-    dayCount_other: '{{count}}일',
+    dayCount_other: '{{count}}일 후',
   },
   invoiceNumber: {
     title: '다음 청구서 번호',
@@ -57,7 +57,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   currency: {
     title: '통화',
-    confirmTitle: '통화를 변경할까요? ({{currency}})',
+    confirmTitle: '{{currency}} 통화로 변경할까요?',
     confirmMessage: '금액은 환산되지 않아요. 지난 청구서를 포함해 기호만 바뀌어요: {{before}} → {{after}}',
     confirm: '통화 변경',
   },
@@ -76,7 +76,7 @@ export const settings: Translation<typeof en.settings> = {
     hint: '백업, 복원, 새 휴대폰으로 이동',
   },
   branding: {
-    title: '브랜딩',
+    title: '문서 디자인',
     hint: '표시 이름, 로고, 결제 QR 코드',
     letterhead: '문서 상단',
     payment: '수업료 받기',

@@ -45,7 +45,7 @@ export const statistics: Translation<typeof en.statistics> = {
     title: '출석률',
     rate: '{{percent}}%',
     attended: '출석·지각 {{number}}',
-    excused: '사전 연락 {{number}}',
+    excused: '사전 결석 {{number}}',
     unexcused: '무단 결석 {{number}}',
     empty: '이 기간에는 출석 기록이 없어요.',
   },
@@ -53,6 +53,6 @@ export const statistics: Translation<typeof en.statistics> = {
     title: '분류별 지출',
     empty: '이 기간에는 지출이 없어요.',
   },
-  quarterLabel: '{{year}}년Q{{quarter}}',
+  quarterLabel: '{{year}}년 {{quarter}}Q',
   figuresTitle: '수입·지출·순수익',
 };

@@ -6,7 +6,7 @@ export const studentImport: Translation<typeof en.studentImport> = {
   intro: {
     title: '학생 명단을 가져오세요',
     hint: 'Excel, Google 스프레드시트, Google 주소록, TutorBird, My Music Staff의 CSV 파일을 선택하세요. 추가하기 전에 확인할 수 있어요.',
-    limits: '“CSV UTF-8” 형식, 5MB·5,000행까지 가능해요.',
+    limits: '‘CSV UTF-8’ 형식, 5MB·5,000행까지 가능해요.',
   },
   chooseFile: '파일 선택',
   chooseOtherFile: '다른 파일 선택',
@@ -49,13 +49,13 @@ export const studentImport: Translation<typeof en.studentImport> = {
   sibling: '형제자매',
   duplicateReasons: {
     stored: '이미 등록되어 있어요',
-    repeated: '파일 안에서 반복돼요',
+    repeated: '파일 안에서 중복돼요',
   },
   rowNumber: '{{number}}행',
   reasons: {
     missingName: '이름이 없어요.',
-    invalidPhone: '“{{value}}”은(는) 전화번호가 아니에요.',
-    invalidEmail: '“{{value}}”은(는) 이메일 주소가 아니에요.',
+    invalidPhone: '전화번호 형식이 아니에요: {{value}}',
+    invalidEmail: '이메일 주소 형식이 아니에요: {{value}}',
     nameTooLong: '120자를 넘는 이름이 있어요.',
     textTooLong: '메모가 10,000자를 넘어요.',
     extraCells: '제목보다 칸이 더 많아요.',
