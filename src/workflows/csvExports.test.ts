@@ -84,7 +84,7 @@ test('expenses use the headers and separators of the language', async () => {
   saveExpense(context, { amount: 14_990, date: '2027-01-05', category: 'Libros', note: '=2+2' });
 
   expect(await exportLines(context, 'expenses')).toEqual([
-    'Fecha;Categoría;Importe;Moneda;Notas',
+    'Fecha;Categoría;Importe;Moneda;Observaciones',
     "2027-01-05;Libros;14,99;EUR;'=2+2",
   ]);
 });

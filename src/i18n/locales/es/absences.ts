@@ -22,7 +22,7 @@ export const absences: Translation<typeof en.absences> = {
       hint: 'Aquí quedan las faltas recuperadas o cerradas.',
     },
   },
-  openCalendar: 'Abrir el calendario',
+  openCalendar: 'Abrir la agenda',
   showOpen: 'Ver faltas pendientes',
   states: {
     open: 'Programar',
@@ -34,7 +34,7 @@ export const absences: Translation<typeof en.absences> = {
   makeupOn: 'Recuperación el {{date}}',
   makeupMissed: 'Faltó a la recuperación del {{date}}',
   schedule: 'Recuperar clase',
-  waive: 'No hace falta recuperar',
+  waive: 'No recuperar',
   waived: 'Cerrada sin recuperación',
   openMakeup: 'Abrir la recuperación',
   openMissed: 'Abrir la clase perdida',
@@ -47,10 +47,10 @@ export const absences: Translation<typeof en.absences> = {
   editor: {
     submit: 'Programar',
     newSection: 'Nueva recuperación',
-    joinSection: 'O unirse a una recuperación',
-    join: 'Unirse',
-    joinTitle: '¿Unirse a esta recuperación?',
+    joinSection: 'O apuntar a una ya programada',
+    join: 'Apuntar',
+    joinTitle: '¿Apuntar a esta clase?',
     billingHint: 'Se cobra una sola vez, al pasar lista, igual que la clase perdida.',
-    scheduled: 'Recuperación programada el {{date}}',
+    scheduled: 'Recuperación programada para el {{date}}',
   },
 };

@@ -19,7 +19,7 @@ export const backups: Translation<typeof en.backups> = {
     due: 'Es hora de exportar una copia',
     unexportedHint: 'Los cambios desde el {{date}} solo están en este teléfono.',
     advice:
-      'Si pierdes el teléfono, pierdes sus copias. Exporta una a un ordenador o a una carpeta privada: quien tenga el archivo puede leerlo.',
+      'Si pierdes el teléfono, pierdes también las copias. Exporta una a un ordenador o a tu nube privada: quien tenga el archivo puede leerlo.',
   },
   list: {
     title: 'En este teléfono',
@@ -30,7 +30,7 @@ export const backups: Translation<typeof en.backups> = {
   export: {
     action: 'Exportar',
     title: '¿Has guardado el archivo?',
-    message: 'Cuenta como exportada cuando está guardada fuera de este teléfono.',
+    message: 'La copia solo cuenta como exportada si la guardas fuera de este teléfono.',
     confirm: 'Sí, está guardado',
     cancel: 'Todavía no',
     done: 'Copia exportada',
@@ -43,10 +43,10 @@ export const backups: Translation<typeof en.backups> = {
   restore: {
     action: 'Restaurar',
     fromFile: 'Restaurar desde un archivo',
-    fromFileHint: 'Una copia exportada de este u otro teléfono',
+    fromFileHint: 'Una copia de este u otro teléfono',
     title: '¿Restaurar esta copia?',
     warning: 'Sustituye todo lo que hay en tu cuaderno. Podrás deshacerlo en Copias de seguridad.',
-    recoveryNote: 'El cuaderno que no se pudo abrir se queda intacto en este teléfono.',
+    recoveryNote: 'El cuaderno que no se ha podido abrir se queda intacto en este teléfono.',
     done: 'Copia restaurada',
   },
   counts: {
@@ -63,7 +63,7 @@ export const backups: Translation<typeof en.backups> = {
     hint: 'Vuelve a tu cuaderno del {{dateTime}}',
     message:
       'Tu cuaderno vuelve a como estaba el {{dateTime}}. Lo que contiene ahora pasa a ser la copia de reserva.',
-    done: 'Tu cuaderno ha vuelto',
+    done: 'Has recuperado tu cuaderno',
     delete: 'Eliminar la copia de reserva',
     deleteMessage: 'Ya no podrás volver a tu cuaderno del {{dateTime}}.',
     deleted: 'Copia de reserva eliminada',
@@ -75,13 +75,13 @@ export const backups: Translation<typeof en.backups> = {
     percent: '{{percent}} %',
   },
   failure: {
-    backup: 'No se creó la copia',
-    restore: 'No se restauró nada',
-    other: 'No se pudo completar',
+    backup: 'No se ha creado la copia',
+    restore: 'No se ha restaurado nada',
+    other: 'No se ha podido completar',
   },
   recovery: {
-    title: 'No se pudo abrir tu cuaderno',
-    hint: 'Sigue intacto. Comprueba que el teléfono tiene espacio libre y reinténtalo, o restaura una copia.',
+    title: 'No se ha podido abrir tu cuaderno',
+    hint: 'Sigue intacto. Comprueba que haya espacio libre y vuelve a intentarlo, o restaura una copia.',
     tooNewTitle: 'Actualiza Chalkbook',
     tooNewHint:
       'Tu cuaderno se guardó con una versión más reciente y sigue intacto. Actualiza la app para abrirlo, o restaura una copia.',

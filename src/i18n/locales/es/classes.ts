@@ -14,7 +14,7 @@ export const classes: Translation<typeof en.classes> = {
   empty: {
     active: {
       title: 'Aún no hay grupos',
-      hint: 'Indica los días y la hora una vez, y el calendario se rellena solo.',
+      hint: 'Indica los días y la hora una sola vez y la agenda se rellena sola.',
     },
     archived: {
       title: 'Nada archivado',
@@ -32,16 +32,17 @@ export const classes: Translation<typeof en.classes> = {
     color: 'Color',
     scheduleSection: 'Horario',
     weekdays: 'Se repite los',
-    weekdaysHint: 'Si no eliges días, añades cada clase desde el calendario.',
+    weekdaysHint: 'Si no eliges días, añade cada clase desde la agenda.',
     startDate: 'Fecha de inicio',
     endDate: 'Fecha de fin',
     noEndDate: 'Sin fin',
     location: 'Lugar',
-    peopleSection: 'Personas y precio',
+    peopleSection: 'Participantes y precio',
     price: 'Precio por clase',
     priceHint: 'Se cobra a quien no tiene bono.',
     feeHint: 'Para poner una mensualidad, toca al alumno en el grupo ya guardado.',
-    editHint: 'Los cambios se aplican a las clases futuras. Las pasadas y las que tienen lista no cambian.',
+    editHint:
+      'Los cambios se aplican a las clases futuras. No cambian las anteriores ni las que tienen la lista pasada.',
     past: {
       title: '¿Añadir las clases pasadas?',
       message_one:
@@ -78,7 +79,7 @@ export const classes: Translation<typeof en.classes> = {
     },
     archiveTitle: '¿Archivar este grupo?',
     deleteTitle: '¿Eliminar este grupo?',
-    archiveInstead: '¿Archivarlo en su lugar?',
+    archiveInstead: '¿Prefieres archivar?',
     archived: 'Grupo archivado',
     restored: 'Grupo desarchivado',
     deleted: 'Grupo eliminado',
@@ -101,7 +102,7 @@ export const classes: Translation<typeof en.classes> = {
     mode: 'Cómo paga',
     modes: {
       class_price: 'Precio del grupo',
-      own_price: 'Precio propio',
+      own_price: 'Precio especial',
       free: 'Gratis',
       monthly_fee: 'Mensualidad',
     },
@@ -109,11 +110,11 @@ export const classes: Translation<typeof en.classes> = {
       class_price: 'Cada clase se descuenta de un bono o cuesta {{amount}}.',
       own_price: 'Cada clase se descuenta de un bono o cuesta este precio.',
       free: 'Las clases no se cobran ni gastan bono.',
-      monthly_fee: 'Una cuota cubre el mes. Se añade al enviar los borradores del mes.',
+      monthly_fee: 'Un solo importe cubre todo el mes. Se añade al enviar los borradores del mes.',
     },
-    fee: 'Cuota mensual',
+    fee: 'Importe al mes',
     startMonth: 'Desde principios de',
-    startHint: 'Las clases con lista pasada y las cuotas ya cobradas no cambian.',
+    startHint: 'No cambian las clases con lista pasada ni las mensualidades ya cargadas.',
     scheduled: 'Desde {{month}}: {{rate}}',
   },
 };

@@ -44,7 +44,7 @@ export const common: Translation<typeof en.common> = {
     date: 'Fecha',
     email: 'Correo',
     name: 'Nombre',
-    notes: 'Notas',
+    notes: 'Observaciones',
     phone: 'Teléfono',
     price: 'Precio',
     startTime: 'Hora de inicio',
@@ -76,7 +76,7 @@ export const common: Translation<typeof en.common> = {
   },
   crash: {
     title: 'Algo ha fallado',
-    hint: 'Todo lo que guardaste está a salvo.',
+    hint: 'Todo lo que has guardado está a salvo.',
   },
   confirmation: {
     title: 'Antes de continuar',
@@ -103,7 +103,7 @@ export const common: Translation<typeof en.common> = {
   sessionStates: {
     upcoming: 'Próxima',
     unmarked: 'Sin lista',
-    done: 'Hecha',
+    done: 'Impartida',
     cancelled: 'Cancelada',
   },
   makeupName: '{{name}} · recuperación',

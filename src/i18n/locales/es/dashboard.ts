@@ -6,7 +6,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
   empty: {
     title: 'Un cuaderno por estrenar',
     hint: 'Aquí verás tus clases del día.',
-    createClass: 'Crea tu primer grupo',
+    createClass: 'Crear tu primer grupo',
     addStudent: 'Añadir un alumno',
   },
   add: {
@@ -23,13 +23,13 @@ export const dashboard: Translation<typeof en.dashboard> = {
     next: 'Próxima',
     tomorrow: 'Mañana',
     allPresent: 'Todos presentes',
-    restPresent: 'Resto presente',
+    restPresent: 'El resto, presentes',
     marked_one: '{{count}} presente',
     marked_other: '{{count}} presentes',
     deducted_one: '{{count}} con bono',
     deducted_other: '{{count}} con bono',
     charged: '{{amount}} por cobrar',
-    undone: 'Asistencia deshecha',
+    undone: 'Asistencia borrada',
   },
   today: {
     empty: 'Hoy no hay clases.',
@@ -41,8 +41,8 @@ export const dashboard: Translation<typeof en.dashboard> = {
   attention: {
     title: 'Requiere atención',
     seeAll: 'Ver todo ({{total}})',
-    itemCount_one: '{{count}} aviso',
-    itemCount_other: '{{count}} avisos',
+    itemCount_one: '{{count}} asunto',
+    itemCount_other: '{{count}} asuntos',
     empty: {
       title: 'Todo al día',
       hint: 'Ahora no hay nada pendiente.',
@@ -53,7 +53,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
       exhaustedPackage: 'Bono agotado',
       billing: 'Por cobrar',
       dueSoon: 'Vence pronto',
-      endingPackage: 'Bonos por acabar',
+      endingPackage: 'Bonos casi agotados',
       absence: 'Recuperaciones',
       owing: 'Pendiente de pago',
       backup: 'Copia de seguridad',
@@ -63,7 +63,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
       unmarked: '{{total}} clases sin pasar lista',
       exhaustedPackage: '{{total}} alumnos han agotado su bono',
       dueSoon: '{{total}} pagos vencen pronto',
-      endingPackage: '{{total}} bonos están por acabar',
+      endingPackage: '{{total}} bonos están a punto de acabarse',
       absence: '{{total}} faltas por recuperar',
       owing: '{{total}} alumnos aún no han pagado',
     },
@@ -78,17 +78,17 @@ export const dashboard: Translation<typeof en.dashboard> = {
     },
     unmarked: '{{name}}: falta pasar lista',
     package: {
-      exhausted: '{{name}} ha agotado su bono',
+      exhausted: '{{name}}: bono agotado',
       low_one: 'A {{name}} le queda {{count}} clase',
       low_other: 'A {{name}} le quedan {{count}} clases',
       expiring: 'El bono de {{name}} caduca pronto',
       validUntil: 'válido hasta el {{date}}',
-      renew: 'Véndele otro bono',
+      renew: 'Vender otro bono',
       dismiss: 'Descartar el aviso de {{name}}',
       dismissed: 'Oculto hasta el próximo bono',
     },
     absence: {
-      title: '{{name}} debe recuperar una clase',
+      title: '{{name}}: clase por recuperar',
       past: 'Faltó a {{name}} el {{date}}',
       future: 'Faltará a {{name}} el {{date}}',
     },
@@ -98,7 +98,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
     },
     backup: {
       title: 'Toca hacer una copia',
-      hint: 'Los últimos cambios solo están en este móvil',
+      hint: 'Los últimos cambios solo están en este teléfono',
     },
   },
 };

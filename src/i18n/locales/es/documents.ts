@@ -27,8 +27,8 @@ export const documents: Translation<typeof en.documents> = {
     paid: 'Pagado',
     due: 'A pagar',
     credit: 'Saldo a favor aplicado',
-    combinedDue: 'A pagar por las {{total}} notas',
-    earlierUnpaid: 'Pendiente anterior, aparte',
+    combinedDue: 'A pagar por las {{total}} notas de cobro',
+    earlierUnpaid: 'Pendiente anterior (no incluido)',
   },
   payment: {
     scan: 'Escanea para pagar',
@@ -38,15 +38,15 @@ export const documents: Translation<typeof en.documents> = {
     iban: 'IBAN {{iban}}',
     bic: 'BIC {{bic}}',
     accountNumber: 'Cuenta {{number}}',
-    missingQr: 'Añade un código QR de pago en Ajustes, en Tu marca.',
+    missingQr: 'Añade un código QR de pago en Ajustes, en «Tu marca».',
   },
   invoice: {
     title: 'Nota de cobro',
     billedTo: 'A nombre de',
     issueDate: 'Emisión',
     dueDate: 'Vencimiento',
-    voidNotice: 'Esta nota de cobro está anulada. No hay que pagarla.',
-    replaces: 'Esta nota sustituye a {{number}}.',
+    voidNotice: 'Esta nota de cobro está anulada. Por favor, no la pagues.',
+    replaces: 'Esta nota de cobro sustituye a la {{number}}.',
   },
   receipt: {
     payment: {
@@ -68,7 +68,7 @@ export const documents: Translation<typeof en.documents> = {
     paidInFull: 'Pagado en su totalidad. Gracias.',
   },
   statement: {
-    title: 'Estado de cuenta',
+    title: 'Extracto de cuenta',
     preparedFor: 'A nombre de',
     startDate: 'Desde',
     endDate: 'Hasta',
@@ -83,7 +83,7 @@ export const documents: Translation<typeof en.documents> = {
       payment: 'Pagos',
       refund: 'Devoluciones',
     },
-    signNote: 'Un saldo negativo está pendiente de pago. Un saldo positivo es a tu favor.',
+    signNote: 'Un saldo negativo indica un importe pendiente de pago; uno positivo, un importe a tu favor.',
   },
   text: {
     greeting: 'Hola, {{name}}:',
@@ -95,7 +95,7 @@ export const documents: Translation<typeof en.documents> = {
       'Te escribo para recordarte que la nota de cobro {{number}} de {{name}} venció el {{date}} y tiene un importe pendiente de {{amount}}.',
     upcoming:
       'Te escribo para recordarte que la nota de cobro {{number}} de {{name}} vence el {{date}} y tiene un importe pendiente de {{amount}}.',
-    alreadyPaid: 'Si ya has pagado, no tengas en cuenta este mensaje.',
+    alreadyPaid: 'Si ya has hecho el pago, por favor, no tengas en cuenta este mensaje.',
   },
   sample: {
     title: 'Ejemplo',

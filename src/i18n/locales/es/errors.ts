@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/errors';
 
 export const errors: Translation<typeof en.errors> = {
-  required: 'Este campo es obligatorio.',
+  required: 'Campo obligatorio.',
   invalidValue: 'Revisa este valor.',
   nameTooLong: 'Usa 120 caracteres como máximo.',
   textTooLong: 'Usa 10.000 caracteres como máximo.',
@@ -19,25 +19,25 @@ export const errors: Translation<typeof en.errors> = {
   dueBeforeIssue: 'El vencimiento no puede ser anterior a la emisión.',
   recordNotFound: 'Este registro se ha eliminado.',
   storageFailed:
-    'No se ha podido usar el almacenamiento y no se ha cambiado nada. Comprueba que haya espacio libre y reinténtalo.',
+    'No se ha podido usar el almacenamiento y no se ha cambiado nada. Comprueba que haya espacio libre y vuelve a intentarlo.',
   databaseTooNew:
     'Tu cuaderno se guardó con una versión más reciente de Chalkbook. Actualiza la app para abrirlo.',
   linkFailed: 'Ninguna app de este teléfono puede abrirlo.',
   shareFailed: 'No se ha podido compartir. No se ha enviado nada.',
   printFailed: 'No se ha podido imprimir.',
   totalTooLarge: 'Una nota de cobro no puede superar 9.999.999.999.',
-  invoiceEmpty: 'Añade antes una línea a la nota de cobro.',
+  invoiceEmpty: 'Añade antes un concepto a la nota de cobro.',
   invoiceVoid: 'Esta nota de cobro está anulada.',
-  invoiceNotDraft: 'Esta nota ya no es un borrador. Corrígela para cambiar sus líneas.',
-  invoiceNotIssued: 'Solo se puede corregir una nota emitida.',
-  invoiceNumbered: 'Una nota con número se puede anular, pero no eliminar.',
-  invoiceNotNumbered: 'Este borrador aún no tiene número. Elimínalo.',
+  invoiceNotDraft: 'Esta nota de cobro ya no es un borrador. Corrígela para cambiar sus conceptos.',
+  invoiceNotIssued: 'Solo se puede corregir una nota de cobro emitida.',
+  invoiceNumbered: 'Una nota de cobro con número se puede anular, pero no eliminar.',
+  invoiceNotNumbered: 'Este borrador aún no tiene número. Elimínalo en vez de anularlo.',
   refundExceedsCredit: 'Puedes devolver hasta {{amount}}, el saldo a favor.',
   refundsExceedPayments: 'Las devoluciones superarían los pagos. Cambia antes la devolución.',
   sessionCancelled: 'Esta clase está cancelada. Restablécela para pasar lista.',
   studentNotOnRoster: 'Ese alumno ya no está en esta clase.',
   makeupNotReinstatable: 'Programa de nuevo la recuperación desde la falta.',
-  makeupAlreadyMarked: 'Ya se pasó lista en su recuperación. Borra antes esa marca.',
+  makeupAlreadyMarked: 'Ya se ha pasado lista en su recuperación. Borra antes esa asistencia.',
   makeupUnavailable: 'Esa recuperación se ha cancelado.',
   studentAlreadyInMakeup: 'Este alumno ya está en esa recuperación.',
 
@@ -55,10 +55,13 @@ export const errors: Translation<typeof en.errors> = {
     'Esa copia está dañada: la asistencia, las notas de cobro y los pagos no cuadran. Prueba con otra.',
   backupInvalidImage: 'Esa copia está dañada: una de sus imágenes no es válida. Prueba con otra.',
   backupTooLarge: 'Ese archivo supera los 2 GB, más que cualquier copia de Chalkbook.',
-  backupSizeExceeded: 'La copia superaría los 2 GB. Quita algunas fotos de recibos antiguos y reinténtalo.',
-  backupNotVerified: 'La copia nueva no superó la comprobación y no se guardó. Las anteriores siguen igual.',
-  backupInterrupted: 'Tu cuaderno cambió mientras se creaba la copia. Reinténtalo.',
-  backupUnreadable: 'No se pudo abrir ese archivo. Guárdalo primero en este teléfono y vuelve a elegirlo.',
+  backupSizeExceeded:
+    'La copia superaría los 2 GB. Quita algunas fotos de recibos antiguos y vuelve a intentarlo.',
+  backupNotVerified:
+    'La copia nueva no ha superado la comprobación y no se ha guardado. Las anteriores siguen igual.',
+  backupInterrupted: 'Tu cuaderno ha cambiado mientras se creaba la copia. Vuelve a intentarlo.',
+  backupUnreadable:
+    'No se ha podido abrir ese archivo. Guárdalo primero en este teléfono y vuelve a elegirlo.',
   backupFileMissing: 'El archivo de esa copia ya no está en este teléfono.',
 
   sessionNeedsStudent: 'Elige al menos un alumno.',
@@ -69,15 +72,16 @@ export const errors: Translation<typeof en.errors> = {
   markedSessionDeleted: 'Una clase con lista pasada no se puede eliminar. Cancélala antes.',
   recurringSessionDeleted: 'Una clase semanal se puede cancelar, pero no eliminar.',
 
-  classHasHistory: 'Este grupo tiene asistencia, cuotas o bonos, así que no se puede eliminar.',
+  classHasHistory: 'Este grupo tiene asistencia, mensualidades o bonos, así que no se puede eliminar.',
   monthBilledPerSession:
-    'Ya hay clases cobradas una a una. Empieza la mensualidad el {{date}} o después, o borra antes esa asistencia.',
+    'Ya hay clases cargadas una a una. Empieza la mensualidad el {{date}} o después, o borra antes esa asistencia.',
   monthBilledByFee: 'La mensualidad ya cubre ese mes. El cambio puede empezar el {{date}} o después.',
 
-  receiptNeedsPaidInvoice: 'Esta nota aún no está pagada del todo. Cada pago tiene su propio recibo.',
-  reminderNeedsAmountDue: 'Esta nota no tiene nada pendiente.',
+  receiptNeedsPaidInvoice:
+    'Esta nota de cobro aún no está pagada del todo. Cada pago tiene su propio recibo.',
+  reminderNeedsAmountDue: 'Esta nota de cobro no tiene nada pendiente.',
   brandingImageUnreadable:
-    'No se pudo leer tu logotipo o tu imagen QR. Vuelve a elegirlos en Ajustes, en Tu marca.',
+    'No se ha podido leer tu logotipo o tu QR. Vuelve a elegir la imagen en Ajustes, en «Tu marca».',
 
   photoAccessDenied:
     'Chalkbook no tiene acceso a tus fotos. Permítelo en los ajustes del teléfono para añadir una imagen.',
@@ -104,14 +108,15 @@ export const errors: Translation<typeof en.errors> = {
   csvFileTooLarge: 'El archivo supera los 5 MB. Divide la lista en archivos más pequeños.',
   csvTooManyRows: 'El archivo tiene más de 5000 filas. Divide la lista en archivos más pequeños.',
   csvNotUtf8:
-    'No es un archivo CSV en UTF-8. En Excel, elige Archivo, Guardar como y «CSV UTF-8», y selecciona ese archivo.',
+    'No es un archivo CSV UTF-8. En Excel, ve a Archivo, Guardar como, y elige el tipo «CSV UTF-8». Luego selecciona aquí ese archivo.',
   csvEmpty: 'El archivo no contiene alumnos.',
   csvReadFailed: 'No se ha podido abrir el archivo. Guarda una copia en el teléfono y vuelve a intentarlo.',
 
-  studentHasDebt: '{{name}} aún debe {{amount}}, así que no se puede eliminar.',
-  studentHasCredit: '{{name}} tiene {{amount}} a favor. No se puede eliminar hasta devolverlo.',
-  studentHasDraft: '{{name}} tiene un borrador de cobro. No se puede eliminar hasta cobrarlo o quitarlo.',
+  studentHasDebt: '{{name}} aún debe {{amount}}, así que no puedes eliminar su ficha.',
+  studentHasCredit: '{{name}} tiene {{amount}} a favor. Devuelve ese saldo antes de eliminar su ficha.',
+  studentHasDraft:
+    '{{name}} tiene una nota de cobro en borrador. Cóbrala o elimínala antes de eliminar su ficha.',
 
   teacherHasTaught: '{{name}} ha impartido clases, así que su ficha se puede archivar pero no eliminar.',
-  teacherPayIsZero: 'No hay nada que pagar este mes.',
+  teacherPayIsZero: 'No hay remuneración que anotar en este mes.',
 };

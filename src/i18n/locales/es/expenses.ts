@@ -20,7 +20,7 @@ export const expenses: Translation<typeof en.expenses> = {
     category: 'Categoría',
     categoryPlaceholder: 'Escribe una o elige abajo',
     suggestions: 'Categorías sugeridas',
-    note: 'Nota',
+    note: 'Observaciones',
     delete: 'Eliminar gasto',
     deleteTitle: '¿Eliminar este gasto?',
     deleteMessage:

@@ -4,7 +4,7 @@ import type * as en from '../en/families';
 export const families: Translation<typeof en.families> = {
   title: 'Familia',
   balance: 'Saldo familiar',
-  siblingOwes: 'Un hermano debe',
+  siblingOwes: 'Hermano con deuda',
   members: 'Hermanos',
   siblingNames_one: 'Hermano/a: {{names}}',
   siblingNames_other: 'Hermanos: {{names}}',
@@ -16,11 +16,11 @@ export const families: Translation<typeof en.families> = {
   unlinkConfirm: 'Desvincular',
   unlinked: '{{name}} ya no está en esta familia',
   rename: 'Cambiar nombre',
-  renameHint: 'Los extractos se dirigen a este nombre.',
+  renameHint: 'Los extractos irán a este nombre.',
   payment: {
     title: 'Pago familiar',
-    split: 'Reparto, primero la deuda más antigua',
-    creditStudent: 'Dejar {{amount}} de saldo a favor de',
+    split: 'Reparto por antigüedad de la deuda',
+    creditStudent: 'Dejar lo que sobra ({{amount}}) a favor de',
     stillOwes: 'Seguirá debiendo {{amount}}',
     willHaveCredit: 'Tendrá {{amount}} a favor',
     issuesDraft: 'El borrador se marcará como enviado',

@@ -3,18 +3,18 @@ import type * as en from '../en/firstRun';
 
 export const firstRun: Translation<typeof en.firstRun> = {
   welcome: 'Te damos la bienvenida a Chalkbook',
-  tagline: 'Clases, asistencia y cobros. Sin cuenta, y todo se queda en tu teléfono.',
+  tagline: 'Clases, asistencia y cobros. Sin registrarte: todo se queda en tu teléfono.',
   language: 'Idioma',
   businessTitle: 'Ponle nombre a tu cuaderno',
-  businessHint: 'Puedes cambiar ambos más tarde en Ajustes.',
+  businessHint: 'Podrás cambiar estos datos en Ajustes.',
   businessName: 'Nombre del negocio',
   businessNameHint: 'También vale tu nombre. Las familias lo verán en las notas de cobro.',
   currency: 'Moneda',
-  start: 'Empezar mi cuaderno',
+  start: 'Empezar',
   defaultBillingPolicy:
-    'El pago se realiza antes del vencimiento indicado. Los bonos pueden usarse hasta su caducidad. Lo pagado de más se descuenta del siguiente cobro.',
+    'Por favor, realiza el pago antes del vencimiento indicado. Los bonos pueden usarse hasta su caducidad. Lo pagado de más se descuenta del siguiente cobro.',
   defaultDiaryPolicy:
-    'Si no puedes venir, avísame con antelación y buscaremos una clase de recuperación. Las faltas sin aviso se cobran. Las clases que yo cancele, no.',
+    'Si no puedes venir, avísame con antelación y buscaremos otro día para recuperar la clase. Las faltas sin avisar se cobran. Las clases que yo cancele, no.',
   currencies: {
     EUR: 'Euro',
     USD: 'Dólar estadounidense',
@@ -48,7 +48,7 @@ export const firstRun: Translation<typeof en.firstRun> = {
     },
     Teachers: {
       title: 'Profesores',
-      detail: 'Contactos, clases y pagos',
+      detail: 'Contacto, clases y remuneración',
     },
     DaysOff: {
       title: 'Días libres',
@@ -74,7 +74,7 @@ export const firstRun: Translation<typeof en.firstRun> = {
       detail: 'Guarda una copia fuera del teléfono',
     },
     Settings: {
-      detail: 'Imagen, normas, idioma y bloqueo',
+      detail: 'Tu marca, normas, idioma y bloqueo',
     },
   },
 };

@@ -7,7 +7,7 @@ export const lock: Translation<typeof en.lock> = {
   enableHint: 'Al abrir y tras un minuto en segundo plano',
   change: 'Cambiar el código',
   explanation:
-    'Tu huella o tu cara desbloquean la app si están configuradas en el teléfono. Con el bloqueo activo, el selector de apps no muestra nada y Android impide las capturas. Las copias exportadas no van bloqueadas.',
+    'Puedes desbloquear la app con tu huella o tu cara si las tienes configuradas en el teléfono. Con el bloqueo activo, el selector de apps no muestra nada y Android impide las capturas. Las copias exportadas no quedan protegidas.',
   enter: 'Escribe tu código',
   enterCurrent: 'Escribe tu código actual',
   create: 'Elige un código de 4 a 6 cifras',
@@ -27,5 +27,5 @@ export const lock: Translation<typeof en.lock> = {
   enabled: 'Bloqueo activado',
   disabled: 'Bloqueo desactivado',
   changed: 'Código cambiado',
-  saveFailed: 'El teléfono no ha podido guardarlo. Reinténtalo.',
+  saveFailed: 'El teléfono no ha podido guardarlo. Vuelve a intentarlo.',
 };

@@ -15,15 +15,15 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   laterLines_other: '{{count}} cargos posteriores pasan al siguiente borrador',
   start: 'Empezar a enviar',
   resume: 'Seguir enviando',
-  skip: 'Saltar',
-  stop: 'Parar por ahora',
+  skip: 'Omitir',
+  stop: 'Dejarlo por ahora',
   unmarked: {
-    title_one: '{{count}} clase pasada sin marcar',
-    title_other: '{{count}} clases pasadas sin marcar',
-    message: 'Pasa lista primero para que los totales estén completos.',
+    title_one: 'Falta pasar lista en {{count}} clase',
+    title_other: 'Falta pasar lista en {{count}} clases',
+    message: 'Hazlo antes de enviar para que los totales estén completos.',
   },
   unbilled: {
-    message: 'Las mensualidades de {{month}} no se han cobrado.',
+    message: 'Las mensualidades de {{month}} siguen sin nota de cobro.',
     action: 'Revisar ese mes',
   },
   fees: {

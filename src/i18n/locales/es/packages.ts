@@ -3,7 +3,7 @@ import type * as en from '../en/packages';
 
 export const packages: Translation<typeof en.packages> = {
   sell: 'Vender bono',
-  openingName: 'Pagadas por adelantado',
+  openingName: 'Clases ya pagadas',
   noExpiry: 'Sin caducidad',
   validUntil: 'Válido hasta el {{date}}',
   expiredOn: 'Caducó el {{date}}',
@@ -24,10 +24,10 @@ export const packages: Translation<typeof en.packages> = {
     expiryDate: 'Válido hasta',
   },
   cover: {
-    label: 'Cubrir clases aún sin cobrar',
-    hint: 'Las clases anotadas en un borrador pasan a descontarse de aquí.',
+    label: 'Cubrir clases ya impartidas',
+    hint: 'Las clases cargadas en un borrador se descuentan de estas en vez de cobrarse.',
     saleHint_one: '{{count}} clase de {{amount}} pasa a descontarse del bono.',
-    saleHint_other: '{{count}} clases por {{amount}} pasan a descontarse del bono.',
+    saleHint_other: '{{count}} clases ({{amount}} en total) pasan a descontarse del bono.',
   },
   templates: {
     title: 'Tipos de bono',
@@ -35,21 +35,21 @@ export const packages: Translation<typeof en.packages> = {
     edit: 'Editar tipo de bono',
     editHint: 'Los bonos ya vendidos mantienen sus condiciones.',
     emptyTitle: 'Aún no hay tipos de bono',
-    emptyHint: 'Define un bono una vez y véndelo con un toque.',
+    emptyHint: 'Define los bonos de clases que vendes.',
     deleteTitle: '¿Eliminar {{name}}?',
     deleted: 'Tipo de bono eliminado',
   },
   sale: {
     preview: 'Al guardar',
     sessionsLeft: 'Clases restantes',
-    draftTotal: 'Borrador de cobro',
+    draftTotal: 'Total del borrador',
     draftHint: 'Listo para enviar',
     saved: 'Bono vendido. La nota de cobro está lista para enviar.',
   },
   detail: {
     renew: 'Renovar',
     changeExpiry: 'Cambiar caducidad',
-    extend: 'Ampliar',
+    extend: 'Prorrogar',
     purchase: 'Comprado el {{date}}',
     lessons: 'Clases descontadas',
     noLessons: 'Aún no se ha descontado ninguna clase.',

@@ -17,7 +17,7 @@ export const planner: Translation<typeof en.planner> = {
   empty: {
     open: {
       title: 'Nada planeado',
-      hint: 'Guarda aquí tus planes de clase y notas.',
+      hint: 'Guarda aquí tus planes de clase e ideas.',
     },
     done: {
       title: 'Aún no hay nada hecho',
@@ -25,7 +25,7 @@ export const planner: Translation<typeof en.planner> = {
     },
   },
   doneLabel: 'Hecho: {{title}}',
-  completed: 'Plan hecho',
+  completed: 'Plan completado',
   reopened: 'Vuelve a estar pendiente',
   linked: {
     title: 'Planes',
@@ -34,7 +34,7 @@ export const planner: Translation<typeof en.planner> = {
   editor: {
     editTitle: 'Editar plan',
     title: 'Título',
-    titlePlaceholder: 'Preparar el simulacro',
+    titlePlaceholder: 'Preparar el examen de prueba',
     whenSection: 'Cuándo',
     time: 'Hora',
     none: 'Sin elegir',
@@ -45,7 +45,7 @@ export const planner: Translation<typeof en.planner> = {
     reminderNeedsDate: 'Elige una fecha para el aviso.',
     delete: 'Eliminar plan',
     deleteTitle: '¿Eliminar este plan?',
-    deleteMessage: 'También se eliminan sus notas y su aviso.',
+    deleteMessage: 'También se eliminan sus observaciones y su aviso.',
     deleted: 'Plan eliminado',
   },
 };

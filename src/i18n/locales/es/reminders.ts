@@ -17,10 +17,10 @@ export const reminders: Translation<typeof en.reminders> = {
     action: 'Activar avisos',
   },
   denied: {
-    title: 'Las notificaciones están desactivadas',
+    title: 'Notificaciones desactivadas',
     message:
       'Chalkbook no podrá avisarte hasta que permitas las notificaciones. Todo lo demás funciona igual.',
-    action: 'Abrir los ajustes del móvil',
+    action: 'Abrir los ajustes del teléfono',
   },
   inexact: {
     title: 'Los avisos pueden llegar tarde',

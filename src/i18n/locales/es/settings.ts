@@ -30,29 +30,29 @@ export const settings: Translation<typeof en.settings> = {
     paymentDetails: {
       title: 'Datos de pago',
       label: 'Cómo pueden pagarte las familias',
-      hint: 'Se imprimen junto al código QR y se añaden a las notas y recordatorios enviados como texto.',
+      hint: 'Se imprimen junto al código QR y se añaden a las notas de cobro y los recordatorios enviados como texto.',
     },
     billingPolicy: {
       title: 'Condiciones de pago',
       label: 'Cuándo y cómo se te paga',
-      hint: 'Se imprimen al pie de cada documento, sobre las normas de agenda.',
+      hint: 'Se imprimen al pie de cada documento, encima de las normas de agenda.',
     },
     diaryPolicy: {
       title: 'Normas de agenda y cancelación',
       label: 'Cancelaciones, faltas y recuperaciones',
-      hint: 'Se imprimen al pie de cada documento, bajo las condiciones de pago.',
+      hint: 'Se imprimen al pie de cada documento, debajo de las condiciones de pago.',
     },
   },
   paymentTerm: {
     title: 'Plazo de pago',
     label: 'Días hasta el vencimiento',
-    hint: 'Las notas ya emitidas conservan su vencimiento.',
+    hint: 'Las notas de cobro ya emitidas conservan su vencimiento.',
     sameDay: 'Vence el día de emisión',
     dayCount_one: '{{count}} día',
     dayCount_other: '{{count}} días',
   },
   invoiceNumber: {
-    title: 'Número de la próxima nota',
+    title: 'Próxima nota de cobro',
     label: 'Número',
     hint: 'Solo puede subir, para que ningún número se repita.',
   },
@@ -60,7 +60,7 @@ export const settings: Translation<typeof en.settings> = {
     title: 'Moneda',
     confirmTitle: '¿Cambiar la moneda a {{currency}}?',
     confirmMessage:
-      'Los importes no se convierten. Solo cambia el símbolo, también en las notas anteriores: {{before}} pasa a ser {{after}}.',
+      'Los importes no se convierten. Solo cambia el símbolo, también en las notas de cobro anteriores: {{before}} pasa a ser {{after}}.',
     confirm: 'Cambiar moneda',
   },
   language: 'Idioma',
@@ -81,8 +81,8 @@ export const settings: Translation<typeof en.settings> = {
     title: 'Tu marca',
     hint: 'Nombre, logotipo y QR de pago',
     letterhead: 'En la cabecera de cada documento',
-    payment: 'Cobros',
-    preview: 'Ver una nota de ejemplo',
+    payment: 'Cómo te pagan',
+    preview: 'Ver nota de cobro de ejemplo',
   },
   logo: {
     add: 'Añadir un logotipo',
@@ -114,9 +114,9 @@ export const settings: Translation<typeof en.settings> = {
     changeImage: 'Cambiar imagen QR',
     removeImage: 'Quitar imagen QR',
     schemeHints: {
-      sepa: 'Cada nota lleva un código SEPA con el importe pendiente y su número. También se imprime el IBAN.',
+      sepa: 'Cada nota de cobro lleva un QR SEPA con su número y el importe pendiente. También se imprime el IBAN.',
       vietQr:
-        'Cada nota lleva un código VietQR con el importe pendiente y su número. También se imprime la cuenta.',
+        'Cada nota de cobro lleva un código VietQR con su número y el importe pendiente. También se imprime la cuenta.',
     },
   },
 };

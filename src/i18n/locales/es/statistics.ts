@@ -29,9 +29,9 @@ export const statistics: Translation<typeof en.statistics> = {
   net: 'Neto',
   income: 'Ingresos',
   expenses: 'Gastos',
-  comparison: 'Cambio frente a {{period}}',
+  comparison: 'Comparado con {{period}}',
   noChange: 'Sin cambios',
-  noMoney: 'No hay cobros ni gastos en este periodo.',
+  noMoney: 'No hay ingresos ni gastos en este periodo.',
   moneyChart: 'Gráfico de ingresos y gastos',
   showFigures: 'Ver cifras',
   sessions: {

@@ -32,7 +32,7 @@ export const students: Translation<typeof en.students> = {
     editTitle: 'Editar alumno',
     contactSection: 'Contacto',
     guardianName: 'Padre, madre o tutor legal',
-    guardianHint: 'Las notas de cobro se dirigen a esta persona.',
+    guardianHint: 'Las notas de cobro irán a su nombre.',
   },
   account: {
     balance: 'Saldo',
@@ -44,7 +44,7 @@ export const students: Translation<typeof en.students> = {
     recordPayment: 'Registrar pago',
     createInvoice: 'Crear nota de cobro',
     refund: 'Devolver saldo',
-    shareStatement: 'Compartir extracto',
+    shareStatement: 'Enviar extracto',
     statement: 'Extracto',
   },
   detail: {
@@ -58,7 +58,7 @@ export const students: Translation<typeof en.students> = {
     noContacts: 'Aún no hay teléfono ni correo.',
     addContacts: 'Añadir datos de contacto',
     noNotes: 'Apunta aquí su nivel, objetivos o fechas de examen.',
-    addNotes: 'Añadir notas',
+    addNotes: 'Añadir observaciones',
     archivedHint: 'No aparece en tus listas. Se conservan su historial y su saldo.',
     tabs: {
       attendance: 'Asistencia',
@@ -66,7 +66,7 @@ export const students: Translation<typeof en.students> = {
       invoices: 'Cobros',
       payments: 'Pagos',
       absences: 'Faltas',
-      notes: 'Notas',
+      notes: 'Observaciones',
     },
     empty: {
       attendance: 'Las clases aparecen aquí cuando pasas lista.',
@@ -83,7 +83,7 @@ export const students: Translation<typeof en.students> = {
     deleted: 'Has eliminado a {{name}}',
     blockedTitle: '¿Prefieres archivar?',
     blockedHint:
-      'Al archivar, deja sus grupos y no aparece en tus listas. Se conservan su historial y su saldo.',
+      'Si archivas su ficha, deja sus grupos y ya no aparece en tus listas. Se conservan su historial y su saldo.',
   },
   opening: {
     title: 'Situación inicial',

@@ -3,7 +3,7 @@ import type * as en from '../en/teachers';
 
 export const teachers: Translation<typeof en.teachers> = {
   title: 'Profesores',
-  add: 'Añadir profesor',
+  add: 'Añadir un profesor',
   empty: {
     title: 'Aún no hay profesores',
     hint: 'Añade a quienes dan clase contigo y asígnales grupos.',
@@ -39,9 +39,9 @@ export const teachers: Translation<typeof en.teachers> = {
     record: 'Anotar',
     recorded: 'Anotado',
     recordTitle: '¿Anotar como gasto?',
-    recordMessage: '{{amount}} para {{name}} se añaden a los gastos de {{month}}.',
+    recordMessage: 'La remuneración de {{name}} ({{amount}}) se añade a los gastos de {{month}}.',
     recordConfirm: 'Anotar gasto',
-    recordedToast: '{{amount}} anotados como gasto',
+    recordedToast: 'Gasto de {{amount}} anotado',
     currentAmount: '{{amount}} con la tarifa actual',
     update: 'Cambiar el gasto a {{amount}}',
     openExpense: 'Abrir el gasto',

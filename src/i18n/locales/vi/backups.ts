@@ -7,7 +7,7 @@ export const backups: Translation<typeof en.backups> = {
   backUpAndExport: 'Sao lưu và xuất',
   backUpOnly: 'Chỉ sao lưu trên máy này',
   created: 'Đã sao lưu',
-  dateTime: '{{date}}, {{time}}',
+  dateTime: '{{time}}, {{date}}',
   invoiceCount_other: '{{count}} phiếu học phí',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',
@@ -15,15 +15,15 @@ export const backups: Translation<typeof en.backups> = {
     exported: 'Đã xuất toàn bộ dữ liệu',
     exportedHint: 'Không có thay đổi nào từ lần xuất gần nhất.',
     unexported: 'Có thay đổi chưa xuất',
-    due: 'Đã đến lúc xuất bản sao lưu',
-    unexportedHint: 'Thay đổi từ {{date}} chỉ có trên máy này.',
+    due: 'Đã đến lúc sao lưu và xuất',
+    unexportedHint: 'Các thay đổi từ ngày {{date}} mới chỉ có trên máy này.',
     advice:
       'Mất máy là mất cả bản sao lưu. Hãy xuất ra máy tính hoặc ổ lưu trữ riêng, vì ai có tệp đều đọc được.',
   },
   list: {
     title: 'Trên máy này',
-    empty: 'Chưa có bản sao lưu. Năm bản mới nhất sẽ được giữ ở đây.',
-    rotation: 'Giữ năm bản mới nhất. Bản thứ sáu thay cho bản cũ nhất.',
+    empty: 'Chưa có bản sao lưu. Máy sẽ giữ 5 bản mới nhất ở đây.',
+    rotation: 'Chỉ giữ 5 bản mới nhất. Bản thứ 6 thay bản cũ nhất.',
     exported: 'Đã xuất',
   },
   export: {
@@ -42,10 +42,10 @@ export const backups: Translation<typeof en.backups> = {
   restore: {
     action: 'Khôi phục',
     fromFile: 'Khôi phục từ tệp',
-    fromFileHint: 'Bản sao lưu đã xuất từ máy này hoặc máy khác',
+    fromFileHint: 'Tệp xuất từ máy này hoặc máy khác',
     title: 'Khôi phục bản sao lưu này?',
     warning: 'Toàn bộ dữ liệu trong sổ sẽ bị thay thế. Bạn có thể hoàn tác trong mục Sao lưu.',
-    recoveryNote: 'Sổ không mở được vẫn được giữ nguyên trên máy này.',
+    recoveryNote: 'Cuốn sổ không mở được vẫn được giữ nguyên trên máy này.',
     done: 'Đã khôi phục',
   },
   counts: {

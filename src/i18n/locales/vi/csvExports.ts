@@ -10,7 +10,7 @@ export const csvExports: Translation<typeof en.csvExports> = {
   rowCount_other: '{{number}} dòng',
   noRows: 'Không có gì để xuất',
   kinds: {
-    payments: 'Thanh toán',
+    payments: 'Khoản thu',
     invoices: 'Phiếu học phí',
     expenses: 'Chi phí',
     attendance: 'Điểm danh',

@@ -15,7 +15,7 @@ export const documents: Translation<typeof en.documents> = {
     balance: 'Số dư',
   },
   line: {
-    monthlyFee: 'Học phí tháng',
+    monthlyFee: 'Học phí theo tháng',
     package_other: 'Gói {{count}} buổi',
     prepaidSession: 'Buổi lẻ',
   },
@@ -27,13 +27,13 @@ export const documents: Translation<typeof en.documents> = {
     due: 'Cần đóng',
     credit: 'Trừ tiền dư',
     combinedDue: 'Cần đóng cho cả {{total}} phiếu',
-    earlierUnpaid: 'Nợ kỳ trước (tính riêng)',
+    earlierUnpaid: 'Kỳ trước chưa đóng (tính riêng)',
   },
   payment: {
     scan: 'Quét mã để thanh toán',
     title: 'Thông tin thanh toán',
     qrCode: 'Mã QR thanh toán',
-    reference: 'Nội dung: {{number}}',
+    reference: 'Nội dung chuyển khoản: {{number}}',
     iban: 'IBAN {{iban}}',
     bic: 'BIC {{bic}}',
     accountNumber: 'Số tài khoản: {{number}}',
@@ -82,7 +82,7 @@ export const documents: Translation<typeof en.documents> = {
       payment: 'Đã đóng',
       refund: 'Hoàn tiền',
     },
-    signNote: 'Số dư âm là số tiền còn phải đóng. Số dư dương là tiền dư.',
+    signNote: 'Số dư âm là số tiền còn phải đóng. Số dư dương là tiền đã đóng dư.',
   },
   text: {
     greeting: 'Kính gửi {{name}},',
@@ -91,8 +91,9 @@ export const documents: Translation<typeof en.documents> = {
   },
   reminder: {
     overdue:
-      'Xin phép nhắc phiếu học phí {{number}} của {{name}} đã đến hạn ngày {{date}} và còn {{amount}} chưa đóng.',
-    upcoming: 'Xin phép nhắc phiếu học phí {{number}} của {{name}} còn {{amount}}, hạn đóng ngày {{date}}.',
+      'Xin phép nhắc gia đình: phiếu học phí {{number}} của học sinh {{name}} đã đến hạn ngày {{date}}, hiện còn {{amount}} chưa đóng.',
+    upcoming:
+      'Xin phép nhắc gia đình: phiếu học phí {{number}} của học sinh {{name}} có hạn đóng ngày {{date}}, số tiền cần đóng là {{amount}}.',
     alreadyPaid: 'Nếu gia đình đã đóng, xin vui lòng bỏ qua tin nhắn này.',
   },
   sample: {

@@ -18,12 +18,12 @@ export const families: Translation<typeof en.families> = {
   renameHint: 'Bảng kê sẽ ghi tên này.',
   payment: {
     title: 'Thu tiền cả gia đình',
-    split: 'Phân bổ, nợ cũ nhất trước',
+    split: 'Phân bổ, trừ nợ cũ trước',
     creditStudent: 'Giữ {{amount}} tiền dư cho',
-    stillOwes: 'Còn nợ {{amount}}',
+    stillOwes: 'Sẽ còn nợ {{amount}}',
     willHaveCredit: 'Sẽ dư {{amount}}',
     issuesDraft: 'Phiếu nháp sẽ được đánh dấu là đã gửi',
     willBeSettled: 'Sẽ hết nợ',
-    saved: 'Đã ghi nhận {{amount}}',
+    saved: 'Đã thu {{amount}}',
   },
 };

@@ -7,8 +7,8 @@ export const firstRun: Translation<typeof en.firstRun> = {
   language: 'Ngôn ngữ',
   businessTitle: 'Đặt tên cho sổ của bạn',
   businessHint: 'Bạn có thể đổi sau trong Cài đặt.',
-  businessName: 'Tên lớp hoặc trung tâm',
-  businessNameHint: 'Dùng tên của bạn cũng được. Phụ huynh sẽ thấy tên này trên phiếu.',
+  businessName: 'Tên cơ sở',
+  businessNameHint: 'Tên trung tâm hoặc tên của bạn. Phụ huynh sẽ thấy tên này trên phiếu học phí.',
   currency: 'Tiền tệ',
   start: 'Bắt đầu',
   defaultBillingPolicy:
@@ -33,26 +33,26 @@ export const firstRun: Translation<typeof en.firstRun> = {
   more: {
     teaching: 'Giảng dạy',
     money: 'Thu chi',
-    notebook: 'Sổ',
+    notebook: 'Sổ của bạn',
     Classes: {
-      title: 'Lớp',
+      title: 'Lớp học',
       detail: 'Lịch học, học phí, danh sách',
     },
     Absences: {
       title: 'Nghỉ học và học bù',
-      detail: 'Ai cần được dạy bù',
+      detail: 'Học sinh cần học bù',
     },
     Planner: {
-      title: 'Giáo án',
-      detail: 'Kế hoạch và lời nhắc',
+      title: 'Kế hoạch',
+      detail: 'Giáo án và lời nhắc',
     },
     Teachers: {
       title: 'Giáo viên',
-      detail: 'Liên hệ, buổi dạy, lương',
+      detail: 'Liên hệ, buổi dạy, thù lao',
     },
     DaysOff: {
       title: 'Ngày nghỉ',
-      detail: 'Nghỉ lễ và kỳ nghỉ',
+      detail: 'Nghỉ lễ, Tết, nghỉ hè',
     },
     PackageTemplates: {
       title: 'Gói buổi học',
@@ -71,7 +71,7 @@ export const firstRun: Translation<typeof en.firstRun> = {
       detail: 'Dữ liệu dạng bảng tính',
     },
     Backups: {
-      detail: 'Giữ một bản sao ngoài máy',
+      detail: 'Cất một bản sao ở nơi khác',
     },
     Settings: {
       detail: 'Thương hiệu, quy định, ngôn ngữ, khoá',

@@ -8,16 +8,16 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   toSend: 'Cần gửi',
   sent: 'Đã gửi',
   allSent: 'Đã gửi hết',
-  progress_other: 'Đã gửi {{sent}}/{{count}} gia đình',
+  progress_other: 'Đã gửi cho {{sent}}/{{count}} gia đình',
   position: 'Gia đình {{position}}/{{total}}',
-  laterLines_other: '{{count}} khoản sau tháng này chuyển sang phiếu sau',
+  laterLines_other: '{{count}} khoản phát sinh sau sẽ chuyển sang phiếu nháp tiếp theo',
   start: 'Bắt đầu gửi',
   resume: 'Gửi tiếp',
   skip: 'Bỏ qua',
   stop: 'Tạm dừng',
   unmarked: {
     title_other: '{{count}} buổi đã qua chưa điểm danh',
-    message: 'Hãy điểm danh trước để tổng tiền được đầy đủ.',
+    message: 'Hãy điểm danh trước để không tính thiếu học phí.',
   },
   unbilled: {
     message: 'Học phí {{month}} chưa được lập phiếu.',
@@ -31,6 +31,6 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   },
   empty: {
     title: 'Không có gì để gửi',
-    hint: 'Tháng này không có phiếu nháp hay học phí tháng.',
+    hint: 'Tháng này không có phiếu nháp hay khoản học phí theo tháng nào.',
   },
 };

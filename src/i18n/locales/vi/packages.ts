@@ -3,13 +3,13 @@ import type * as en from '../en/packages';
 
 export const packages: Translation<typeof en.packages> = {
   sell: 'Bán gói',
-  openingName: 'Đã đóng trước',
-  noExpiry: 'Không hết hạn',
+  openingName: 'Buổi đã đóng trước',
+  noExpiry: 'Không thời hạn',
   validUntil: 'Dùng đến {{date}}',
   expiredOn: 'Hết hạn ngày {{date}}',
   usedUp: 'Đã dùng hết',
   expired: 'Hết hạn',
-  allClasses: 'Tất cả các lớp',
+  allClasses: 'Tất cả lớp',
   onlyClasses: 'Chỉ {{names}}',
   noClasses: 'Chỉ các lớp đã xoá',
   dayCount_other: '{{count}} ngày',
@@ -23,8 +23,8 @@ export const packages: Translation<typeof en.packages> = {
     expiryDate: 'Dùng đến ngày',
   },
   cover: {
-    label: 'Trừ vào các buổi chưa lập phiếu',
-    hint: 'Các buổi đang tính tiền trên phiếu nháp sẽ được trừ vào đây.',
+    label: 'Dùng cho buổi chưa gửi phiếu',
+    hint: 'Các buổi đang tính tiền trên phiếu nháp sẽ được trừ vào số buổi này.',
     saleHint_other: '{{count}} buổi trị giá {{amount}} sẽ được trừ vào gói.',
   },
   templates: {
@@ -33,7 +33,7 @@ export const packages: Translation<typeof en.packages> = {
     edit: 'Sửa mẫu gói',
     editHint: 'Các gói đã bán vẫn giữ điều kiện cũ.',
     emptyTitle: 'Chưa có mẫu gói',
-    emptyHint: 'Tạo gói buổi học một lần, rồi bán chỉ với một chạm.',
+    emptyHint: 'Tạo sẵn các gói buổi học bạn bán.',
     deleteTitle: 'Xoá {{name}}?',
     deleted: 'Đã xoá mẫu gói',
   },
@@ -45,7 +45,7 @@ export const packages: Translation<typeof en.packages> = {
     saved: 'Đã bán gói. Phiếu học phí đã sẵn sàng để gửi.',
   },
   detail: {
-    renew: 'Mua tiếp',
+    renew: 'Bán gói mới',
     changeExpiry: 'Đổi hạn dùng',
     extend: 'Gia hạn',
     purchase: 'Mua ngày {{date}}',

@@ -3,7 +3,7 @@ import type * as en from '../en/payments';
 
 export const payments: Translation<typeof en.payments> = {
   kinds: {
-    payment: 'Thanh toán',
+    payment: 'Khoản thu',
     refund: 'Hoàn tiền',
   },
   method: 'Hình thức',
@@ -13,16 +13,16 @@ export const payments: Translation<typeof en.payments> = {
   receipt: 'Phiếu thu',
   payment: {
     createTitle: 'Thu tiền',
-    saved: 'Đã lưu khoản đóng {{amount}}',
-    deleteTitle: 'Xoá khoản đóng này?',
-    deleteMessage: 'Khoản này không còn tính là thu, và phần đã đóng trở lại thành chưa đóng.',
-    deleted: 'Đã xoá khoản đóng',
+    saved: 'Đã thu {{amount}}',
+    deleteTitle: 'Xoá khoản thu này?',
+    deleteMessage: 'Khoản này sẽ không còn tính vào thu nhập, và phần học phí tương ứng trở lại thành nợ.',
+    deleted: 'Đã xoá khoản thu',
   },
   refund: {
-    createTitle: 'Ghi nhận hoàn tiền',
-    saved: 'Đã lưu khoản hoàn {{amount}}',
+    createTitle: 'Hoàn tiền',
+    saved: 'Đã hoàn {{amount}}',
     deleteTitle: 'Xoá khoản hoàn tiền này?',
-    deleteMessage: 'Số tiền được cộng lại vào số dư của học sinh và khoản thu của bạn.',
+    deleteMessage: 'Số tiền được cộng lại vào số dư của học sinh và thu nhập của bạn.',
     deleted: 'Đã xoá khoản hoàn tiền',
   },
   effect: {

@@ -2,14 +2,14 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/planner';
 
 export const planner: Translation<typeof en.planner> = {
-  title: 'Giáo án',
+  title: 'Kế hoạch',
   add: 'Kế hoạch mới',
   filters: {
     open: 'Cần làm',
     done: 'Đã xong',
   },
   sections: {
-    overdue: 'Đã qua ngày',
+    overdue: 'Quá hạn',
     today: 'Hôm nay',
     upcoming: 'Sắp tới',
     undated: 'Chưa có ngày',
@@ -26,7 +26,7 @@ export const planner: Translation<typeof en.planner> = {
   },
   doneLabel: 'Đã xong: {{title}}',
   completed: 'Đã xong kế hoạch',
-  reopened: 'Đã chuyển về cần làm',
+  reopened: 'Đã chuyển về “Cần làm”',
   linked: {
     title: 'Kế hoạch',
     empty: 'Chưa có kế hoạch.',

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/reminders';
 
 export const reminders: Translation<typeof en.reminders> = {
-  title: 'Nhắc nhở',
+  title: 'Lời nhắc',
   leadTime: 'Trước buổi học và kế hoạch',
   lead: {
     atStart: 'Lúc bắt đầu',
@@ -12,7 +12,7 @@ export const reminders: Translation<typeof en.reminders> = {
   undetermined: {
     title: 'Không bỏ lỡ buổi học nào',
     message: 'Chalkbook có thể nhắc bạn trước mỗi buổi học và kế hoạch.',
-    action: 'Bật nhắc nhở',
+    action: 'Bật lời nhắc',
   },
   denied: {
     title: 'Thông báo đang tắt',

@@ -7,11 +7,11 @@ export const settings: Translation<typeof en.settings> = {
   sections: {
     business: 'Cơ sở của bạn',
     invoices: 'Phiếu học phí',
-    app: 'Điện thoại này',
-    data: 'Riêng tư và dữ liệu',
+    app: 'Máy này',
+    data: 'Quyền riêng tư và dữ liệu',
   },
   privacyNote:
-    'Mọi dữ liệu nằm trên điện thoại này. Không có tài khoản, và không gì được gửi đi trừ khi bạn chia sẻ.',
+    'Mọi dữ liệu nằm trên máy này. Không cần tài khoản, và dữ liệu chỉ được gửi đi khi bạn chia sẻ.',
   text: {
     businessName: {
       title: 'Tên cơ sở',
@@ -21,7 +21,7 @@ export const settings: Translation<typeof en.settings> = {
     displayName: {
       title: 'Tên hiển thị',
       label: 'Tên mà phụ huynh thường gọi bạn',
-      hint: 'Dùng ở đầu phiếu và cuối tin nhắn. Để trống để dùng tên cơ sở.',
+      hint: 'Dùng ở đầu phiếu và cuối tin nhắn. Nếu để trống, tên cơ sở sẽ được dùng.',
     },
     contactDetails: {
       title: 'Thông tin liên hệ',
@@ -45,10 +45,10 @@ export const settings: Translation<typeof en.settings> = {
     },
   },
   paymentTerm: {
-    title: 'Thời hạn đóng',
+    title: 'Thời hạn đóng học phí',
     label: 'Số ngày đến hạn đóng',
     hint: 'Các phiếu đã gửi giữ nguyên hạn đóng.',
-    sameDay: 'Đóng ngay ngày lập phiếu',
+    sameDay: 'Đóng trong ngày lập phiếu',
     dayCount_other: '{{count}} ngày',
   },
   invoiceNumber: {
@@ -66,7 +66,7 @@ export const settings: Translation<typeof en.settings> = {
   language: 'Ngôn ngữ',
   theme: {
     title: 'Giao diện',
-    system: 'Theo điện thoại',
+    system: 'Theo máy',
     light: 'Sáng',
     dark: 'Tối',
   },
@@ -93,7 +93,7 @@ export const settings: Translation<typeof en.settings> = {
   },
   account: {
     removeTitle: 'Xoá tài khoản ngân hàng?',
-    removeMessage: 'Các phiếu sẽ không còn hiện tài khoản này và mã QR của nó.',
+    removeMessage: 'Các phiếu sẽ không còn hiện tài khoản này và mã QR đi kèm.',
     title: 'Tài khoản ngân hàng',
     edit: 'Sửa tài khoản',
     remove: 'Xoá tài khoản',

@@ -29,7 +29,7 @@ export const students: Translation<typeof en.students> = {
   },
   editor: {
     createTitle: 'Học sinh mới',
-    editTitle: 'Sửa học sinh',
+    editTitle: 'Sửa hồ sơ học sinh',
     contactSection: 'Liên hệ',
     guardianName: 'Phụ huynh',
     guardianHint: 'Phiếu học phí sẽ ghi tên người này.',
@@ -39,7 +39,7 @@ export const students: Translation<typeof en.students> = {
     owing: 'Còn nợ',
     inCredit: 'Còn dư',
     settled: 'Không nợ',
-    uninvoiced: '{{amount}} chưa lập phiếu',
+    uninvoiced: '{{amount}} chưa gửi phiếu',
     openingDebt: 'Gồm {{amount}} nợ từ trước khi dùng Chalkbook',
     recordPayment: 'Thu tiền',
     createInvoice: 'Lập phiếu học phí',
@@ -63,7 +63,7 @@ export const students: Translation<typeof en.students> = {
       attendance: 'Điểm danh',
       profile: 'Hồ sơ',
       invoices: 'Phiếu',
-      payments: 'Đã thu',
+      payments: 'Khoản thu',
       absences: 'Nghỉ học',
       notes: 'Ghi chú',
     },
@@ -87,8 +87,8 @@ export const students: Translation<typeof en.students> = {
   opening: {
     title: 'Số dư ban đầu',
     summary: 'Số buổi và tiền từ trước khi dùng Chalkbook',
-    hint: 'Tình hình trước khi dùng Chalkbook. Chỉ tính là thu nhập khi bạn ghi nhận thanh toán.',
-    sessionCount: 'Số buổi đã đóng trước',
+    hint: 'Tình hình trước khi dùng Chalkbook. Chỉ tính là thu nhập khi bạn ghi khoản thu.',
+    sessionCount: 'Số buổi đã đóng tiền trước',
     balanceKind: 'Số dư lúc bắt đầu',
     kinds: {
       debt: 'Còn nợ',
