@@ -11,7 +11,7 @@ export const absences: Translation<typeof en.absences> = {
   empty: {
     open: {
       title: '振替が必要な生徒はいません',
-      hint: '出欠で「連絡欠席」を選ぶと、ここに表示されます。',
+      hint: '連絡欠席にした生徒がここに表示されます。',
     },
     scheduled: {
       title: '振替の予定はありません',
@@ -34,7 +34,7 @@ export const absences: Translation<typeof en.absences> = {
   makeupOn: '振替：{{date}}',
   makeupMissed: '{{date}}の振替を欠席',
   schedule: '振替を設定',
-  waive: '振替なしにする',
+  waive: '振替は不要',
   waived: '振替なしにしました',
   openMakeup: '振替レッスンを開く',
   openMissed: '欠席したレッスンを開く',

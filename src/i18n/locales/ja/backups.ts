@@ -18,13 +18,13 @@ export const backups: Translation<typeof en.backups> = {
     due: 'バックアップを書き出しましょう',
     unexportedHint: '{{date}}以降の変更はこの端末にしかありません。',
     advice:
-      '端末をなくすとバックアップも失われます。ファイルを入手した人は誰でも中身を読めるため、パソコンや自分専用のドライブに書き出してください。',
+      '端末をなくすとバックアップも失われます。中身は誰でも読めるため、自分のパソコンや非公開のドライブに書き出してください。',
   },
   list: {
     title: 'この端末のバックアップ',
-    empty: 'まだありません。最新の5件がここに保存されます。',
-    rotation: '最新の5件を保存します。6件目を作ると最も古いものが消えます。',
-    exported: '書き出し済み',
+    empty: '最新の5件がここに保存されます。',
+    rotation: '最新の5件を残し、古いものから順に削除します。',
+    exported: '書出済み',
   },
   export: {
     action: '書き出す',
@@ -35,7 +35,7 @@ export const backups: Translation<typeof en.backups> = {
     done: 'バックアップを書き出しました',
   },
   delete: {
-    title: 'このバックアップを削除しますか？',
+    title: 'バックアップを削除しますか？',
     message: 'この端末から削除されます。現在のデータと書き出したファイルは残ります。',
     done: 'バックアップを削除しました',
   },
@@ -43,8 +43,8 @@ export const backups: Translation<typeof en.backups> = {
     action: '復元',
     fromFile: 'ファイルから復元',
     fromFileHint: 'この端末や別の端末から書き出したもの',
-    title: 'このバックアップを復元しますか？',
-    warning: '現在のデータはすべて置き換えられます。あとで「バックアップ」から元に戻せます。',
+    title: 'この内容で復元しますか？',
+    warning: '現在のデータはすべて置き換わります。あとで「バックアップ」から戻せます。',
     recoveryNote: '開けなかったデータは、そのままこの端末に残ります。',
     done: '復元しました',
   },
@@ -69,7 +69,7 @@ export const backups: Translation<typeof en.backups> = {
   progress: {
     backingUp: 'バックアップ中…',
     checking: 'バックアップを確認中…',
-    hint: 'Chalkbookを開いたままにしてください。',
+    hint: 'アプリを閉じないでください。',
     percent: '{{percent}}%',
   },
   failure: {

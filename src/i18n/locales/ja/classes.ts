@@ -13,7 +13,7 @@ export const classes: Translation<typeof en.classes> = {
   empty: {
     active: {
       title: 'クラスはまだありません',
-      hint: '曜日と時間を決めれば、予定表に自動で入ります。',
+      hint: '曜日と時間を決めると予定表に入ります。',
     },
     archived: {
       title: 'アーカイブしたクラスはありません',
@@ -31,7 +31,7 @@ export const classes: Translation<typeof en.classes> = {
     color: '色',
     scheduleSection: 'スケジュール',
     weekdays: '曜日',
-    weekdaysHint: '曜日を選ばない場合は、予定表から1回ずつ追加します。',
+    weekdaysHint: '選ばない場合は、予定表から1回ずつ追加します。',
     startDate: '開始日',
     endDate: '終了日',
     noEndDate: 'なし',
@@ -40,9 +40,9 @@ export const classes: Translation<typeof en.classes> = {
     price: '1回あたりの料金',
     priceHint: '回数券のない生徒に請求されます。',
     feeHint: '月謝は、保存したクラスで生徒をタップして設定します。',
-    editHint: '変更は今後のレッスンに反映されます。過去の回と出欠記録済みの回は変わりません。',
+    editHint: '変更は今後の回に反映されます。過去の回と出欠記録済みの回は変わりません。',
     past: {
-      title: '過去のレッスンも追加しますか？',
+      title: '過去の回も追加しますか？',
       message_other:
         '{{date}}から今日までに{{count}}回あります。出欠と請求をここで管理する場合は追加してください。',
       confirm: '過去の回も追加',
@@ -73,7 +73,7 @@ export const classes: Translation<typeof en.classes> = {
       upcoming: '今後のレッスンはありません。',
       past: '過去のレッスンはまだありません。',
     },
-    archiveTitle: 'このクラスをアーカイブしますか？',
+    archiveTitle: 'アーカイブしますか？',
     deleteTitle: 'このクラスを削除しますか？',
     archiveInstead: '代わりにアーカイブしますか？',
     archived: 'クラスをアーカイブしました',
@@ -106,7 +106,7 @@ export const classes: Translation<typeof en.classes> = {
       class_price: '1回ごとに回数券を使うか、{{amount}}を請求します。',
       own_price: '1回ごとに回数券を使うか、この料金を請求します。',
       free: '料金はかからず、回数券も使いません。',
-      monthly_fee: '1か月分の定額です。その月の下書きを送るときに追加されます。',
+      monthly_fee: '毎月定額です。その月の下書きの送付時に計上します。',
     },
     fee: '月謝の金額',
     startMonth: '適用開始月',

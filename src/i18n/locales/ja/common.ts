@@ -115,7 +115,7 @@ export const common: Translation<typeof en.common> = {
   paymentMethods: {
     cash: '現金',
     transfer: '銀行振込',
-    qr: 'QR決済',
+    qr: 'QR',
     other: 'その他',
   },
 };

@@ -23,7 +23,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
     next: '次のレッスン',
     tomorrow: '明日',
     allPresent: '全員出席',
-    restPresent: 'ほかは全員出席',
+    restPresent: '残り全員出席',
     marked_other: '{{count}}人を出席にしました',
     deducted_other: '回数券を{{count}}回使用',
     charged: '{{amount}}を請求予定',
@@ -74,7 +74,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
     },
     unmarked: '{{name}}の出欠が未記録',
     package: {
-      exhausted: '{{name}}さん 残り回数なし',
+      exhausted: '{{name}}さん 残り0回',
       low_other: '{{name}}さん 残り{{count}}回',
       expiring: '{{name}}さんの回数券が期限間近',
       validUntil: '{{date}}まで有効',

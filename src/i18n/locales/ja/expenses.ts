@@ -11,7 +11,7 @@ export const expenses: Translation<typeof en.expenses> = {
   hasReceipt: 'レシートあり',
   empty: {
     title: 'この月の経費はありません',
-    hint: '家賃や教材、交通費を記録すると、実際の利益がわかります。',
+    hint: '家賃や教材費を記録すると利益がわかります。',
   },
   editor: {
     createTitle: '新しい経費',

@@ -5,7 +5,7 @@ export const firstRun: Translation<typeof en.firstRun> = {
   welcome: 'Chalkbookへようこそ',
   tagline: 'レッスン、出欠、請求をこれ一つで。アカウント不要、データはこの端末だけに保存されます。',
   language: '言語',
-  businessTitle: '教室について教えてください',
+  businessTitle: '教室名と通貨を設定',
   businessHint: 'あとから設定で変更できます。',
   businessName: '教室名',
   businessNameHint: 'お名前でも構いません。請求書に表示されます。',

@@ -37,7 +37,7 @@ export const invoices: Translation<typeof en.invoices> = {
   },
   sent: {
     title: '送付しましたか？',
-    message: '送付済みにすると残高に反映され、明細が確定します。',
+    message: '送付すると残高に反映され、明細が確定します。',
     yes: '送付しました',
     no: 'まだです',
   },
@@ -67,7 +67,7 @@ export const invoices: Translation<typeof en.invoices> = {
   },
   editor: {
     editTitle: '下書きを編集',
-    noLines: '回数券、前払いレッスン、その他の項目を追加できます。',
+    noLines: '回数券や教材費などを追加できます。',
     addLine: '明細を追加',
     removeLine: 'この明細を削除',
     lineHints: {
@@ -82,7 +82,7 @@ export const invoices: Translation<typeof en.invoices> = {
     whenSent: '送付する日',
     afterDays_other: '{{count}}日後',
     notesHint: '請求書に印刷されます。',
-    correctionNotice: '保存すると{{number}}は無効になり、入金と回数券を引き継いだ請求書が発行されます。',
+    correctionNotice: '保存すると{{number}}は無効になり、入金と回数券は訂正版に引き継がれます。',
     corrected: {
       title: '訂正した請求書を送りますか？',
       message: 'ご家庭のお手元にある請求書は無効になりました。',

@@ -48,7 +48,7 @@ export const packages: Translation<typeof en.packages> = {
     renew: '追加で販売',
     changeExpiry: '期限を変更',
     extend: '期限を延長',
-    purchase: '{{date}}に購入',
+    purchase: '{{date}}購入',
     lessons: '使用したレッスン',
     noLessons: 'まだ使用していません。',
   },

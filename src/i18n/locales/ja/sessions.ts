@@ -55,10 +55,10 @@ export const sessions: Translation<typeof en.sessions> = {
   cancelled: '休講にしました',
   reinstated: '休講を取り消しました',
   deleted: 'レッスンを削除しました',
-  cancelledMessage: 'このレッスンの出欠と料金は記録されません。',
+  cancelledMessage: '出欠は記録されず、料金もかかりません。',
   cancelledMakeupMessage: '別の日に振り替えるには、「欠席と振替」で設定し直してください。',
   summary: {
-    share: '指導報告を共有',
+    share: '報告を共有',
     title: '指導報告',
     recipient: '送る相手',
     wholeClass: 'クラス全体',

@@ -35,12 +35,12 @@ export const settings: Translation<typeof en.settings> = {
     billingPolicy: {
       title: 'お支払いについて',
       label: 'お支払いの時期と方法',
-      hint: '各書類の末尾、「欠席・振替について」の上に印刷されます。',
+      hint: '各書類の「欠席・振替について」の上に印刷します。',
     },
     diaryPolicy: {
       title: '欠席・振替について',
       label: '休講・欠席・振替のルール',
-      hint: '各書類の末尾、「お支払いについて」の下に印刷されます。',
+      hint: '各書類の「お支払いについて」の下に印刷します。',
     },
   },
   paymentTerm: {
@@ -108,7 +108,7 @@ export const settings: Translation<typeof en.settings> = {
       image: '自分の画像',
       generated: '口座から作成',
     },
-    imageHint: '銀行や決済アプリのQRコードの画像を使えます。',
+    imageHint: '銀行や決済アプリのQR画像を使えます。',
     addImage: 'QR画像を追加',
     changeImage: 'QR画像を変更',
     removeImage: 'QR画像を削除',

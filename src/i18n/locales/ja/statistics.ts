@@ -21,7 +21,7 @@ export const statistics: Translation<typeof en.statistics> = {
     presets: {
       thisMonth: '今月',
       lastMonth: '先月',
-      lastSixMonths: '直近6か月',
+      lastSixMonths: '6か月',
       thisYear: '今年',
       lastYear: '昨年',
     },
@@ -38,7 +38,7 @@ export const statistics: Translation<typeof en.statistics> = {
     title: '週ごとのレッスン数',
     average: '平均{{average}}回',
     held_other: '実施 {{count}}回',
-    empty: 'この期間に実施したレッスンはありません。',
+    empty: 'この期間のレッスンはありません。',
     showWeeks: '週ごとに表示',
   },
   attendance: {
@@ -47,7 +47,7 @@ export const statistics: Translation<typeof en.statistics> = {
     attended: '出席・遅刻 {{number}}',
     excused: '連絡欠席 {{number}}',
     unexcused: '無断欠席 {{number}}',
-    empty: 'この期間の出欠の記録はありません。',
+    empty: 'この期間の記録はありません。',
   },
   categories: {
     title: 'カテゴリ別の経費',

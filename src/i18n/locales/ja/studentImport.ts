@@ -17,7 +17,7 @@ export const studentImport: Translation<typeof en.studentImport> = {
     unnamed: '{{number}}列目',
     hasHeader: '見出しの行がある',
     skipped: '取り込まない',
-    nameMissing: '生徒の氏名が入っている列を選んでください。',
+    nameMissing: '生徒の氏名の列を選んでください。',
   },
   roles: {
     name: '氏名',

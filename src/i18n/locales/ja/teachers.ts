@@ -6,7 +6,7 @@ export const teachers: Translation<typeof en.teachers> = {
   add: '講師を追加',
   empty: {
     title: '講師はまだいません',
-    hint: '一緒に教える講師を追加して、クラスを割り当てましょう。',
+    hint: '講師を追加すると、クラスの担当に選べます。',
   },
   classCount_other: '{{count}}クラス',
   noClasses: '担当クラスなし',
@@ -30,7 +30,7 @@ export const teachers: Translation<typeof en.teachers> = {
   classesHint: 'クラスの作成・編集でこの講師を選べます。',
   openClasses: 'クラスを見る',
   taught: '担当したレッスン',
-  taughtHint: '出席または遅刻の生徒がいたレッスンを数えます。',
+  taughtHint: '出席か遅刻の生徒がいた回を数えます。',
   recentSessions: '最近のレッスン',
   hours: '{{hours}}時間',
   pay: {

@@ -23,13 +23,13 @@ export const backups: Translation<typeof en.backups> = {
   list: {
     title: '이 휴대폰의 백업',
     empty: '아직 백업이 없어요. 최근 5개가 여기에 보관돼요.',
-    rotation: '최근 5개를 보관해요. 여섯 번째를 만들면 가장 오래된 백업이 지워져요.',
+    rotation: '최근 5개를 보관해요. 오래된 백업부터 지워져요.',
     exported: '내보냄',
   },
   export: {
     action: '내보내기',
     title: '파일을 저장했나요?',
-    message: '이 휴대폰이 아닌 곳에 저장해야 내보낸 것으로 기록돼요.',
+    message: '휴대폰 밖에 저장해야 내보낸 것으로 기록돼요.',
     confirm: '저장했어요',
     cancel: '아직이에요',
     done: '백업을 내보냈어요',
@@ -45,7 +45,7 @@ export const backups: Translation<typeof en.backups> = {
     fromFileHint: '이 휴대폰이나 다른 휴대폰에서 내보낸 백업',
     title: '이 백업을 복원할까요?',
     warning: '현재 데이터를 모두 이 백업으로 덮어써요. 나중에 ‘백업’에서 되돌릴 수 있어요.',
-    recoveryNote: '열지 못한 데이터는 이 휴대폰에 그대로 남아요.',
+    recoveryNote: '열지 못한 데이터도 휴대폰에 남아요.',
     done: '복원했어요',
   },
   counts: {

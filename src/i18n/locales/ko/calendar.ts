@@ -25,7 +25,7 @@ export const calendar: Translation<typeof en.calendar> = {
   session: {
     createTitle: '1회 수업',
     editTitle: '수업 변경',
-    noClass: '정기 수업 없음',
+    noClass: '선택 안 함',
     classHint: '수업을 고르면 그 수업의 학생이 모두 포함돼요.',
     title: '제목',
     titlePlaceholder: '체험 수업',

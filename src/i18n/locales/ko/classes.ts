@@ -25,7 +25,7 @@ export const classes: Translation<typeof en.classes> = {
   perSession: '회당 {{amount}}',
   perMonth: '월 {{amount}}',
   editor: {
-    createTitle: '새 수업',
+    createTitle: '새 정기 수업',
     editTitle: '수업 수정',
     subject: '과목',
     color: '색상',
@@ -110,7 +110,7 @@ export const classes: Translation<typeof en.classes> = {
     },
     fee: '월 수강료 금액',
     startMonth: '적용 시작 월',
-    startHint: '출석을 체크한 수업과 이미 청구한 월 수강료는 바뀌지 않아요.',
+    startHint: '출석을 체크한 회차와 청구한 월 수강료는 그대로예요.',
     scheduled: '{{month}}부터: {{rate}}',
   },
 };

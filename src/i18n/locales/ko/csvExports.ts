@@ -13,7 +13,7 @@ export const csvExports: Translation<typeof en.csvExports> = {
     payments: '납부 내역',
     invoices: '청구서',
     expenses: '지출',
-    attendance: '출석',
+    attendance: '출결',
     students: '학생 명단',
   },
   headers: {
@@ -35,7 +35,7 @@ export const csvExports: Translation<typeof en.csvExports> = {
     class: '수업',
     teacher: '강사',
     minutes: '시간(분)',
-    mark: '출석',
+    mark: '출결',
     name: '이름',
     guardian: '학부모',
     phone: '연락처',

@@ -4,7 +4,7 @@ import type * as en from '../en/dashboard';
 export const dashboard: Translation<typeof en.dashboard> = {
   greeting: '안녕하세요, {{name}}',
   empty: {
-    title: '새 노트예요',
+    title: '첫 수업을 시작해 볼까요?',
     hint: '오늘의 수업이 여기에 표시돼요.',
     createClass: '첫 수업 만들기',
     addStudent: '학생 추가',
@@ -12,7 +12,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
   add: {
     session: '1회 수업',
     student: '새 학생',
-    class: '새 수업',
+    class: '새 정기 수업',
     payment: '납부 등록',
     package: '수강권 판매',
     expense: '새 지출',

@@ -64,7 +64,7 @@ export const errors: Translation<typeof en.errors> = {
   markedSessionDeleted: '출석을 체크한 수업은 삭제할 수 없어요. 먼저 휴강해 주세요.',
   recurringSessionDeleted: '정기 수업은 휴강할 수 있지만 삭제할 수는 없어요.',
 
-  classHasHistory: '출석, 월 수강료 또는 수강권 기록이 있어 삭제할 수 없어요.',
+  classHasHistory: '이 수업에는 출결, 월 수강료 또는 수강권 기록이 있어 삭제할 수 없어요.',
   monthBilledPerSession:
     '이미 회당 수업료로 계산한 수업이 있어요. 월 수강료를 {{date}}부터 적용하거나, 먼저 그 출석 체크를 취소해 주세요.',
   monthBilledByFee: '그달은 이미 월 수강료가 적용됐어요. {{date}}부터 적용할 수 있어요.',

@@ -11,7 +11,7 @@ export const expenses: Translation<typeof en.expenses> = {
   hasReceipt: '영수증 있음',
   empty: {
     title: '이 달에는 지출이 없어요',
-    hint: '임대료, 교재비, 교통비를 적으면 실제 수익을 알 수 있어요.',
+    hint: '임대료나 교재비를 적으면 실제 수익이 보여요.',
   },
   editor: {
     createTitle: '새 지출',

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type * as en from '../en/firstRun';
 
 export const firstRun: Translation<typeof en.firstRun> = {
-  welcome: 'Chalkbook에 오신 것을 환영해요',
+  welcome: 'Chalkbook에 어서 오세요',
   tagline: '수업, 출석, 수업료를 한곳에서. 계정 없이 모든 데이터가 이 휴대폰에만 저장돼요.',
   language: '언어',
   businessTitle: '어떤 이름으로 시작할까요?',

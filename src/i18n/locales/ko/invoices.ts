@@ -82,8 +82,7 @@ export const invoices: Translation<typeof en.invoices> = {
     whenSent: '보내는 날',
     afterDays_other: '{{count}}일 후',
     notesHint: '청구서에 인쇄돼요.',
-    correctionNotice:
-      '저장하면 {{number}} 청구서가 취소되고, 납부 내역과 수강권을 이어받은 새 청구서가 발행돼요.',
+    correctionNotice: '저장하면 {{number}} 청구서가 취소되고, 납부 내역과 수강권은 정정본으로 옮겨져요.',
     corrected: {
       title: '정정한 청구서를 보낼까요?',
       message: '학부모님이 받은 이전 청구서는 취소됐어요.',

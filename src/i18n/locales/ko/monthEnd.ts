@@ -17,7 +17,7 @@ export const monthEnd: Translation<typeof en.monthEnd> = {
   stop: '잠시 멈추기',
   unmarked: {
     title_other: '출석 미체크 수업 {{count}}회',
-    message: '빠지는 금액이 없도록 먼저 출석을 체크하세요.',
+    message: '청구 누락이 없도록 출석부터 체크하세요.',
   },
   unbilled: {
     message: '{{month}}분 월 수강료가 아직 청구되지 않았어요.',

@@ -5,7 +5,7 @@ export const packages: Translation<typeof en.packages> = {
   sell: '수강권 판매',
   openingName: '미리 납부한 횟수',
   noExpiry: '기한 없음',
-  validUntil: '{{date}}까지 유효',
+  validUntil: '{{date}}까지',
   expiredOn: '{{date}}에 만료',
   usedUp: '모두 사용',
   expired: '만료',

@@ -107,7 +107,7 @@ export const settings: Translation<typeof en.settings> = {
       image: '내 이미지',
       generated: '계좌로 만들기',
     },
-    imageHint: '은행이나 결제 앱의 QR 코드 이미지를 사용해요.',
+    imageHint: '은행이나 결제 앱의 QR 이미지를 써요.',
     addImage: 'QR 이미지 추가',
     changeImage: 'QR 이미지 변경',
     removeImage: 'QR 이미지 삭제',

@@ -4,9 +4,9 @@ import type * as en from '../en/statistics';
 export const statistics: Translation<typeof en.statistics> = {
   title: '통계',
   units: {
-    month: '월',
-    quarter: '분기',
-    year: '연',
+    month: '월별',
+    quarter: '분기별',
+    year: '연도별',
     custom: '기간 지정',
   },
   quarterTitle: '{{year}}년 {{quarter}}분기',
@@ -21,7 +21,7 @@ export const statistics: Translation<typeof en.statistics> = {
     presets: {
       thisMonth: '이번 달',
       lastMonth: '지난달',
-      lastSixMonths: '최근 6개월',
+      lastSixMonths: '6개월',
       thisYear: '올해',
       lastYear: '작년',
     },

@@ -60,7 +60,7 @@ export const students: Translation<typeof en.students> = {
     addNotes: '메모 추가',
     archivedHint: '목록에는 보이지 않아요. 기록과 잔액은 남아 있어요.',
     tabs: {
-      attendance: '출석',
+      attendance: '출결',
       profile: '정보',
       invoices: '청구서',
       payments: '납부',

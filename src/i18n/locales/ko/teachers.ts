@@ -30,7 +30,7 @@ export const teachers: Translation<typeof en.teachers> = {
   classesHint: '수업을 만들거나 수정할 때 이 강사를 선택하세요.',
   openClasses: '수업 보기',
   taught: '진행한 수업',
-  taughtHint: '출석하거나 지각한 학생이 있는 수업만 집계해요.',
+  taughtHint: '출석이나 지각이 있는 수업만 집계해요.',
   recentSessions: '최근 수업',
   hours: '{{hours}}시간',
   pay: {
