@@ -1,7 +1,7 @@
 // Times the exported preview with the CPU throttled 4×. Usage: npm run bench:preview
 import { chromium } from '@playwright/test';
 
-import { compareSizes, printResults, summarizeDurations } from '../bench/statistics';
+import { compareSizes, printResults, summarizeDurations } from '../bench/results';
 import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from './support/browser';
 import { createDriver } from './support/driver';
 import startPreviewServer from './support/previewServer';

@@ -9,6 +9,7 @@ import { seedBranding } from './branding';
 import { seedBusiness } from './business';
 import { withDate } from './context';
 import { seedExpenses } from './expenses';
+import { seedExtremes } from './extremes';
 import { HISTORY_DAY_COUNT, seedHistory } from './history';
 import { seedOpeningPosition } from './openingPosition';
 import { seedPlans } from './plans';
@@ -31,6 +32,7 @@ export const DATASETS = {
   demo: seedDemo,
   typical: (context) => seedSynthetic(context, DATASET_SIZES.typical, 1),
   large: (context) => seedSynthetic(context, DATASET_SIZES.large, 1),
+  extremes: seedExtremes,
   /** The first run is complete and there are no records. */
   blank: (context) => createProfile(context, { businessName: "Marta's Study Room", currency: 'EUR' }),
   /** A fresh install. */

@@ -16,8 +16,8 @@ import { saveStudentRate } from '../../src/db/classes/saveStudentRate';
 import { getToday, type Transaction } from '../../src/db/context';
 import { linkSiblings } from '../../src/db/families/linkSiblings';
 import { savePackageTemplate } from '../../src/db/packages/packageTemplates';
-import { startsWithin } from '../../src/db/sessions/getSession';
 import { listSessions } from '../../src/db/sessions/listSessions';
+import { startsWithin } from '../../src/db/sessions/sessionExpressions';
 import { saveStudent } from '../../src/db/students/saveStudent';
 import { saveTeacher } from '../../src/db/teachers/saveTeacher';
 

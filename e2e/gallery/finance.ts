@@ -27,7 +27,7 @@ function drawReceipt() {
   return canvas.toDataURL().split(',')[1];
 }
 
-const openScreen = (route) => (app) => app.openFromMore(app.t(`firstRun.more.${route}.title`));
+const openScreen = (route) => (app) => app.openFromMore(app.t(`more.${route}.title`));
 
 async function openNewExpense(app) {
   await openScreen('Expenses')(app);

@@ -1,6 +1,7 @@
 import { backupEntries } from './backup';
 import { billingEntries } from './billing';
 import { financeEntries } from './finance';
+import { limitEntries } from './limits';
 import { lockEntries } from './lock';
 import { planningEntries } from './planning';
 import { scheduleEntries } from './schedule';
@@ -18,4 +19,5 @@ export const GALLERY_ENTRIES = [
   ...backupEntries,
   ...financeEntries,
   ...lockEntries,
+  ...limitEntries,
 ];

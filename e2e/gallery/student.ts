@@ -28,7 +28,7 @@ async function openPackage(app) {
 }
 
 function openTemplates(app) {
-  return app.openFromMore(app.t('firstRun.more.PackageTemplates.detail'));
+  return app.openFromMore(app.t('more.PackageTemplates.detail'));
 }
 
 async function openEditor(app) {
@@ -100,6 +100,22 @@ export const studentEntries: GalleryEntry[] = [
     name: 'student-delete-blocked',
     route: 'StudentDetail',
     open: (app) => runStudentAction(app, 'common.delete', 'Lucía Ortega'),
+  },
+  {
+    name: 'student-join-class',
+    route: 'StudentDetail',
+    open: thenTap((app) => openStudent(app, 'Irene Castro'), 'students.detail.joinClass'),
+  },
+  {
+    name: 'package-sale-first',
+    route: 'SellPackage',
+    parameters: BLANK,
+    async open(app) {
+      await openEditor(app);
+      await app.fill(app.t('common.fields.name'), 'Ana Ruiz');
+      await app.tap(app.t('common.save'));
+      await app.tap(app.t('packages.sell'));
+    },
   },
   { name: 'family-detail', route: 'FamilyDetail', open: openFamily },
   { name: 'family-menu', route: 'FamilyDetail', open: thenTap(openFamily, 'common.moreActions') },

@@ -20,11 +20,11 @@ async function markMaths(app: Driver): Promise<void> {
 }
 
 function openAbsences(app: Driver): Promise<void> {
-  return app.openFromMore(app.t('firstRun.more.Absences.title'));
+  return app.openFromMore(app.t('more.Absences.title'));
 }
 
 function openTeachers(app: Driver): Promise<void> {
-  return app.openFromMore(app.t('firstRun.more.Teachers.title'));
+  return app.openFromMore(app.t('more.Teachers.title'));
 }
 
 async function openTeacher(app: Driver): Promise<void> {

@@ -8,6 +8,7 @@ const TILE_STYLES: Record<AttentionKind, { icon: IconName; tone: Tone }> = {
   overdue: { icon: 'alert-circle-outline', tone: 'danger' },
   exhaustedPackage: { icon: 'ticket-outline', tone: 'warning' },
   unmarked: { icon: 'time-outline', tone: 'warning' },
+  billing: { icon: 'paper-plane-outline', tone: 'primary' },
   dueSoon: { icon: 'receipt-outline', tone: 'accent' },
   endingPackage: { icon: 'hourglass-outline', tone: 'primary' },
   absence: { icon: 'repeat', tone: 'secondary' },

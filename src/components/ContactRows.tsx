@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { getMailUrl, getPhoneUrl } from '../core/contactUrls';
 import { useCommand } from '../hooks/useCommand';
 import { useLocalization } from '../hooks/useLocalization';
 import { runDeviceOperation } from '../workflows/context';
@@ -13,31 +14,28 @@ export function ContactRows({ phone, email }: { phone: string; email: string }):
 
   const openUrl = (url: string): Promise<boolean> =>
     runCommand(({ device }) => runDeviceOperation('linkFailed', () => device.links.openUrl(url)));
-  // "(0)" in an international number is a trunk prefix that must not be dialled.
-  const dialString = phone.replace(/^(\+\d+\s*)\(0\)/, '$1').replace(/[^\d+]/g, '');
   const phoneButtons = (
     <Inline>
       <IconButton
         variant="tile"
         icon="chatbubble-outline"
         label={t('common.contact.message')}
-        onPress={() => openUrl(`sms:${dialString}`)}
+        onPress={() => openUrl(getPhoneUrl('sms', phone))}
       />
       <IconButton
         variant="tile"
         icon="call-outline"
         label={t('common.contact.call')}
-        onPress={() => openUrl(`tel:${dialString}`)}
+        onPress={() => openUrl(getPhoneUrl('tel', phone))}
       />
     </Inline>
   );
-  const mailUrl = `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
   const emailButton = (
     <IconButton
       variant="tile"
       icon="mail-outline"
       label={t('common.contact.email')}
-      onPress={() => openUrl(mailUrl)}
+      onPress={() => openUrl(getMailUrl(email))}
     />
   );
   return (

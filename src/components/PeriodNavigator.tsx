@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { capitalizeText } from '../i18n/phrases';
 import { AnnouncedText } from './AnnouncedText';
 import { IconButton, Inline, Stack } from './ui';
 
@@ -24,7 +25,7 @@ export function PeriodNavigator({
       <IconButton variant="tile" icon="chevron-back" label={previousLabel} onPress={() => onShift(-1)} />
       <Stack fill>
         <AnnouncedText role="heading" variant="rowTitle" align="center">
-          {title}
+          {capitalizeText(title)}
         </AnnouncedText>
       </Stack>
       <IconButton

@@ -1,6 +1,6 @@
 import type { NavigationProp } from '@react-navigation/native';
 
-import { countDaysBetween, getDatePart, type LocalDate } from '../core/dates';
+import { countDaysBetween, getDatePart, type LocalDate, type LocalMonth } from '../core/dates';
 import type { OpenAbsence, UnmarkedSession } from '../db/dashboard/lessonBacklog';
 import type { AttentionItem } from '../db/dashboard/listAttentionGroups';
 import type { Debt } from '../db/dashboard/listDebts';
@@ -102,6 +102,14 @@ function describeAbsence({ t, formatter, navigation, today }: RowContext, absenc
   };
 }
 
+function describeUnbilledMonth({ t, formatter, navigation }: RowContext, month: LocalMonth): RowContent {
+  return {
+    title: t('dashboard.attention.billing.title', { month: formatter.formatDate(month, 'month') }),
+    subtitle: t('dashboard.attention.billing.hint'),
+    onPress: () => navigation.navigate('MonthEnd', { month }),
+  };
+}
+
 export function describeAttentionItem(context: RowContext, item: AttentionItem): RowContent {
   switch (item.kind) {
     case 'overdue':
@@ -115,6 +123,8 @@ export function describeAttentionItem(context: RowContext, item: AttentionItem):
       return describeUnmarkedSession(context, item.session);
     case 'absence':
       return describeAbsence(context, item.absence);
+    case 'billing':
+      return describeUnbilledMonth(context, item.month);
     case 'backup':
       return {
         title: context.t('dashboard.attention.backup.title'),

@@ -22,7 +22,7 @@ const TRANSLATED_CODES = [
 export function listCurrencyOptions({ t }: Localization): Option<string>[] {
   const commonOptions = TRANSLATED_CODES.map((code) => ({
     value: code,
-    label: t(`firstRun.currencies.${code}`),
+    label: t(`currencies.${code}`),
     detail: code,
   }));
   const otherOptions = listCurrencies()

@@ -27,7 +27,7 @@ export function useAbsenceMenu(absence: AbsenceListItem): () => void {
     const isConfirmed = await confirm({
       title: t('absences.leave.action'),
       message: t('absences.leave.message', { name: studentName }),
-      confirmLabel: t('common.remove'),
+      confirmLabel: t('absences.leave.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) await reopenAndNotify();

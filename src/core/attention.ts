@@ -5,6 +5,7 @@ export const ATTENTION_KINDS = [
   'overdue',
   'exhaustedPackage',
   'unmarked',
+  'billing',
   'dueSoon',
   'endingPackage',
   'absence',

@@ -44,3 +44,15 @@ test('names are ordered by the language', () => {
     ['Álvaro', 'Nuria', 'Ñora', 'Zoe'],
   );
 });
+
+test('a Vietnamese month has a short form', () => {
+  const formatter = createFormatter('vi', { ...LOCALE, regionCode: 'VN' }, 'VND');
+
+  expect(formatter.formatDate('2026-12', 'shortMonth')).toBe('thg 12');
+});
+
+test('a Japanese hour keeps its counter', () => {
+  const formatter = createFormatter('ja', { ...LOCALE, regionCode: 'JP', uses24HourClock: false }, 'JPY');
+
+  expect(formatter.formatHour(15)).toBe('午後3時');
+});

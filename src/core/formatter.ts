@@ -1,4 +1,4 @@
-import { getMinuteOfDay, type LocalDate, type LocalTime, type Weekday } from './dates';
+import { getMinuteOfDay, type LocalDate, type LocalTime, MINUTES_PER_HOUR, type Weekday } from './dates';
 import type { DeviceLocale, Language } from './locale';
 import { getDisplayDecimalCount, MILLIUNITS_PER_UNIT, type Money, toUnits } from './money';
 
@@ -13,6 +13,8 @@ const DATE_STYLES = {
   weekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Monday 11 January */
   longWeekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 11/01/2027 */
+  numeric: { day: '2-digit', month: '2-digit', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
@@ -39,6 +41,8 @@ export interface Formatter {
   formatDate: (date: LocalDate, style?: DateStyle) => string;
   formatWeekday: (weekday: Weekday, style?: 'weekday' | 'shortWeekday') => string;
   formatTime: (time: LocalTime) => string;
+  /** 15 or 3 pm, for the `hour` of the day from 0 to 23. */
+  formatHour: (hour: number) => string;
   /** Returns a copy in the language's alphabetical order. */
   sortByName: <Item>(items: readonly Item[], getName: (item: Item) => string) => Item[];
 }
@@ -82,7 +86,18 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
   function formatDate(date: LocalDate, style: DateStyle = 'medium'): string {
     // The suffix completes a LocalMonth, and is cut off again from anything longer.
     const isoDate = `${date}-01`.slice(0, 10);
-    return getDateFormat(DATE_STYLES[style]).format(new Date(`${isoDate}T12:00:00Z`));
+    const text = getDateFormat(DATE_STYLES[style]).format(new Date(`${isoDate}T12:00:00Z`));
+    // Some platforms do not shorten a Vietnamese month that stands alone.
+    return style === 'shortMonth' ? text.replace(/^tháng/i, 'thg') : text;
+  }
+
+  function formatClockTime(minuteOfDay: number, minuteOptions: Intl.DateTimeFormatOptions = {}): string {
+    const format = getDateFormat({
+      hour: 'numeric',
+      ...minuteOptions,
+      hourCycle: uses24HourClock ? 'h23' : 'h12',
+    });
+    return format.format(new Date(minuteOfDay * 60_000));
   }
 
   return {
@@ -110,12 +125,8 @@ export function createFormatter(language: Language, deviceLocale: DeviceLocale, 
       getNumberFormat({ maximumFractionDigits: maxDecimalCount }).format(value),
     // 1 January 2023 was a Sunday.
     formatWeekday: (weekday, style = 'shortWeekday') => formatDate(`2023-01-0${weekday + 1}`, style),
-    formatTime: (time) =>
-      getDateFormat({
-        hour: 'numeric',
-        minute: '2-digit',
-        hourCycle: uses24HourClock ? 'h23' : 'h12',
-      }).format(new Date(getMinuteOfDay(time) * 60_000)),
+    formatTime: (time) => formatClockTime(getMinuteOfDay(time), { minute: '2-digit' }),
+    formatHour: (hour) => formatClockTime(hour * MINUTES_PER_HOUR),
     sortByName: (items, getName) =>
       [...items].sort((left, right) => collator.compare(getName(left), getName(right))),
   };

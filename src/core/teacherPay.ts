@@ -2,9 +2,11 @@ import { getDecimalCount } from './currencies';
 import { MINUTES_PER_HOUR } from './dates';
 import { MILLIUNITS_PER_UNIT, type Money, toMoney } from './money';
 
+export const PAY_RATE_UNITS = ['hour', 'session'] as const;
+
 interface PayTerms {
   payRate: Money | null;
-  payRateUnit: 'hour' | 'session';
+  payRateUnit: (typeof PAY_RATE_UNITS)[number];
 }
 
 export interface Workload {

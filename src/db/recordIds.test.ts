@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { createRecordIdGenerator } from './recordIds';
 
 const INSTANT = new Date('2027-01-11T12:00:00Z');
@@ -21,4 +23,8 @@ test('the ids of a later transaction sort after those of an earlier one', () => 
   const laterId = createRecordIdGenerator(new Date('2027-01-11T12:00:01Z'), LOW_UUID)();
 
   expect([laterId, earlierId].sort()).toEqual([earlierId, laterId]);
+});
+
+test('an id is a version 7 UUID', () => {
+  expect(z.uuidv7().safeParse(createRecordIdGenerator(INSTANT, HIGH_UUID)()).success).toBe(true);
 });

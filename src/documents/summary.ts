@@ -20,10 +20,10 @@ function listStudentFacts({ t, formatter }: Localization, { student }: LessonSum
   if (student === null) return [];
   const { mark, remainingSessionCount } = student;
   return [
-    mark !== null && { label: t('sessions.attendance'), value: t(`common.marks.${mark}`) },
+    mark !== null && { label: t('sessions.attendance'), value: t(`sessions.summary.marks.${mark}`) },
     remainingSessionCount !== null && {
       label: t('sessions.summary.sessionsLeft'),
-      value: formatter.formatNumber(remainingSessionCount),
+      value: t('sessions.summary.remainingCount', { total: formatter.formatNumber(remainingSessionCount) }),
     },
   ].filter((fact) => fact !== false);
 }

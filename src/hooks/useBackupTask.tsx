@@ -1,12 +1,11 @@
-import { useRef, useState } from 'react';
 import { createStore } from 'zustand';
 
 import { FailureSheet } from '../components/backup/FailureSheet';
 import { ProgressSheet } from '../components/backup/ProgressSheet';
-import { AppError, type ErrorCode } from '../core/errors';
+import type { AppError, ErrorCode } from '../core/errors';
 import type { ProgressOptions } from '../workflows/backup/progress';
 import { useDialogs } from './useDialogs';
-import { useRuntime } from './useRuntime';
+import { useExclusiveTask } from './useExclusiveTask';
 
 interface BackupTask {
   /** Shows an expected failure of `task` under `failureTitle`, reloads screens, and ignores calls while one runs. */
@@ -23,33 +22,16 @@ const LOGGED_CODES: ErrorCode[] = ['storageFailed', 'shareFailed', 'backupUnread
 
 /** The counterpart of useCommand for backups and restores, which also run when no notebook is open. */
 export function useBackupTask(): BackupTask {
-  const { device, notebookStore } = useRuntime();
   const { openDialog } = useDialogs();
-  const isRunning = useRef(false);
-  const [defect, setDefect] = useState<Error | null>(null);
-  // An error boundary only catches what is thrown during render.
-  if (defect) throw defect;
+  const runExclusiveTask = useExclusiveTask();
 
   function showFailure(title: string, error: AppError): void {
     if (LOGGED_CODES.includes(error.code)) console.warn(error);
-    device.haptics.play('error');
     void openDialog((close) => <FailureSheet title={title} error={error} onClose={() => close(null)} />);
   }
 
   return {
-    async runTask(failureTitle, task) {
-      if (isRunning.current) return;
-      isRunning.current = true;
-      try {
-        return await task();
-      } catch (error) {
-        if (error instanceof AppError) showFailure(failureTitle, error);
-        else setDefect(error as Error);
-      } finally {
-        isRunning.current = false;
-        notebookStore.getState().notifyDataChanged();
-      }
-    },
+    runTask: (failureTitle, task) => runExclusiveTask(task, (error) => showFailure(failureTitle, error)),
     async trackProgress(title, operation) {
       const progressStore = createStore<number>(() => 0);
       const controller = new AbortController();

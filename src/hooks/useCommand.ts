@@ -1,10 +1,9 @@
-import { useRef, useState } from 'react';
-
 import type { ConfirmOptions } from '../components/ui/ConfirmSheet';
-import { AppError, ConfirmationRequiredError } from '../core/errors';
+import { type AppError, ConfirmationRequiredError } from '../core/errors';
 import { translateConsequence, translateError } from '../i18n';
 import type { WorkflowContext } from '../workflows/context';
 import { useDialogs } from './useDialogs';
+import { useExclusiveTask } from './useExclusiveTask';
 import { useWorkflowContext } from './useNotebook';
 import { useRuntime } from './useRuntime';
 
@@ -28,13 +27,10 @@ type RunCommand = <Result>(command: Command<Result>, options?: CommandOptions<Re
  * true on success.
  */
 export function useCommand(): RunCommand {
-  const { notebookStore, toastStore, device } = useRuntime();
+  const { toastStore, device } = useRuntime();
   const context = useWorkflowContext();
   const { confirm } = useDialogs();
-  const isRunning = useRef(false);
-  const [defect, setDefect] = useState<Error | null>(null);
-  // An error boundary only catches what is thrown during render.
-  if (defect) throw defect;
+  const runExclusiveTask = useExclusiveTask();
 
   async function runWithConfirmation<Result>(
     command: Command<Result>,
@@ -58,28 +54,18 @@ export function useCommand(): RunCommand {
 
   function reportError(error: AppError, onError: CommandOptions<never>['onError']): void {
     if (error.cause !== undefined) console.warn(error);
-    device.haptics.play('error');
     if (!onError?.(error))
       toastStore.getState().showToast({ message: translateError(context, error), isError: true });
   }
 
   return async (command, options = {}) => {
-    if (isRunning.current) return false;
-    isRunning.current = true;
-    try {
+    async function runAndReport(): Promise<boolean> {
       const outcome = await runWithConfirmation(command, options);
       if (outcome === null) return false;
       device.haptics.play('success');
       options.onSuccess?.(outcome.result);
       return true;
-    } catch (error) {
-      if (error instanceof AppError) reportError(error, options.onError);
-      else setDefect(error as Error);
-      return false;
-    } finally {
-      isRunning.current = false;
-      // Also after a failure: a workflow may have committed a command before a device call failed.
-      notebookStore.getState().notifyDataChanged();
     }
+    return (await runExclusiveTask(runAndReport, (error) => reportError(error, options.onError))) ?? false;
   };
 }

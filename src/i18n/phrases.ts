@@ -35,3 +35,8 @@ export function formatRoster({ t, formatter }: Localization, roster: { studentNa
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** For a date that stands as a heading: Spanish and Vietnamese months and weekdays are lower case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

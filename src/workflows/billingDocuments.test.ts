@@ -43,7 +43,7 @@ describe('a draft', () => {
     createPayment(context, studentId, 40_000);
 
     expect(await shareAndReadInvoice(createDraftInvoice(context, studentId, 100_000))).toContain(
-      'Total €100.00 Paid −€40.00 Amount due €60.00',
+      'Total €100.00 Credit applied −€40.00 Amount due €60.00',
     );
   });
 
@@ -105,6 +105,17 @@ describe('a draft', () => {
       'Amount due €50.00',
     ]);
   });
+});
+
+test('a file of several invoices shows what they ask for together', async () => {
+  const siblingId = createStudent(context, { name: 'Pablo Ortega' });
+
+  await shareInvoicesPdf(context, [
+    createDraftInvoice(context, studentId, 45_000),
+    createDraftInvoice(context, siblingId, 135_000),
+  ]);
+
+  expect(readSharedText(context)).toContain('Amount due €45.00 Due on 2 invoices together €180.00');
 });
 
 describe('an invoice', () => {

@@ -27,5 +27,5 @@ test('check 12: income of 200 and expenses of 50 in a month show a net of 150', 
   expect(chart).toHaveTextContent(/11 Jan/);
   expect(screen.getByText('Income €200')).toBeOnTheScreen();
   expect(screen.getByText('Expenses €50')).toBeOnTheScreen();
-  expect(screen.getByText('€150')).toBeOnTheScreen();
+  expect(screen.getByText('€150.00')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { addDays, getMonthPart } from '../../src/core/dates';
 import { requireRecord } from '../../src/core/errors';
 import { getToday } from '../../src/db/context';
 import { sessions } from '../../src/db/schema';
-import { startsWithin } from '../../src/db/sessions/getSession';
+import { startsWithin } from '../../src/db/sessions/sessionExpressions';
 
 /** Turns the generated `numbers` into choices among the current records. An empty table rejects the step. */
 export function createChooser(context, numbers) {

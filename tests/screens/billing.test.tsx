@@ -96,7 +96,7 @@ describe('sending a draft', () => {
   test('the payment form says that saving issues the draft', async () => {
     await openDraft();
 
-    await chooseAction('Record payment');
+    await tap('Record payment');
 
     expect(await screen.findByText(/Saving marks this draft as sent/)).toBeOnTheScreen();
   });
@@ -316,7 +316,7 @@ describe('month-end billing', () => {
 
     await tap(/Ana Ruiz/);
 
-    expect(await screen.findByText('2 × €35.00 · Dec 28, 30')).toBeOnTheScreen();
+    expect(await screen.findByText('2 × €35.00 · 28, 30 Dec')).toBeOnTheScreen();
   });
 
   test('an unconfirmed share stays on the same family', async () => {

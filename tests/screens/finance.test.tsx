@@ -117,7 +117,7 @@ describe('statistics', () => {
     await tap('Previous period');
 
     expect(await screen.findByText('December 2026')).toBeOnTheScreen();
-    expect(screen.getAllByText('−€50')[0]).toBeOnTheScreen();
+    expect(screen.getAllByText('−€50.00')[0]).toBeOnTheScreen();
   });
 
   test('a custom range that ends before it starts shows an error', async () => {

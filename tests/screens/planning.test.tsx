@@ -6,6 +6,7 @@ import { savePlan } from '../../src/db/plans/savePlan';
 import { getRoster } from '../../src/db/sessions/roster';
 import { fillField, openTab, pickDateTime, renderApp, simulateBackgroundPeriod, tap } from '../support/app';
 import { createWorkflowContext } from '../support/context';
+import { createMonthlyStudent } from '../support/monthlyFees';
 import {
   createClass,
   createStudent,
@@ -80,12 +81,22 @@ describe('Dashboard', () => {
     expect(await screen.findAllByText('Maths is not marked')).toHaveLength(4);
   });
 
+  test('an unbilled month opens its review, however late it is', async () => {
+    const context = await createWorkflowContext({ now: '2027-01-28T12:00' });
+    createMonthlyStudent(context, { startDate: '2026-12-07' });
+    await renderApp(context);
+
+    await tap(/December is ready to bill/);
+
+    expect(await screen.findByText('December 2026')).toBeOnTheScreen();
+  });
+
   test('an exhausted package can be dismissed', async () => {
     const { context, anaId, sessionId } = await createGroupClass();
     sellTestPackage(context, anaId, { sessionCount: 1 });
     markStudent(context, sessionId, anaId);
     await renderApp(context);
-    await tap('See all 1');
+    await tap('See all');
 
     await tap('Dismiss the notice for Ana');
 
@@ -177,6 +188,19 @@ describe('reminders', () => {
     const [{ data }] = context.phone.scheduledNotifications;
 
     await act(() => context.phone.notificationTapListeners.forEach((listener) => listener(data)));
+
+    expect(await screen.findByText('Attendance')).toBeOnTheScreen();
+  });
+
+  test('a reminder tapped over an open sheet opens its record once the sheet closes', async () => {
+    const { context, sessionId } = await createGroupClass();
+    await renderApp(context);
+    await tap('Add');
+    const data = { kind: 'session', id: sessionId };
+    await act(() => context.phone.notificationTapListeners.forEach((listener) => listener(data)));
+    expect(screen.queryByText('Attendance', { includeHiddenElements: true })).toBeNull();
+
+    await tap('Close');
 
     expect(await screen.findByText('Attendance')).toBeOnTheScreen();
   });

@@ -8,6 +8,7 @@ import { createWorkflowContext } from '../support/context';
 import {
   createClass,
   createIssuedInvoice,
+  createPayment,
   createStudent,
   createTemplate,
   getBalance,
@@ -157,4 +158,45 @@ test('a deleted student disappears from the list', async () => {
   await tap('Delete');
 
   expect(await screen.findByText('No students yet')).toBeOnTheScreen();
+});
+
+test('a student joins a class from their own page', async () => {
+  createStudent(context);
+  createClass(context);
+  await openStudent();
+
+  await tap('Choose a class');
+  await tap(/^Class:/);
+  await tap(/Maths/, 'radio');
+  await tap('Save');
+  await tap('Profile', 'tab');
+
+  expect(await screen.findByRole('button', { name: /Maths/ })).toBeOnTheScreen();
+});
+
+test('a family is not paid up while one sibling’s credit only offsets another’s debt', async () => {
+  const [anaId, leoId] = [createStudent(context), createStudent(context, { name: 'Leo Ruiz' })];
+  linkSiblings(context, [anaId, leoId]);
+  createPayment(context, anaId, 20_000);
+  createIssuedInvoice(context, leoId, 20_000);
+
+  await runStudentAction('Family');
+
+  expect(await screen.findByText('A sibling owes')).toBeOnTheScreen();
+});
+
+test('the first sale creates its template on the spot, which clears the error', async () => {
+  createStudent(context);
+  await openStudent();
+  await tap('Sell package');
+  await tap('Save');
+
+  await tap('New template');
+  await fillField('Name', 'Four lessons');
+  await fillField('Sessions', '4');
+  await fillField('Price', '80');
+  await tap('Save');
+
+  expect(await screen.findByText('0 → 4')).toBeOnTheScreen();
+  expect(screen.queryByText('This is required.')).toBeNull();
 });

@@ -40,6 +40,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={weight === 800 ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       style={[
         variantStyles[variant],
         toneStyles[tone],

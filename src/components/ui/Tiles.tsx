@@ -58,9 +58,16 @@ export function DateTile({ date, tone = 'primary' }: { date: LocalDate; tone?: T
   const { colors } = useTheme();
   const { formatter } = useLocalization();
   const size = TILE_SIZE * Math.min(useFontScale(), MAX_DISPLAY_FONT_SCALE);
+  const isMonthFirst = formatter.language === 'ja' || formatter.language === 'ko';
   const textProps = { tone, numberOfLines: 1, maxFontSizeMultiplier: MAX_DISPLAY_FONT_SCALE };
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: getTint(colors[tone]) }]}>
+    <View
+      style={[
+        styles.tile,
+        isMonthFirst && styles.monthFirst,
+        { width: size, height: size, backgroundColor: getTint(colors[tone]) },
+      ]}
+    >
       <Text {...textProps} variant="rowTitle" style={styles.day}>
         {Number(date.slice(8, 10))}
       </Text>
@@ -81,6 +88,7 @@ const styles = StyleSheet.create({
   },
   avatar: { borderRadius: RADIUS.pill },
   largeAvatar: { width: 64, height: 64 },
+  monthFirst: { flexDirection: 'column-reverse' },
   day: { lineHeight: 20 },
   month: { fontSize: 11, lineHeight: 14, textTransform: 'uppercase' },
 });

@@ -6,8 +6,8 @@ import type { DatabaseContext } from '../context';
 import { listDaysOff } from '../daysOff/listDaysOff';
 import { listTeacherOptions, type RecordOption } from '../options';
 import { sessions } from '../schema';
-import { startsWithin } from '../sessions/getSession';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
+import { startsWithin } from '../sessions/sessionExpressions';
 
 export interface CalendarWeek {
   sessions: SessionSummary[];

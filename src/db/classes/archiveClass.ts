@@ -1,10 +1,12 @@
 import { and, eq, inArray, max, ne } from 'drizzle-orm';
 
 import { addDays, addMonths, getMonthPart } from '../../core/dates';
+import type { Consequence } from '../../core/errors';
 import { type DatabaseContext, getToday, runCommand, type Transaction } from '../context';
 import { type Class, classes, type Session, sessions } from '../schema';
 import { cancelMakeups } from '../sessions/cancelMakeups';
 import { cancelSession } from '../sessions/cancelSession';
+import { simulateCommand } from '../simulateCommand';
 import { interruptEnrollments } from './enrollments';
 import { generateClassSessions } from './generateSessions';
 import { getClass } from './getClass';
@@ -59,5 +61,13 @@ export function restoreClass(context: DatabaseContext, classId: string): void {
     transaction.db.update(classes).set({ isArchived: false }).where(eq(classes.id, classId)).run();
     excludeArchivedMonths(transaction, classRecord);
     insertUpcomingSessions(transaction, classRecord);
+  });
+}
+
+/** Writes nothing. */
+export function listArchiveConsequences(context: DatabaseContext, classId: string): Consequence[] {
+  return simulateCommand(context, (transaction) => {
+    archiveClass(transaction, classId);
+    return transaction.consequences;
   });
 }

@@ -22,8 +22,7 @@ import {
   students,
   teachers,
 } from '../schema';
-import { startsWithin } from '../sessions/getSession';
-import { sessionName } from '../sessions/sessionExpressions';
+import { sessionName, startsWithin } from '../sessions/sessionExpressions';
 import { signedPaymentAmount } from '../statistics/cashFlow';
 import { isVisibleStudent } from '../students/getStudent';
 

@@ -1,8 +1,9 @@
 import { ATTENTION_KINDS, type AttentionKind, type DebtKind, getDebtKind } from '../../core/attention';
 import { groupBy } from '../../core/collections';
-import { getDatePart, type LocalDateTime } from '../../core/dates';
+import { getDatePart, type LocalDateTime, type LocalMonth } from '../../core/dates';
 import { isBackupDue } from '../backups/exportReminder';
 import type { DatabaseContext } from '../context';
+import { findUnbilledMonth } from '../monthEnd/billingMonth';
 import { listPackageAlerts, type PackageAlert } from '../packages/packageAlerts';
 import {
   listOpenAbsences,
@@ -18,6 +19,7 @@ export type AttentionItem = { id: string } & (
   | { kind: 'exhaustedPackage' | 'endingPackage'; alert: PackageAlert }
   | { kind: 'unmarked'; session: UnmarkedSession }
   | { kind: 'absence'; absence: OpenAbsence }
+  | { kind: 'billing'; month: LocalMonth }
   | { kind: 'backup' }
 );
 
@@ -54,6 +56,8 @@ export function listAttentionGroups(
     ...unmarkedSessions.map((session): AttentionItem => ({ id: session.id, kind: 'unmarked', session })),
     ...openAbsences.map((absence): AttentionItem => ({ id: absence.id, kind: 'absence', absence })),
   ];
+  const unbilledMonth = findUnbilledMonth(context);
+  if (unbilledMonth !== null) items.push({ id: unbilledMonth, kind: 'billing', month: unbilledMonth });
   if (isBackupDue(context)) items.push({ id: 'backup', kind: 'backup' });
 
   const itemsByKind = groupBy(items, ({ kind }) => kind);

@@ -8,9 +8,8 @@ import { type DatabaseContext, runCommand } from '../context';
 import { countRows } from '../rowCounts';
 import { dayOffClasses, daysOff, sessions } from '../schema';
 import { cancelMakeups } from '../sessions/cancelMakeups';
-import { startsWithin } from '../sessions/getSession';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
-import { isScheduledSession, isUnmarkedSession } from '../sessions/sessionExpressions';
+import { isScheduledSession, isUnmarkedSession, startsWithin } from '../sessions/sessionExpressions';
 
 const MAX_LISTED_SESSION_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, gte, ne, sql } from 'drizzle-orm';
 
 import { groupBy } from '../../core/collections';
 import { getEarlierDate, getMonthPart, type LocalDate, type LocalMonth } from '../../core/dates';
@@ -67,23 +67,29 @@ function listFeeMemberRates({ db }: DatabaseContext): (Member & StudentRate)[] {
     .all();
 }
 
-function getBilledMonths({ db }: DatabaseContext): Map<string, Set<LocalMonth>> {
+function getBilledMonths({ db }: DatabaseContext, firstMonth: LocalMonth): Map<string, Set<LocalMonth>> {
   const { studentId, classId, month } = monthlyFeeCharges;
   const rows = db
     .select({ studentId, classId, months: sql<string>`group_concat(${month})` })
     .from(monthlyFeeCharges)
+    .where(gte(month, firstMonth))
     .groupBy(studentId, classId)
     .all();
   return new Map(rows.map((row) => [getMemberKey(row), new Set(row.months.split(','))]));
 }
 
-/** Returns the monthly fees up to `lastMonth` that have been neither billed nor waived. */
-export function listDueFees(context: DatabaseContext, lastMonth: LocalMonth): DueFee[] {
+/** Returns the fees up to `lastMonth` that have been neither billed nor waived. `firstMonth` defaults to the earliest rate's. */
+export function listDueFees(
+  context: DatabaseContext,
+  lastMonth: LocalMonth,
+  firstMonth?: LocalMonth,
+): DueFee[] {
   const rates = listFeeMemberRates(context);
   const ratesByMember = groupBy(rates, getMemberKey);
-  const billedMonthsByMember = getBilledMonths(context);
   const firstRateDate = rates.map((rate) => rate.startDate).reduce(getEarlierDate, lastMonth);
-  const months = listMonths(getMonthPart(firstRateDate), lastMonth);
+  const startMonth = firstMonth ?? getMonthPart(firstRateDate);
+  const months = listMonths(startMonth, lastMonth);
+  const billedMonthsByMember = getBilledMonths(context, startMonth);
 
   return [...groupBy(listMemberships(context), getMemberKey)].flatMap(([key, periods]) => {
     const { studentId, classId, className } = requireRecord(periods[0]);
@@ -99,5 +105,5 @@ export function listDueFees(context: DatabaseContext, lastMonth: LocalMonth): Du
 }
 
 export function listFeesOfMonth(context: DatabaseContext, month: LocalMonth): DueFee[] {
-  return listDueFees(context, month).filter((fee) => fee.month === month);
+  return listDueFees(context, month, month);
 }

@@ -12,7 +12,8 @@ import { linkSiblings } from '../families/linkSiblings';
 import { listInvoiceLines } from '../invoices/getInvoice';
 import { issueInvoice } from '../invoices/issueInvoice';
 import { saveInvoice } from '../invoices/saveInvoice';
-import { getDefaultBillingMonth, getMonthEndReview } from './monthEndReview';
+import { findUnbilledMonth, getDefaultBillingMonth } from './billingMonth';
+import { getMonthEndReview } from './monthEndReview';
 import { prepareMonthEnd } from './prepareMonthEnd';
 
 /** Lessons at 35 on 28 and 30 December and 4 and 6 January, of which the first `markedCount` are attended. */
@@ -176,6 +177,32 @@ describe('getMonthEndReview', () => {
     prepareMonthEnd(context, '2026-11');
 
     expect(getMonthEndReview(context, '2027-01').unbilledMonths).toEqual(['2026-10', '2026-12']);
+  });
+});
+
+describe('findUnbilledMonth', () => {
+  test('a draft with a lesson of the previous month leaves that month unbilled', () => {
+    const context = createTestContext();
+    createChargedStudent(context, 1);
+
+    expect(findUnbilledMonth(context)).toBe('2026-12');
+  });
+
+  test('a fee that was never added leaves its month unbilled', () => {
+    const context = createTestContext();
+    createMonthlyStudent(context, { startDate: '2026-12-07' });
+
+    expect(findUnbilledMonth(context)).toBe('2026-12');
+  });
+
+  test('a month is billed once its draft is sent', () => {
+    const context = createTestContext();
+    const { studentId } = createChargedStudent(context, 4);
+    prepareMonthEnd(context, '2026-12');
+
+    issueInvoice(context, listStudentInvoices(context, studentId)[0].id);
+
+    expect(findUnbilledMonth(context)).toBeNull();
   });
 });
 

@@ -1,17 +1,17 @@
-import { and, eq, gte, inArray, lt, max, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import { groupBy } from '../../core/collections';
-import { addMonths, getEarlierDate, getMonthPart, type LocalMonth } from '../../core/dates';
+import { addMonths, getEarlierDate, type LocalMonth } from '../../core/dates';
 import { getInvoiceTotal, ISSUED_STATUSES, type LineKind } from '../../core/invoices';
 import { type Money, sumAmounts, ZERO_AMOUNT } from '../../core/money';
-import { type DatabaseContext, getNow, getToday } from '../context';
+import { type DatabaseContext, getNow } from '../context';
 import { countRows } from '../rowCounts';
 import { families, invoices, sessions, students } from '../schema';
 import { listSessions, type SessionSummary } from '../sessions/listSessions';
 import { hasRoster } from '../sessions/roster';
 import { isScheduledSession } from '../sessions/sessionExpressions';
 import { isVisibleStudent } from '../students/getStudent';
-import { type DueFee, listDueFees, listFeesOfMonth } from './dueFees';
+import { type DueFee, listDueFees } from './dueFees';
 import { isDueDraft, listSplitDrafts, type SplitDraft } from './splitDrafts';
 
 /** What one student is billed for the month, either still to send or already sent. */
@@ -43,8 +43,6 @@ export interface MonthEndReview {
 type BillContent = Pick<StudentBill, 'isSent' | 'invoiceIds' | 'lines' | 'laterLineCount' | 'totalAmount'>;
 
 const MAX_LISTED_SESSION_COUNT = 3;
-/** Until this day of the month, billing is assumed to be for the month before. */
-const LAST_DAY_OF_ARREARS = 15;
 
 /** Totals the drafts as prepareMonthEnd would leave them: `fees` go on the oldest unnumbered one. */
 function projectBill(drafts: SplitDraft[], fees: DueFee[]): BillContent {
@@ -137,23 +135,4 @@ export function getMonthEndReview(context: DatabaseContext, month: LocalMonth): 
       limit: MAX_LISTED_SESSION_COUNT,
     }),
   };
-}
-
-/** Returns a recent month whose sending was interrupted, the previous month if it is still unbilled, or this month. */
-export function getDefaultBillingMonth(context: DatabaseContext): LocalMonth {
-  const today = getToday(context);
-  const currentMonth = getMonthPart(today);
-  const previousMonth = addMonths(currentMonth, -1);
-  const interrupted = context.db
-    .select({ month: max(invoices.billingMonth) })
-    .from(invoices)
-    .where(and(eq(invoices.status, 'draft'), gte(invoices.billingMonth, previousMonth)))
-    .get();
-  if (interrupted?.month) return interrupted.month;
-  if (Number(today.slice(8)) > LAST_DAY_OF_ARREARS) return currentMonth;
-
-  const hasCharges = listSplitDrafts(context, previousMonth).some(({ dueLines }) =>
-    dueLines.some(({ serviceDate }) => serviceDate !== null),
-  );
-  return hasCharges || listFeesOfMonth(context, previousMonth).length > 0 ? previousMonth : currentMonth;
 }

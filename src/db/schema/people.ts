@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { MAX_AMOUNT, ZERO_AMOUNT } from '../../core/money';
+import { PAY_RATE_UNITS } from '../../core/teacherPay';
 import {
   checkAmount,
   checkEnum,
@@ -54,9 +55,7 @@ export const teachers = sqliteTable(
     email: optionalTextColumn(),
     notes: optionalTextColumn(),
     payRate: moneyColumn(),
-    payRateUnit: text({ enum: ['hour', 'session'] })
-      .notNull()
-      .default('hour'),
+    payRateUnit: text({ enum: PAY_RATE_UNITS }).notNull().default('hour'),
     isArchived: flagColumn(),
     createdAt: text().notNull(),
   },

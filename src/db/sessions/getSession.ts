@@ -1,16 +1,10 @@
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import type { DateRange } from '../../core/dates';
 import { requireRecord } from '../../core/errors';
 import type { DatabaseContext } from '../context';
 import { definePreparedQuery } from '../preparedQuery';
-import { isInDateRange } from '../rangeConditions';
 import { hasRows } from '../rowCounts';
 import { attendances, type Session, sessions } from '../schema';
-
-export function startsWithin(range: DateRange): SQL {
-  return isInDateRange(sessions.startsAt, range);
-}
 
 const getSessionQuery = definePreparedQuery((db) =>
   db

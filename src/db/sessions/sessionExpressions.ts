@@ -1,7 +1,8 @@
-import { inArray, notExists, sql } from 'drizzle-orm';
+import { inArray, notExists, type SQL, sql } from 'drizzle-orm';
 
 import { isAttendedMark, MARKS } from '../../core/attendance';
-import type { LocalDate, LocalDateTime } from '../../core/dates';
+import type { DateRange, LocalDate, LocalDateTime } from '../../core/dates';
+import { isInDateRange } from '../rangeConditions';
 import { attendances, classes, sessions } from '../schema';
 
 // SQL expressions on a row of `sessions`.
@@ -27,3 +28,7 @@ export const isUnmarkedSession = notExists(
 export const isHeldSession = sql`exists (
   select 1 from ${attendances} where ${attendances.sessionId} = ${sessions.id} and ${isAttended}
 )`;
+
+export function startsWithin(range: DateRange): SQL {
+  return isInDateRange(sessions.startsAt, range);
+}

@@ -13,8 +13,7 @@ import { splitRange } from '../../core/periods';
 import { filterByRange, getWeeklyAverage, type MarkCounts } from '../../core/statistics';
 import { type DatabaseContext, getToday } from '../context';
 import { attendances, sessions } from '../schema';
-import { startsWithin } from '../sessions/getSession';
-import { isAttended, sessionDate } from '../sessions/sessionExpressions';
+import { isAttended, sessionDate, startsWithin } from '../sessions/sessionExpressions';
 
 export interface SessionStatistics {
   heldCount: number;

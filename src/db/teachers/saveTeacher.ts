@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { requireRecord } from '../../core/errors';
+import { PAY_RATE_UNITS } from '../../core/teacherPay';
 import {
   amountSchema,
   emailSchema,
@@ -21,7 +22,7 @@ export const teacherSchema = z.object({
   email: emailSchema,
   notes: textSchema,
   payRate: amountSchema.nullable().default(null),
-  payRateUnit: z.enum(teachers.payRateUnit.enumValues).default('hour'),
+  payRateUnit: z.enum(PAY_RATE_UNITS).default('hour'),
 });
 
 /** Creates the teacher if `input.id` is null. Returns the teacher's id. */

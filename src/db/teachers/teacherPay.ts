@@ -11,7 +11,7 @@ import { getExpense } from '../expenses/getExpense';
 import { saveExpense } from '../expenses/saveExpense';
 import { getProfile } from '../profile/profile';
 import { expenses, sessions, type Teacher, teacherPayouts } from '../schema';
-import { startsWithin } from '../sessions/getSession';
+import { startsWithin } from '../sessions/sessionExpressions';
 import { getTeacher } from './getTeacher';
 import { isTaughtBy } from './taughtSessions';
 

@@ -1,4 +1,5 @@
 import type { PaymentKind } from '../../core/allocation';
+import type { LocalMonth } from '../../core/dates';
 import { InvoiceDetailScreen } from '../../screens/InvoiceDetail';
 import { InvoiceEditorScreen } from '../../screens/InvoiceEditor';
 import { MonthEndScreen } from '../../screens/MonthEnd';
@@ -9,7 +10,7 @@ export type BillingParamList = {
   InvoiceDetail: { invoiceId: string };
   InvoiceEditor: { invoiceId?: string; studentId?: string };
   PaymentEditor: { paymentId?: string; studentId?: string; invoiceId?: string; kind?: PaymentKind };
-  MonthEnd: undefined;
+  MonthEnd: { month: LocalMonth } | undefined;
 };
 
 export const BILLING_SCREENS: ScreenMap<BillingParamList> = {

@@ -1,13 +1,14 @@
 import type { LocalDate } from '../../core/dates';
+import { MINUTES_PER_HOUR } from '../../core/dates';
 import type { CalendarWeek } from '../../db/calendar/getCalendarWeek';
 import type { Localization } from '../../i18n';
-import { joinDetails } from '../../i18n/phrases';
+import { capitalizeText, joinDetails } from '../../i18n/phrases';
 
 /** The month of `date`, with its year unless that is the year of `today`. */
 export function formatMonthTitle({ formatter }: Localization, date: LocalDate, today: LocalDate): string {
-  const text = formatter.formatDate(date, date.startsWith(today.slice(0, 4)) ? 'month' : 'monthYear');
-  // Spanish and Vietnamese month names are lower case.
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(
+    formatter.formatDate(date, date.startsWith(today.slice(0, 4)) ? 'month' : 'monthYear'),
+  );
 }
 
 /** "12 sessions · 11.5 h", leaving out cancelled sessions. */
@@ -20,6 +21,7 @@ export function formatWeekSummary(
   return joinDetails(
     filterTeacher?.name,
     t('common.sessionCount', { count: activeSessions.length }),
-    minuteCount > 0 && t('calendar.hours', { hours: formatter.formatNumber(minuteCount / 60, 2) }),
+    minuteCount > 0 &&
+      t('calendar.hours', { hours: formatter.formatNumber(minuteCount / MINUTES_PER_HOUR, 2) }),
   );
 }

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Consequence } from '../../core/errors';
-import { archiveClass, restoreClass } from '../../db/classes/archiveClass';
+import { archiveClass, listArchiveConsequences, restoreClass } from '../../db/classes/archiveClass';
 import { deleteClass } from '../../db/classes/deleteClass';
-import { type DatabaseContext, withConfirmation } from '../../db/context';
+import { withConfirmation } from '../../db/context';
 import type { Class } from '../../db/schema';
-import { simulateCommand } from '../../db/simulateCommand';
 import { useCommand } from '../../hooks/useCommand';
 import { useDialogs } from '../../hooks/useDialogs';
 import { useWorkflowContext } from '../../hooks/useNotebook';
@@ -15,13 +13,6 @@ import { translateConsequence } from '../../i18n';
 interface ClassActions {
   showClassActions: (classRecord: Class) => void;
   unarchiveClass: () => Promise<boolean>;
-}
-
-function listArchiveConsequences(context: DatabaseContext, classId: string): Consequence[] {
-  return simulateCommand(context, (transaction) => {
-    archiveClass(transaction, classId);
-    return transaction.consequences;
-  });
 }
 
 export function useClassActions(classId: string): ClassActions {

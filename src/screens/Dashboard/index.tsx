@@ -7,6 +7,7 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useProfile } from '../../hooks/useNotebook';
 import { useNow } from '../../hooks/useNow';
 import { useQuery } from '../../hooks/useQuery';
+import { capitalizeText } from '../../i18n/phrases';
 import { AddMenuButton } from './components/AddMenuButton';
 import { AttentionSection } from './components/AttentionSection';
 import { EmptyDashboard } from './components/EmptyDashboard';
@@ -23,7 +24,7 @@ export function DashboardScreen(): ReactNode {
   if (query.status === 'error') return <ErrorScreen title={title} query={query} />;
 
   const { hasClasses, hasStudents, featuredSession, plans, attentionGroups } = query.data;
-  const subtitle = formatter.formatDate(now, 'longWeekdayDayMonth');
+  const subtitle = capitalizeText(formatter.formatDate(now, 'longWeekdayDayMonth'));
   if (!hasClasses && !hasStudents && plans.items.length === 0) {
     return (
       <Screen title={title} subtitle={subtitle}>

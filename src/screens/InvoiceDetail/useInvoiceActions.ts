@@ -72,6 +72,7 @@ export function useInvoiceActions(
       confirmation: {
         title: t('invoices.detail.voidTitle'),
         confirmLabel: t('invoices.actions.void'),
+        cancelLabel: t('sessions.menu.keep'),
         isDestructive: true,
       },
       onSuccess: () => showToast({ message: t('invoices.detail.voided') }),

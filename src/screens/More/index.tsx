@@ -33,8 +33,8 @@ export function MoreScreen(): ReactNode {
     return (
       <Row
         key={route}
-        title={t(`firstRun.more.${route}.title`)}
-        subtitle={t(`firstRun.more.${route}.detail`)}
+        title={t(`more.${route}.title`)}
+        subtitle={t(`more.${route}.detail`)}
         leading={<IconTile icon={icon} tone={tone} />}
         onPress={() => navigation.navigate(route)}
       />
@@ -43,23 +43,23 @@ export function MoreScreen(): ReactNode {
 
   return (
     <Screen title={t('common.tabs.More')} subtitle={businessName}>
-      <Section title={t('firstRun.more.teaching')}>
+      <Section title={t('more.teaching')}>
         <RowGroup>{TEACHING_LINKS.map(renderLink)}</RowGroup>
       </Section>
-      <Section title={t('firstRun.more.money')}>
+      <Section title={t('more.money')}>
         <RowGroup>{MONEY_LINKS.map(renderLink)}</RowGroup>
       </Section>
-      <Section title={t('firstRun.more.notebook')}>
+      <Section title={t('more.notebook')}>
         <RowGroup>
           <Row
             title={t('settings.title')}
-            subtitle={t('firstRun.more.Settings.detail')}
+            subtitle={t('more.Settings.detail')}
             leading={<IconTile icon="settings-outline" />}
             onPress={() => navigation.navigate('Settings')}
           />
           <Row
             title={t('backups.title')}
-            subtitle={t('firstRun.more.Backups.detail')}
+            subtitle={t('more.Backups.detail')}
             leading={<IconTile icon="shield-checkmark-outline" tone="success" />}
             onPress={() => navigation.navigate('Backups')}
           />

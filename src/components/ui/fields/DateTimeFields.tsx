@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import type { LocalDate, LocalTime } from '../../../core/dates';
+import type { Language } from '../../../core/locale';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
@@ -14,6 +15,8 @@ interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Valu
   placeholder?: string;
 }
 
+/** Their written dates do not fit a half-width field. */
+const NUMERIC_DATE_LANGUAGES: Language[] = ['vi', 'ja', 'ko'];
 const DEFAULT_TIME = '09:00';
 
 export function DateField<Values extends FieldValues>({
@@ -26,12 +29,13 @@ export function DateField<Values extends FieldValues>({
   const { formatter } = useLocalization();
   const { pickDate } = useDialogs();
   const today = useToday();
+  const dateStyle = NUMERIC_DATE_LANGUAGES.includes(formatter.language) ? 'numeric' : 'medium';
   return (
     <PickerField
       {...props}
       icon="calendar-outline"
       error={error}
-      text={value === null ? '' : formatter.formatDate(value)}
+      text={value === null ? '' : formatter.formatDate(value, dateStyle)}
       onPress={async () => setValue((await pickDate(props.label, value ?? today)) ?? value)}
       onClear={isOptional ? () => setValue(null) : undefined}
     />

@@ -38,6 +38,7 @@ export const absences = {
   reopen: 'Offer a make-up after all',
   reopened: 'The absence is open again',
   leave: {
+    confirm: 'Take off',
     action: 'Take off this make-up',
     message: 'The absence of {{name}} becomes open again. The make-up is cancelled if nobody else is in it.',
   },

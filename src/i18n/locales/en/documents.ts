@@ -24,7 +24,7 @@ export const documents = {
     paid: 'Paid',
     due: 'Amount due',
     credit: 'Credit applied',
-    combinedDue: 'Due on all {{total}} invoices',
+    combinedDue: 'Due on {{total}} invoices together',
     earlierUnpaid: 'Also unpaid from earlier',
   },
   payment: {

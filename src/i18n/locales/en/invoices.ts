@@ -20,6 +20,7 @@ export const invoices = {
     add: 'New invoice',
     search: 'Student or invoice number',
     closeSearch: 'Close search',
+    overdue: 'Overdue',
     outstanding: 'Outstanding',
     drafts: 'Drafts',
     emptyTitle: 'No invoices yet',

@@ -66,6 +66,13 @@ export const sessions = {
     asText: 'Share text',
     asPdf: 'Share PDF',
     sessionsLeft: 'Sessions left',
+    remainingCount: '{{total}}',
+    marks: {
+      present: 'Present',
+      late: 'Late',
+      absent_excused: 'Absent, excused',
+      absent_unexcused: 'Absent without notice',
+    },
     classmate: '[classmate]',
   },
 } as const;

@@ -41,6 +41,7 @@ export const absences: Translation<typeof en.absences> = {
   reopen: 'Volver a ofrecer recuperación',
   reopened: 'La falta vuelve a estar pendiente',
   leave: {
+    confirm: 'Quitar',
     action: 'Quitar de esta recuperación',
     message: 'La falta de {{name}} vuelve a quedar pendiente. La recuperación se cancela si no queda nadie.',
   },

@@ -5,6 +5,7 @@ import { classes } from './classes';
 import { common } from './common';
 import { consequences } from './consequences';
 import { csvExports } from './csvExports';
+import { currencies } from './currencies';
 import { dashboard } from './dashboard';
 import { documents } from './documents';
 import { errors } from './errors';
@@ -14,6 +15,7 @@ import { firstRun } from './firstRun';
 import { invoices } from './invoices';
 import { lock } from './lock';
 import { monthEnd } from './monthEnd';
+import { more } from './more';
 import { packages } from './packages';
 import { payments } from './payments';
 import { planner } from './planner';
@@ -33,6 +35,7 @@ export const es = {
   common,
   consequences,
   csvExports,
+  currencies,
   dashboard,
   documents,
   errors,
@@ -42,6 +45,7 @@ export const es = {
   invoices,
   lock,
   monthEnd,
+  more,
   packages,
   payments,
   planner,

@@ -23,6 +23,7 @@ export const invoices: Translation<typeof en.invoices> = {
     add: 'Nueva nota de cobro',
     search: 'Alumno o número',
     closeSearch: 'Cerrar la búsqueda',
+    overdue: 'Vencido',
     outstanding: 'Pendiente de cobro',
     drafts: 'Borradores',
     emptyTitle: 'Aún no hay notas de cobro',

@@ -70,6 +70,13 @@ export const sessions: Translation<typeof en.sessions> = {
     asText: 'Enviar texto',
     asPdf: 'Enviar PDF',
     sessionsLeft: 'Clases restantes',
+    remainingCount: '{{total}}',
+    marks: {
+      present: 'Presente',
+      late: 'Con retraso',
+      absent_excused: 'Falta justificada',
+      absent_unexcused: 'Falta sin avisar',
+    },
     classmate: '[compañero]',
   },
 };

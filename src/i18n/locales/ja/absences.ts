@@ -41,6 +41,7 @@ export const absences: Translation<typeof en.absences> = {
   reopen: '振替の対象に戻す',
   reopened: '欠席を未定に戻しました',
   leave: {
+    confirm: '外す',
     action: 'この振替から外す',
     message: '{{name}}さんの欠席は未定に戻ります。ほかに生徒がいない場合、振替は休講になります。',
   },

@@ -23,6 +23,7 @@ export const invoices: Translation<typeof en.invoices> = {
     add: '請求書を作成',
     search: '生徒名・請求書番号',
     closeSearch: '検索を閉じる',
+    overdue: '期限超過',
     outstanding: '未納額',
     drafts: '下書き',
     emptyTitle: '請求書はまだありません',

@@ -67,6 +67,13 @@ export const sessions: Translation<typeof en.sessions> = {
     asText: 'テキストで共有',
     asPdf: 'PDFで共有',
     sessionsLeft: '残り回数',
+    remainingCount: '{{total}}回',
+    marks: {
+      present: '出席',
+      late: '遅刻',
+      absent_excused: '欠席（連絡あり）',
+      absent_unexcused: '欠席（連絡なし）',
+    },
     classmate: '［ほかの生徒］',
   },
 };

@@ -41,6 +41,7 @@ export const absences: Translation<typeof en.absences> = {
   reopen: '보강 대상으로 되돌리기',
   reopened: '결석을 미정으로 되돌렸어요',
   leave: {
+    confirm: '빼기',
     action: '이 보강에서 빼기',
     message: '{{name}} 학생의 결석이 미정으로 돌아가요. 다른 학생이 없으면 보강은 취소돼요.',
   },

@@ -23,6 +23,7 @@ export const invoices: Translation<typeof en.invoices> = {
     add: '새 청구서',
     search: '학생 또는 청구서 번호',
     closeSearch: '검색 닫기',
+    overdue: '연체',
     outstanding: '미납액',
     drafts: '초안',
     emptyTitle: '아직 청구서가 없어요',

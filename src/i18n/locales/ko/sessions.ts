@@ -67,6 +67,13 @@ export const sessions: Translation<typeof en.sessions> = {
     asText: '텍스트로 공유',
     asPdf: 'PDF로 공유',
     sessionsLeft: '남은 횟수',
+    remainingCount: '{{total}}회',
+    marks: {
+      present: '출석',
+      late: '지각',
+      absent_excused: '결석(사전 연락)',
+      absent_unexcused: '결석(연락 없음)',
+    },
     classmate: '[다른 학생]',
   },
 };

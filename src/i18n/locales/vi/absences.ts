@@ -41,6 +41,7 @@ export const absences: Translation<typeof en.absences> = {
   reopen: 'Vẫn cho học bù',
   reopened: 'Đã chuyển về “Chưa xếp”',
   leave: {
+    confirm: 'Bỏ ra',
     action: 'Gỡ khỏi buổi học bù này',
     message: 'Buổi nghỉ của {{name}} sẽ chuyển về “Chưa xếp”. Buổi học bù sẽ bị huỷ nếu không còn ai.',
   },

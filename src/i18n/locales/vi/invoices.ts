@@ -23,6 +23,7 @@ export const invoices: Translation<typeof en.invoices> = {
     add: 'Lập phiếu học phí',
     search: 'Học sinh hoặc số phiếu',
     closeSearch: 'Đóng tìm kiếm',
+    overdue: 'Quá hạn',
     outstanding: 'Chưa thu',
     drafts: 'Phiếu nháp',
     emptyTitle: 'Chưa có phiếu học phí',

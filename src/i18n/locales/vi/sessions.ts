@@ -67,6 +67,13 @@ export const sessions: Translation<typeof en.sessions> = {
     asText: 'Gửi tin nhắn',
     asPdf: 'Gửi PDF',
     sessionsLeft: 'Số buổi còn lại',
+    remainingCount: '{{total}}',
+    marks: {
+      present: 'Có mặt',
+      late: 'Đi muộn',
+      absent_excused: 'Nghỉ có phép',
+      absent_unexcused: 'Vắng không phép',
+    },
     classmate: '[bạn cùng lớp]',
   },
 };

@@ -10,7 +10,7 @@ import type { SessionBlock } from '../../../core/weekLayout';
 import type { SessionSummary } from '../../../db/sessions/listSessions';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
+import { capitalizeText, formatSessionName, formatTimeRange, joinDetails } from '../../../i18n/phrases';
 import { convertMinutesToOffset } from '../gridMetrics';
 import { GridSession } from './GridSession';
 
@@ -29,7 +29,7 @@ export function SessionCluster({ blocks, dayWidth, now }: SessionClusterProps): 
   const startMinute = Math.min(...blocks.map((block) => block.startMinute));
   const endMinute = Math.max(...blocks.map((block) => block.endMinute));
   const { session: firstSession } = requireRecord(blocks[0]);
-  const dateText = formatter.formatDate(firstSession.startsAt, 'longWeekdayDayMonth');
+  const dateText = capitalizeText(formatter.formatDate(firstSession.startsAt, 'longWeekdayDayMonth'));
   const actions = blocks.map(({ session }) => ({
     icon: 'book-outline' as const,
     label: formatSessionName(localization, session),

@@ -11,6 +11,7 @@ import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useToday } from '../../../hooks/useNow';
 import { useToast } from '../../../hooks/useToast';
+import { capitalizeText } from '../../../i18n/phrases';
 
 interface RateSheetProps {
   classRecord: Class;
@@ -71,7 +72,7 @@ export function RateSheet({ classRecord, member, onClose }: RateSheetProps): Rea
         hint={t('classes.rate.startHint')}
         options={listRateStartMonths(member.joinDate, today).map((value) => ({
           value,
-          label: formatter.formatDate(value, 'monthYear'),
+          label: capitalizeText(formatter.formatDate(value, 'monthYear')),
         }))}
       />
     </FormSheet>

@@ -30,7 +30,7 @@ export function AttentionSection({ groups }: { groups: AttentionGroup[] }): Reac
   }
 
   function renderGroup({ kind, itemCount, items }: AttentionGroup): ReactNode {
-    if (kind === 'backup' || itemCount === items.length)
+    if (kind === 'backup' || kind === 'billing' || itemCount === items.length)
       return items.map((item) => <AttentionRow key={`${kind}-${item.id}`} item={item} />);
     const names = [...new Set(items.map(getItemName))];
     return (

@@ -16,7 +16,7 @@ export function TotalsCard({
   const overdue = (
     <Stack gap="none" align="flex-end">
       <Text variant="caption" tone="textSecondary">
-        {t('common.invoiceStatuses.overdue')}
+        {t('invoices.list.overdue')}
       </Text>
       <Text variant="bodyStrong" tone={overdueAmount > 0 ? 'danger' : 'textSecondary'}>
         {formatter.formatAmount(overdueAmount)}

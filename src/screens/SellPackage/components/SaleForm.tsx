@@ -35,8 +35,9 @@ export function SaleForm({ defaults: { studentId, template }, onSaved }: SaleFor
   const validSale = packageSaleSchema.safeParse(values).data;
 
   function applyTemplate({ sessionCount, price }: PackageTemplate): void {
-    form.setValue('sessionCount', sessionCount, { shouldValidate: true });
-    form.setValue('price', price, { shouldValidate: true });
+    form.setValue('sessionCount', sessionCount);
+    form.setValue('price', price);
+    form.clearErrors(['sessionCount', 'price']);
   }
 
   return (

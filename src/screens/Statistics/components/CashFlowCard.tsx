@@ -11,7 +11,7 @@ import type { CashFlowStatistics } from '../../../db/statistics/cashFlow';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { useTheme } from '../../../hooks/useTheme';
 import { formatPeriod } from '../../../i18n/periods';
-import { joinDetails } from '../../../i18n/phrases';
+import { capitalizeText, joinDetails } from '../../../i18n/phrases';
 import { CashFlowChart } from './CashFlowChart';
 import { FiguresButton } from './FiguresButton';
 
@@ -33,7 +33,7 @@ function BucketRow({ bucket }: { bucket: DateRange & CashFlow }): ReactNode {
   const { t, formatter } = localization;
   return (
     <Row
-      title={formatPeriod(localization, bucket)}
+      title={capitalizeText(formatPeriod(localization, bucket))}
       subtitle={joinDetails(
         `${t('statistics.income')} ${formatter.formatShortAmount(bucket.income)}`,
         `${t('statistics.expenses')} ${formatter.formatShortAmount(bucket.expenses)}`,

@@ -5,7 +5,7 @@ import { MINUTES_PER_HOUR } from '../../../core/dates';
 import type { Teacher } from '../../../db/schema';
 import type { TeacherMonth } from '../../../db/teachers/teacherPay';
 import { useLocalization } from '../../../hooks/useLocalization';
-import { joinDetails } from '../../../i18n/phrases';
+import { capitalizeText, joinDetails } from '../../../i18n/phrases';
 import { usePayAction } from '../usePayAction';
 
 /** A recorded month shows its expense's amount, and also the computed pay if that has changed since. */
@@ -32,7 +32,7 @@ export function MonthRow({
   );
   return (
     <Row
-      title={formatter.formatDate(month, 'monthYear')}
+      title={capitalizeText(formatter.formatDate(month, 'monthYear'))}
       subtitle={joinDetails(
         t('common.sessionCount', { count: sessionCount }),
         t('teachers.hours', { hours: formatter.formatNumber(minuteCount / MINUTES_PER_HOUR, 2) }),

@@ -10,7 +10,8 @@ import {
   Section,
   TextField,
 } from '../../../components/ui';
-import { type Teacher, teachers } from '../../../db/schema';
+import { PAY_RATE_UNITS } from '../../../core/teacherPay';
+import { type Teacher } from '../../../db/schema';
 import { saveTeacher, teacherSchema } from '../../../db/teachers/saveTeacher';
 import { useCommandForm } from '../../../hooks/useCommandForm';
 import { useLocalization } from '../../../hooks/useLocalization';
@@ -38,7 +39,7 @@ export function TeacherForm({ teacher, onSaved }: TeacherFormProps): ReactNode {
     onSaved,
   });
   const { control } = form;
-  const unitOptions = teachers.payRateUnit.enumValues.map((value) => ({
+  const unitOptions = PAY_RATE_UNITS.map((value) => ({
     value,
     label: t(`teachers.editor.units.${value}`),
   }));

@@ -1,0 +1,15 @@
+export const currencies = {
+  EUR: 'Euro',
+  USD: 'US dollar',
+  GBP: 'Pound sterling',
+  VND: 'Vietnamese dong',
+  JPY: 'Japanese yen',
+  KRW: 'South Korean won',
+  MXN: 'Mexican peso',
+  ARS: 'Argentine peso',
+  CLP: 'Chilean peso',
+  COP: 'Colombian peso',
+  PEN: 'Peruvian sol',
+  CAD: 'Canadian dollar',
+  AUD: 'Australian dollar',
+} as const;
