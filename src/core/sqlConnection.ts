@@ -1,4 +1,5 @@
 export type SqlValue = string | number | null;
+export type SqlParameter = SqlValue | Uint8Array;
 
 export interface SqlResult {
   columnNames: string[];
@@ -7,6 +8,6 @@ export interface SqlResult {
 
 /** A synchronous SQLite connection. Every statement is finalized before the call returns. */
 export interface SqlConnection {
-  executeStatement(sql: string, params: SqlValue[]): SqlResult;
+  executeStatement(sql: string, params: SqlParameter[]): SqlResult;
   close(): void;
 }

@@ -2,7 +2,7 @@ import { DrizzleError } from 'drizzle-orm';
 import { drizzle, type ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite/driver';
 
 import { AppError } from '../core/errors';
-import type { SqlConnection, SqlResult, SqlValue } from '../core/sqlConnection';
+import type { SqlConnection, SqlParameter, SqlResult, SqlValue } from '../core/sqlConnection';
 
 export type Database = ExpoSQLiteDatabase;
 
@@ -25,7 +25,7 @@ export function withStorageErrors<Result>(operation: () => Result): Result {
  * change count; use `returning()` to learn which rows a statement changed.
  */
 export function createDatabase(connection: SqlConnection): Database {
-  function executeStatement(sql: string, params: SqlValue[]): SqlResult {
+  function executeStatement(sql: string, params: SqlParameter[]): SqlResult {
     try {
       return connection.executeStatement(sql, params);
     } catch (cause) {
@@ -35,11 +35,11 @@ export function createDatabase(connection: SqlConnection): Database {
 
   const client = {
     prepareSync: (sql: string) => ({
-      executeSync: (params: SqlValue[]) => {
+      executeSync: (params: SqlParameter[]) => {
         const result = executeStatement(sql, params);
         return { getAllSync: () => toRowObjects(result), getFirstSync: () => toRowObjects(result)[0] };
       },
-      executeForRawResultSync: (params: SqlValue[]) => ({
+      executeForRawResultSync: (params: SqlParameter[]) => ({
         getAllSync: () => executeStatement(sql, params).rows,
       }),
     }),

@@ -45,9 +45,11 @@ export function importTableSection(context: DatabaseContext, section: TableSecti
   const { table, columnNames } = getBackupTable(section.table);
   const columns = sql.join(columnNames.map(sql.identifier), sql`, `);
   const values = sql.raw(columnNames.map((_, index) => `jsonb_extract(value, '$[${index}]')`).join(', '));
+  // A driver copies bytes in one step, but converts a string character by character.
+  const rowBytes = new TextEncoder().encode(JSON.stringify(section.rows));
   runImportStatement(
     context,
-    sql`insert into ${table} (${columns}) select ${values} from jsonb_each(${JSON.stringify(section.rows)})`,
+    sql`insert into ${table} (${columns}) select ${values} from jsonb_each(cast(${rowBytes} as text))`,
   );
 }
 
