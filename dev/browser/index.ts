@@ -76,8 +76,8 @@ export async function createPreviewDevice(): Promise<DeviceServices> {
   const parameters = new URLSearchParams(window.location.search);
   const dataset = (Object.keys(DATASETS).find((name) => name === parameters.get('dataset')) ??
     'demo') as DatasetName;
-  const sqlite = await loadSqlite();
-  const phone = createPhoneState(parameters.has('reset') ? {} : await loadSnapshot(sqlite, dataset));
+  const sqlitePromise = loadSqlite();
+  const phone = createPhoneState(parameters.has('reset') ? {} : await loadSnapshot(sqlitePromise, dataset));
   applyParameters(phone, parameters);
   document.addEventListener('visibilitychange', () =>
     setAppStatus(phone, document.hidden ? 'background' : 'active'),
@@ -89,7 +89,7 @@ export async function createPreviewDevice(): Promise<DeviceServices> {
     getCurrentInstant: () => new Date(Date.now() + clockOffsetMs),
     getMonotonicMs: () => performance.now(),
   };
-  const base = createStandInDevice(sqlite, phone, () => crypto.randomUUID());
+  const base = createStandInDevice(await sqlitePromise, phone, () => crypto.randomUUID());
   const device = withPersistence(
     { ...base, ...createInteractiveServices(base, phone), clock },
     phone,

@@ -10,8 +10,11 @@ type Snapshot = StoredState & { databases: [string, Uint8Array][] };
 
 const SAVE_DELAY_MS = 50;
 
-export async function loadSnapshot(sqlite: SqlJsStatic, key: string): Promise<Partial<PhoneState>> {
-  const snapshot = await get<Snapshot>(key);
+export async function loadSnapshot(
+  sqlitePromise: Promise<SqlJsStatic>,
+  key: string,
+): Promise<Partial<PhoneState>> {
+  const [sqlite, snapshot] = await Promise.all([sqlitePromise, get<Snapshot>(key)]);
   if (!snapshot) return {};
   return {
     ...snapshot,
@@ -29,7 +32,7 @@ function saveSnapshot({ databases, files, settings, secrets }: PhoneState, key: 
   return set(key, { databases: exportedDatabases, files, settings, secrets } satisfies Snapshot);
 }
 
-/** Returns `device` with every write also saving `phone` to IndexedDB under `key`. */
+/** Returns `device` with every change also saving `phone` to IndexedDB under `key`. */
 export function withPersistence(device: DeviceServices, phone: PhoneState, key: string): DeviceServices {
   let timeout: ReturnType<typeof setTimeout> | undefined;
   function scheduleSave(): void {
@@ -39,8 +42,14 @@ export function withPersistence(device: DeviceServices, phone: PhoneState, key: 
 
   function observeMap<Value>(map: Map<string, Value>): void {
     const [setEntry, deleteEntry] = [map.set.bind(map), map.delete.bind(map)];
-    map.set = (entryKey, value) => (scheduleSave(), setEntry(entryKey, value));
-    map.delete = (entryKey) => (scheduleSave(), deleteEntry(entryKey));
+    map.set = (entryKey, value) => {
+      if (map.get(entryKey) !== value) scheduleSave();
+      return setEntry(entryKey, value);
+    };
+    map.delete = (entryKey) => {
+      if (map.has(entryKey)) scheduleSave();
+      return deleteEntry(entryKey);
+    };
   }
   observeMap(phone.files);
   observeMap(phone.settings);
@@ -51,8 +60,10 @@ export function withPersistence(device: DeviceServices, phone: PhoneState, key: 
     return {
       ...connection,
       executeStatement(sql, params) {
-        if (/^\s*(insert|update|delete)/i.test(sql)) scheduleSave();
-        return connection.executeStatement(sql, params);
+        const result = connection.executeStatement(sql, params);
+        const isWrite = /^\s*(insert|update|delete)/i.test(sql);
+        if (isWrite && connection.executeStatement('select changes()', []).rows[0]?.[0] !== 0) scheduleSave();
+        return result;
       },
     };
   }

@@ -12,4 +12,4 @@ export const MAX_YEAR = 2100;
 export const GENERATION_DAY_COUNT = 84;
 
 /** Rows that a list loads initially and each time it is scrolled to its end. */
-export const PAGE_SIZE = 40;
+export const PAGE_SIZE = 20;

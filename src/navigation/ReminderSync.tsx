@@ -15,7 +15,9 @@ export function ReminderSync(): ReactNode {
   const [syncReminders] = useState(createReminderSync);
 
   useEffect(() => {
-    void syncReminders(context);
+    // A later task, so that the screen is drawn first.
+    const timeout = setTimeout(() => void syncReminders(context));
+    return () => clearTimeout(timeout);
   }, [syncReminders, context, revision]);
 
   return null;

@@ -27,6 +27,8 @@ interface ListScreenProps<Item> extends Omit<ScreenProps, 'children'> {
 }
 
 const DRAW_DISTANCE = 250;
+/** Fills a screen in two layout passes. The default batch of 2 rows takes five. */
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
 
 /** A screen with a virtualized list, drawn as cards of rows. */
 export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
@@ -78,6 +80,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>): ReactNode {
         renderItem={renderCell}
         onEndReached={onEndReached}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={OVERRIDE_PROPS}
         ListHeaderComponent={
           header ? (
             <Stack gap="lg" style={styles.header}>

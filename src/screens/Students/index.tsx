@@ -13,6 +13,7 @@ import {
 } from '../../components/ui';
 import { listStudents, STUDENT_FILTERS, type StudentFilter } from '../../db/students/listStudents';
 import { useLocalization } from '../../hooks/useLocalization';
+import { usePageLimit } from '../../hooks/usePageLimit';
 import { useQuery } from '../../hooks/useQuery';
 import { StudentRow } from './components/StudentRow';
 
@@ -21,6 +22,7 @@ export function StudentsScreen(): ReactNode {
   const { t, formatter } = useLocalization();
   const [filter, setFilter] = useState<StudentFilter>('active');
   const [search, setSearch] = useState('');
+  const { limit, loadMore } = usePageLimit(`${filter}:${search}`);
   const query = useQuery(listStudents, filter, search);
   if (query.status === 'error') return <ErrorScreen title={t('students.list.title')} query={query} />;
 
@@ -59,7 +61,8 @@ export function StudentsScreen(): ReactNode {
           />
         </>
       }
-      items={students}
+      items={students.slice(0, limit)}
+      onEndReached={students.length > limit ? loadMore : undefined}
       getKey={({ id }) => id}
       renderItem={(student) => <StudentRow student={student} />}
       emptyState={search === '' ? emptyState : <NoSearchResults />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -53,9 +53,7 @@ export function WeekGrid({ week, weekIndex, onWeekChange }: WeekGridProps): Reac
   const { device } = useRuntime();
   const screenWidth = useWindowDimensions().width;
   const marginHorizontal = getGridMargin(screenWidth);
-  const estimatedWidth = screenWidth - 2 * marginHorizontal;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const pageWidth = (measuredWidth || estimatedWidth) - HOUR_LABEL_WIDTH;
+  const pageWidth = screenWidth - 2 * marginHorizontal - HOUR_LABEL_WIDTH;
   const pager = useWeekPager(weekIndex, pageWidth, onWeekChange);
 
   function addSession(startsAt: LocalDateTime): void {
@@ -79,11 +77,7 @@ export function WeekGrid({ week, weekIndex, onWeekChange }: WeekGridProps): Reac
 
   return (
     <GestureDetector gesture={pager.gesture} touchAction="pan-y">
-      <View
-        collapsable={false}
-        style={[styles.grid, { marginHorizontal }]}
-        onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
-      >
+      <View collapsable={false} style={[styles.grid, { marginHorizontal }]}>
         <View style={styles.headings}>
           <WeekPages
             pager={pager}
