@@ -45,7 +45,7 @@ export const limitEntries = [
     openRow(app, 'Invoices', app.t('monthEnd.title')),
   ),
   createEntry('long-statistics', 'Statistics', EXTREMES, (app) =>
-    app.openFromMore(app.t('firstRun.more.Statistics.detail')),
+    app.openFromMore(app.t('more.Statistics.detail')),
   ),
   createEntry('busy-dashboard', 'Dashboard', TYPICAL, async () => undefined),
   createEntry('busy-calendar', 'Calendar', TYPICAL, (app) => app.openTab('Calendar')),

@@ -34,7 +34,7 @@ export function Banner({
       <Stack gap="none" align="flex-start" fill>
         {title ? <Text variant="bodyStrong">{title}</Text> : null}
         <Text>{message}</Text>
-        {action && <Button variant="text" {...action} />}
+        {action && <Button variant="text" isLeftAligned {...action} />}
       </Stack>
     </Inline>
   );

@@ -14,6 +14,8 @@ interface ButtonProps {
   variant?: 'filled' | 'outline' | 'text';
   tone?: 'primary' | 'secondary' | 'danger';
   icon?: IconName;
+  /** Aligns a label that wraps with the text above it. */
+  isLeftAligned?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
 }
@@ -24,6 +26,7 @@ export function Button({
   variant = 'outline',
   tone = 'primary',
   icon,
+  isLeftAligned,
   isBusy,
   isDisabled,
 }: ButtonProps): ReactNode {
@@ -50,7 +53,7 @@ export function Button({
       <Text
         variant={variant === 'text' ? 'bodyStrong' : 'rowTitle'}
         tone={contentTone}
-        align={variant === 'text' ? undefined : 'center'}
+        align={isLeftAligned ? undefined : 'center'}
       >
         {label}
       </Text>

@@ -8,6 +8,7 @@ import { addDays, type LocalDate } from '../../../core/dates';
 import { getWeekIndex, getWeekStartDate } from '../../../core/weekLayout';
 import type { CalendarWeek } from '../../../db/calendar/getCalendarWeek';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { TeacherFilter } from './TeacherFilter';
 
@@ -20,6 +21,9 @@ interface WeekToolbarProps {
   onTeacherChange: (teacherId: string | null) => void;
 }
 
+/** Fixed, which keeps the next-week button under the thumb while the text changes. */
+const RANGE_WIDTH = 144;
+
 export function WeekToolbar({
   week,
   weekIndex,
@@ -30,6 +34,7 @@ export function WeekToolbar({
   const navigation = useNavigation();
   const { t, formatter } = useLocalization();
   const { pickDate, showActions } = useDialogs();
+  const rangeWidth = RANGE_WIDTH * Math.min(useFontScale(), MAX_DISPLAY_FONT_SCALE);
   const startDate = getWeekStartDate(weekIndex, formatter.firstWeekday);
   const rangeText = [startDate, addDays(startDate, 6)]
     .map((date) => formatter.formatDate(date, 'dayMonth'))
@@ -63,7 +68,7 @@ export function WeekToolbar({
         <Touchable
           aria-label={`${t('calendar.goToDate')}: ${rangeText}`}
           onPress={() => void jumpToDate()}
-          style={[styles.shrinkable, styles.range]}
+          style={[styles.shrinkable, styles.range, { flexBasis: rangeWidth }]}
         >
           <Text
             variant="bodyStrong"
@@ -92,6 +97,5 @@ const styles = StyleSheet.create({
   // The negative margin aligns the first chevron, not its 44-point target, with the gutter.
   toolbar: { marginLeft: -SPACING.lg, marginTop: -SPACING.sm },
   shrinkable: { flexShrink: 1 },
-  // A fixed basis keeps the next-week button under the thumb while the text changes.
-  range: { flexBasis: 144, justifyContent: 'center' },
+  range: { justifyContent: 'center' },
 });

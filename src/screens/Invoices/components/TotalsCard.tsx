@@ -14,7 +14,7 @@ export function TotalsCard({
   const navigation = useNavigation();
   const { t, formatter } = useLocalization();
   const overdue = (
-    <Stack gap="none" align="flex-end">
+    <Stack gap="none">
       <Text variant="caption" tone="textSecondary">
         {t('invoices.list.overdue')}
       </Text>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { MARK_STYLES } from '../../../components/MarkChip';
 import { Icon, Inline, Text, Touchable } from '../../../components/ui';
-import { RADIUS, SPACING } from '../../../constants/theme';
+import { LARGE_FONT_SCALE, RADIUS, SPACING } from '../../../constants/theme';
 import { type Mark, MARKS } from '../../../core/attendance';
 import { splitIntoBatches } from '../../../core/collections';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useLocalization } from '../../../hooks/useLocalization';
 import { createStyleHook, useTheme } from '../../../hooks/useTheme';
 
@@ -23,6 +24,7 @@ function MarkOption({ mark, studentName, value, onChange }: MarkPickerProps & { 
   const { colors } = useTheme();
   const { t } = useLocalization();
   const { icon, tone } = MARK_STYLES[mark];
+  const isLargeText = useFontScale() >= LARGE_FONT_SCALE;
   const isSelected = mark === value;
   const contentTone = isSelected ? 'onPrimary' : 'textSecondary';
   const label = t(`common.marks.${mark}`);
@@ -32,7 +34,11 @@ function MarkOption({ mark, studentName, value, onChange }: MarkPickerProps & { 
       aria-label={t('sessions.studentAction', { action: label, name: studentName })}
       aria-checked={isSelected}
       onPress={() => onChange(isSelected ? null : mark)}
-      style={[styles.option, isSelected && { backgroundColor: colors[tone] }]}
+      style={[
+        styles.option,
+        isLargeText && styles.evenOption,
+        isSelected && { backgroundColor: colors[tone] },
+      ]}
     >
       <Icon name={icon} size={16} tone={contentTone} />
       <Text variant="chip" tone={contentTone} align="center">
@@ -44,10 +50,11 @@ function MarkOption({ mark, studentName, value, onChange }: MarkPickerProps & { 
 
 export function MarkPicker(props: MarkPickerProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useFontScale() >= LARGE_FONT_SCALE;
   return (
     <Inline wrap align="stretch" role="radiogroup" aria-label={props.studentName} style={styles.group}>
       {MARK_PAIRS.map((marks) => (
-        <Inline key={marks.join()} align="stretch" style={styles.pair}>
+        <Inline key={marks.join()} align="stretch" style={[styles.pair, isLargeText && styles.fullPair]}>
           {marks.map((mark) => (
             <MarkOption key={mark} mark={mark} {...props} />
           ))}
@@ -62,6 +69,7 @@ const OPTION_GAP = 6;
 const useStyles = createStyleHook((colors) => ({
   group: { gap: OPTION_GAP },
   pair: { flexGrow: 1, gap: OPTION_GAP, minWidth: '48%', maxWidth: '100%' },
+  fullPair: { width: '100%' },
   option: {
     flexGrow: 1,
     flexShrink: 1,
@@ -74,4 +82,5 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
   },
+  evenOption: { width: '48%' },
 }));
