@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '35%', maxWidth: '100%' },
 });

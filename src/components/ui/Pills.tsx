@@ -123,10 +123,10 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.surface,
     backgroundColor: colors.surface,
   },
-  outlined: { borderColor: colors.border },
+  outlined: { paddingHorizontal: 11, borderColor: colors.border },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { fontSize: 14, lineHeight: 20 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   tabs: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.gutter },
   tabsContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
 }));
