@@ -22,7 +22,7 @@ export function TemplateField<Values extends FieldValues>({
 }: TemplateFieldProps<Values>): ReactNode {
   const localization = useLocalization();
   const { context } = useNotebook();
-  const { error, setValue, markTouched } = useField<string, Values>(props);
+  const { error, setValue } = useField<string, Values>(props);
   const [isCreating, setIsCreating] = useState(false);
   const query = useQuery(listPackageTemplates);
   if (query.status === 'error') return <ErrorBanner query={query} />;
@@ -34,7 +34,6 @@ export function TemplateField<Values extends FieldValues>({
   function handleCreated(templateId: string): void {
     setIsCreating(false);
     setValue(templateId);
-    markTouched();
     // `query` reloads only after this callback, so it lacks the new template.
     reportSelection(listPackageTemplates(context), templateId);
   }

@@ -37,7 +37,8 @@ export function SaleForm({ defaults: { studentId, template }, onSaved }: SaleFor
   function applyTemplate({ sessionCount, price }: PackageTemplate): void {
     form.setValue('sessionCount', sessionCount);
     form.setValue('price', price);
-    form.clearErrors(['sessionCount', 'price']);
+    // A first template also changes the defaults, and the reset that follows drops a pending validation.
+    form.clearErrors(['templateId', 'sessionCount', 'price']);
   }
 
   return (
